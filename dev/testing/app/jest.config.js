@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  rootDir: '../../..',
+  roots: ['<rootDir>/src'],
+};

@@ -1,0 +1,5 @@
+export const accountCommands = {};
+
+export type AccountErrorCode = never;
+
+export interface AccountCollections {}

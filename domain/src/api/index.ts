@@ -1,0 +1,4 @@
+export * from './CommandError';
+export * from './commands';
+export * from './contract';
+export * from './defineCommand';

@@ -1,0 +1,5 @@
+export const callbackCommands = {};
+
+export type CallbackErrorCode = never;
+
+export interface CallbackCollections {}

@@ -1,0 +1,5 @@
+export const callCommands = {};
+
+export type CallErrorCode = never;
+
+export interface CallCollections {}

@@ -1,0 +1,5 @@
+export const campaignCommands = {};
+
+export type CampaignErrorCode = never;
+
+export interface CampaignCollections {}

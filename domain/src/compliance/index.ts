@@ -1,0 +1,4 @@
+export * from './consent';
+export * from './contract';
+export * from './dailyWindow';
+export * from './destinations';

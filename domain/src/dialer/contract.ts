@@ -1,0 +1,5 @@
+export const dialerCommands = {};
+
+export type DialerErrorCode = never;
+
+export interface DialerCollections {}

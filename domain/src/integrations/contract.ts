@@ -1,0 +1,5 @@
+export const integrationCommands = {};
+
+export type IntegrationErrorCode = never;
+
+export interface IntegrationCollections {}

@@ -1,0 +1,5 @@
+export const ivrCommands = {};
+
+export type IvrErrorCode = never;
+
+export interface IvrCollections {}

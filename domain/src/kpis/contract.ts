@@ -1,0 +1,5 @@
+export const kpiCommands = {};
+
+export type KpiErrorCode = never;
+
+export interface KpiCollections {}

@@ -1,0 +1,5 @@
+export const messageCommands = {};
+
+export type MessageErrorCode = never;
+
+export interface MessageCollections {}

@@ -1,0 +1,5 @@
+export const monitoringCommands = {};
+
+export type MonitoringErrorCode = never;
+
+export interface MonitoringCollections {}

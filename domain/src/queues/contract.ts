@@ -1,0 +1,9 @@
+import type {Queue} from './queue';
+
+export const queueCommands = {};
+
+export type QueueErrorCode = never;
+
+export interface QueueCollections {
+  queues: Queue;
+}

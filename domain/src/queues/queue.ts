@@ -1,0 +1,35 @@
+import {z} from 'zod';
+
+import {idSchema, nameSchema, type EpochMs} from '../common';
+import {routeTargetSchema, skillSchema} from '../routing/routeTarget';
+
+export const queueSettingsSchema = z.object({
+  name: nameSchema,
+  memberIds: z.array(idSchema).max(500),
+  requiredSkills: z.array(skillSchema).max(10),
+  /** Callers in a queue with a higher priority are served first. */
+  priority: z.int().min(1).max(5),
+  maxWaitSeconds: z.int().min(10).max(1800),
+  callbackEnabled: z.boolean(),
+  overflowTarget: routeTargetSchema,
+  serviceLevelSeconds: z.int().min(1).max(600),
+  /** The share (0-1) of offered calls to answer within serviceLevelSeconds. */
+  serviceLevelTarget: z.number().min(0.01).max(1),
+});
+export type QueueSettings = z.infer<typeof queueSettingsSchema>;
+
+export interface Queue extends QueueSettings {
+  id: string;
+  createdAt: EpochMs;
+}
+
+export const DEFAULT_QUEUE_SETTINGS: Omit<QueueSettings, 'name'> = {
+  memberIds: [],
+  requiredSkills: [],
+  priority: 3,
+  maxWaitSeconds: 120,
+  callbackEnabled: true,
+  overflowTarget: {type: 'voicemail'},
+  serviceLevelSeconds: 20,
+  serviceLevelTarget: 0.8,
+};

@@ -1,0 +1,5 @@
+export const reviewCommands = {};
+
+export type ReviewErrorCode = never;
+
+export interface ReviewCollections {}

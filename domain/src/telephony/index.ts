@@ -1,0 +1,3 @@
+export * from './clientReference';
+export * from './commands';
+export * from './events';

@@ -1,0 +1,5 @@
+export const voicemailCommands = {};
+
+export type VoicemailErrorCode = never;
+
+export interface VoicemailCollections {}

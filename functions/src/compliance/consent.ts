@@ -1,0 +1,29 @@
+import {omit} from 'es-toolkit';
+
+import type {PhoneConsent} from '@domain';
+
+import {getCollection, type WorkspaceScope} from '../server';
+
+export async function loadPhoneConsent(
+  scope: WorkspaceScope,
+  phone: string,
+): Promise<PhoneConsent> {
+  return (await getCollection(scope, 'phoneConsents').doc(phone).get()).data() ?? {};
+}
+
+/** Merges change into the number's consent and into the mirror on its contact, in one commit. */
+export async function updatePhoneConsent(
+  scope: WorkspaceScope,
+  phone: string,
+  change: PhoneConsent,
+): Promise<void> {
+  const batch = scope.firestore.batch();
+  batch.set(getCollection(scope, 'phoneConsents').doc(phone), change, {merge: true});
+
+  const contactChange = omit(change, ['isCampaignSuspended']);
+  if (Object.keys(contactChange).length > 0) {
+    const contacts = await getCollection(scope, 'contacts').where('phone', '==', phone).get();
+    contacts.forEach(({ref}) => batch.update(ref, contactChange));
+  }
+  await batch.commit();
+}

@@ -1,0 +1,3 @@
+export * from './consent';
+export * from './dailyUsage';
+export * from './recipientTimezones';

@@ -1,0 +1,95 @@
+import {onDocumentUpdated, onDocumentWritten} from 'firebase-functions/firestore';
+import {HttpsError, onCall, onRequest, type FunctionsErrorCode} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
+import {onTaskDispatched} from 'firebase-functions/tasks';
+
+import {CommandError, type ErrorCode, type Workload} from '@domain';
+
+import {createServer, type Server} from './createServer';
+import {timerSchema, type ServerDependencies} from './server';
+import {TelephonyError} from './telephony';
+
+const WORKLOAD_OPTIONS = {
+  live: {minInstances: 1, memory: '512MiB'},
+  bulk: {memory: '1GiB', timeoutSeconds: 540},
+} as const;
+
+const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
+  unauthenticated: 'unauthenticated',
+  permissionDenied: 'permission-denied',
+  invalidInput: 'invalid-argument',
+  notFound: 'not-found',
+};
+
+function createCommandFunction(server: Server, workload: Workload) {
+  return onCall(WORKLOAD_OPTIONS[workload], async ({data, auth, rawRequest}) => {
+    // Google's front end appends the peer address. Earlier X-Forwarded-For entries are client input.
+    const clientIp = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim() ?? null;
+    try {
+      return await server.executeCommand(data, {idToken: auth?.token ?? null, clientIp, workload});
+    } catch (error) {
+      if (error instanceof CommandError) {
+        const {code, params, message} = error;
+        throw new HttpsError(HTTPS_ERROR_CODES[code] ?? 'failed-precondition', message, {
+          code,
+          params,
+        });
+      }
+      if (error instanceof TelephonyError) {
+        server.context.logger.error('Carrier command failed', error);
+        const code: ErrorCode = 'carrierUnavailable';
+        throw new HttpsError('unavailable', `Carrier error: ${error.code}`, {code, params: {}});
+      }
+      throw error;
+    }
+  });
+}
+
+function createTimerFunction(server: Server, workload: Workload) {
+  return onTaskDispatched(
+    {...WORKLOAD_OPTIONS[workload], retryConfig: {maxAttempts: 5, minBackoffSeconds: 1}},
+    ({data}) => server.runTimer(timerSchema.parse(data)),
+  );
+}
+
+function createWebhookFunction(server: Server) {
+  return onRequest(WORKLOAD_OPTIONS.live, async (request, response) => {
+    try {
+      await server.handleTelephonyEvents(server.context.telephony.parseWebhook(request));
+      response.sendStatus(204);
+    } catch (error) {
+      const isInvalid = error instanceof TelephonyError && error.code === 'invalidWebhook';
+      server.context.logger.error('Telephony webhook failed', error);
+      response.sendStatus(isInvalid ? 401 : 500);
+    }
+  });
+}
+
+export function createFunctions(dependencies: ServerDependencies) {
+  const server = createServer(dependencies);
+  const triggerOptions = {...WORKLOAD_OPTIONS.live, retry: true};
+
+  return {
+    executeCommand: createCommandFunction(server, 'live'),
+    executeBulkCommand: createCommandFunction(server, 'bulk'),
+    runTimer: createTimerFunction(server, 'live'),
+    runBulkTimer: createTimerFunction(server, 'bulk'),
+    handleTelephonyWebhook: createWebhookFunction(server),
+    reconcileState: onSchedule(
+      {...WORKLOAD_OPTIONS.bulk, schedule: 'every 1 minutes'},
+      server.reconcileState,
+    ),
+    applyRequestedStatus: onDocumentUpdated(
+      {...triggerOptions, document: 'workspaces/{workspaceId}/users/{userId}'},
+      async ({data, params}) => {
+        if (data?.before.get('requestedStatus') !== data?.after.get('requestedStatus')) {
+          await server.runTrigger('requestedStatusChanged', params.workspaceId, params.userId);
+        }
+      },
+    ),
+    applyWrapUp: onDocumentWritten(
+      {...triggerOptions, document: 'workspaces/{workspaceId}/wrapUps/{wrapUpId}'},
+      ({params}) => server.runTrigger('wrapUpWritten', params.workspaceId, params.wrapUpId),
+    ),
+  };
+}

@@ -1,0 +1,108 @@
+import type {DecodedIdToken} from 'firebase-admin/auth';
+import {z} from 'zod';
+
+import {
+  CommandError,
+  commandRequestSchema,
+  getCommandDefinition,
+  type CommandResponse,
+  type TelephonyEvent,
+  type Workload,
+} from '@domain';
+
+import {serverFeatures} from './features';
+import {
+  authorizeCommand,
+  waitForAll,
+  type PublicContext,
+  type ServerContext,
+  type ServerDependencies,
+  type ServerFeature,
+  type Timer,
+  type TriggerName,
+} from './server';
+
+export interface CommandOrigin {
+  idToken: DecodedIdToken | null;
+  clientIp: string | null;
+  /** The workload of the function that received the request. */
+  workload: Workload;
+}
+
+type UntypedCommandHandler = (context: PublicContext, input: unknown) => Promise<unknown>;
+
+function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    throw new CommandError('invalidInput', z.prettifyError(result.error));
+  }
+  return result.data;
+}
+
+function findHandler<Handler>(
+  name: string,
+  selectHandler: (feature: ServerFeature) => Handler | undefined,
+): Handler {
+  const handler = serverFeatures.map(selectHandler).find(candidate => candidate !== undefined);
+  if (!handler) {
+    throw new Error(`No server feature registers a handler named ${name}`);
+  }
+  return handler;
+}
+
+/** The server without its transport. createFunctions exposes it as Cloud Functions. */
+export function createServer(dependencies: ServerDependencies) {
+  const context: ServerContext = {
+    ...dependencies,
+    callObservers: serverFeatures.flatMap(({callObserver}) => callObserver ?? []),
+    instanceKey: {},
+  };
+
+  async function executeCommand(request: unknown, origin: CommandOrigin): Promise<CommandResponse> {
+    const {name, workspaceId, input} = parseInput(commandRequestSchema, request);
+    const definition = getCommandDefinition(name);
+    if ((definition.workload ?? 'live') !== origin.workload) {
+      throw new CommandError('invalidInput', `${name} is not a ${origin.workload} command`);
+    }
+    const publicContext = {...context, clientIp: origin.clientIp};
+    const commandContext = await authorizeCommand(
+      publicContext,
+      definition,
+      origin.idToken,
+      workspaceId,
+    );
+    const handler = findHandler(
+      name,
+      feature => feature.commandHandlers?.[name] as UntypedCommandHandler | undefined,
+    );
+    const output = await handler(commandContext, parseInput(definition.input, input));
+    return {output, serverTime: context.clock.now()};
+  }
+
+  async function runTimer(timer: Timer): Promise<void> {
+    if (timer.runAt > context.clock.now()) {
+      return context.timerScheduler.scheduleTimer(timer);
+    }
+    const handler = findHandler(timer.name, feature => feature.timerHandlers?.[timer.name]);
+    await handler({...context, workspaceId: timer.workspaceId}, timer.documentId);
+  }
+
+  function runTrigger(name: TriggerName, workspaceId: string, documentId: string): Promise<void> {
+    const handler = findHandler(name, feature => feature.triggerHandlers?.[name]);
+    return handler({...context, workspaceId}, documentId);
+  }
+
+  function handleTelephonyEvents(events: TelephonyEvent[]): Promise<void> {
+    return waitForAll(
+      serverFeatures.map(feature => feature.handleTelephonyEvents?.(context, events)),
+    );
+  }
+
+  function reconcileState(): Promise<void> {
+    return waitForAll(serverFeatures.map(feature => feature.reconcileState?.(context)));
+  }
+
+  return {context, executeCommand, runTimer, runTrigger, handleTelephonyEvents, reconcileState};
+}
+
+export type Server = ReturnType<typeof createServer>;

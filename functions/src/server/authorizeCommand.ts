@@ -1,0 +1,67 @@
+import type {DecodedIdToken} from 'firebase-admin/auth';
+
+import {
+  CommandError,
+  hasRole,
+  workspaceClaimsSchema,
+  type CommandDefinition,
+  type PaidFeature,
+  type Role,
+} from '@domain';
+
+import {getCollection, loadPlan, type WorkspaceScope} from './documents';
+import type {AccountContext, MemberContext, PublicContext} from './ServerFeature';
+
+export async function assertPaidFeature(
+  scope: WorkspaceScope,
+  feature: PaidFeature,
+): Promise<void> {
+  const plan = await loadPlan(scope);
+  if (!plan.features.includes(feature)) {
+    throw new CommandError('featureNotInPlan', `Plan ${plan.id} does not include ${feature}`);
+  }
+}
+
+/** Checks the member document as well, because claims outlive a removal or demotion by an hour. */
+async function authorizeMember(
+  context: AccountContext,
+  workspaceId: string | null | undefined,
+  minimumRole: Role,
+): Promise<MemberContext> {
+  const {uid} = context.idToken;
+  const claims = workspaceClaimsSchema.safeParse(context.idToken).data;
+  if (claims && claims.workspaceId === workspaceId && hasRole(claims.role, minimumRole)) {
+    const workspaceContext = {...context, workspaceId};
+    const member = (await getCollection(workspaceContext, 'users').doc(uid).get()).data();
+    if (member && hasRole(member.role, minimumRole)) {
+      return {...workspaceContext, member};
+    }
+  }
+  throw new CommandError(
+    'permissionDenied',
+    `User ${uid} lacks role ${minimumRole} in workspace ${workspaceId}`,
+  );
+}
+
+/** Returns the context that the definition's access level grants to its handler. */
+export async function authorizeCommand(
+  context: PublicContext,
+  {access, paidFeature}: CommandDefinition,
+  idToken: DecodedIdToken | null,
+  workspaceId: string | null | undefined,
+): Promise<PublicContext | AccountContext | MemberContext> {
+  if (access === 'public') {
+    return context;
+  }
+  if (!idToken) {
+    throw new CommandError('unauthenticated', `Access level ${access} requires an ID token`);
+  }
+  if (access === 'signedIn') {
+    return {...context, idToken};
+  }
+  const memberContext = await authorizeMember({...context, idToken}, workspaceId, access);
+  if (paidFeature) {
+    await assertPaidFeature(memberContext, paidFeature);
+  }
+  return memberContext;
+}

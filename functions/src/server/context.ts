@@ -1,0 +1,32 @@
+import type {Auth} from 'firebase-admin/auth';
+import type {Firestore} from 'firebase-admin/firestore';
+
+import type {Clock} from './Clock';
+import type {TimerScheduler} from './TimerScheduler';
+import type {CallObserver} from '../calls/CallObserver';
+import type {Telephony} from '../telephony/Telephony';
+
+export interface Logger {
+  warn(message: string, details?: unknown): void;
+  error(message: string, details?: unknown): void;
+}
+
+/** Everything that an entry point passes in. */
+export interface ServerDependencies {
+  firestore: Firestore;
+  auth: Auth;
+  telephony: Telephony;
+  timerScheduler: TimerScheduler;
+  clock: Clock;
+  logger: Logger;
+}
+
+export interface ServerContext extends ServerDependencies {
+  callObservers: CallObserver[];
+  /** Identifies one server instance. Features key their in-memory state on it with a WeakMap. */
+  instanceKey: object;
+}
+
+export interface WorkspaceContext extends ServerContext {
+  workspaceId: string;
+}
