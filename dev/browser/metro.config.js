@@ -1,0 +1,45 @@
+const {readFileSync} = require('node:fs');
+const path = require('node:path');
+
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const ASSET_REGISTRY = 'react-native-web/dist/modules/AssetRegistry';
+
+/** Selects the renderer only. The entry point passes in every stand-in. */
+const RENDERER_MODULES = new Map([
+  ['react-native', 'react-native-web'],
+  ['@react-native/assets-registry/registry', ASSET_REGISTRY],
+]);
+
+function resolveRequest(context, moduleName, platform) {
+  return context.resolveRequest(
+    {...context, preferNativePlatform: false},
+    RENDERER_MODULES.get(moduleName) ?? moduleName,
+    platform,
+  );
+}
+
+function enhanceMiddleware(metroMiddleware) {
+  return (request, response, next) => {
+    if (request.url.split('?')[0] !== '/') {
+      return metroMiddleware(request, response, next);
+    }
+    response.setHeader('Content-Type', 'text/html; charset=utf-8');
+    return response.end(readFileSync(path.join(__dirname, 'index.html')));
+  };
+}
+
+module.exports = mergeConfig(getDefaultConfig(PROJECT_ROOT), {
+  projectRoot: PROJECT_ROOT,
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    blockList: /[/\\](\.build|\.screenshots|test-results)[/\\]/,
+    resolveRequest,
+  },
+  transformer: {assetRegistryPath: ASSET_REGISTRY},
+  serializer: {getModulesRunBeforeMainModule: () => [], getPolyfills: () => []},
+  server: {enhanceMiddleware},
+});
