@@ -1,0 +1,19 @@
+import {once} from 'node:events';
+import {createServer, type RequestListener} from 'node:http';
+
+import type {RunningService} from './startProcess';
+
+export async function startHttpServer(
+  requestListener: RequestListener,
+  port: number,
+  bindHost: string,
+): Promise<RunningService> {
+  const server = createServer(requestListener).listen(port, bindHost);
+  await once(server, 'listening');
+  return {
+    async stop() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
