@@ -1,0 +1,61 @@
+import type {AudioRoute} from '@core/audio';
+import type {
+  AppNotification,
+  IncomingCallAction,
+  IncomingCallNotification,
+  NotificationContent,
+} from '@core/notifications';
+import type {PermissionName, PermissionStatus} from '@core/permissions';
+import type {VoiceState} from '@core/voice';
+
+/** The state of the simulated device around the previewed app. */
+export interface PreviewState {
+  isAirplaneMode: boolean;
+  permissions: Record<PermissionName, PermissionStatus>;
+  /** Empty, and incomingCall null, without the notification permission. */
+  notifications: AppNotification[];
+  incomingCall: IncomingCallNotification | null;
+  foregroundService: NotificationContent | null;
+  activeTone: 'ringtone' | 'ringback' | null;
+  audioRoute: AudioRoute;
+  voiceState: VoiceState;
+  /** What the app handed to the operating system, oldest first. */
+  systemRequests: SystemRequest[];
+}
+
+export interface SystemRequest {
+  type: 'openSettings' | 'openUrl' | 'openPhoneDialer' | 'shareText';
+  value: string;
+}
+
+export type PreviewCommand =
+  | {type: 'publishState'}
+  | {type: 'restart'}
+  | {type: 'setAirplaneMode'; isEnabled: boolean}
+  | {type: 'setPermission'; name: PermissionName; status: PermissionStatus}
+  | {type: 'pressNotification'; id: string}
+  | {type: 'pressCallAction'; action: IncomingCallAction['type']};
+
+/** Posted by the embedding page to the preview's window. */
+export interface PreviewCommandMessage {
+  type: 'previewCommand';
+  command: PreviewCommand;
+}
+
+/** Posted by the preview to the embedding page on load and after each change. */
+export interface PreviewStateMessage {
+  type: 'previewState';
+  state: PreviewState;
+}
+
+export interface PreviewControl {
+  getState(): PreviewState;
+  runCommand(command: PreviewCommand): void;
+}
+
+declare global {
+  interface Window {
+    /** The same API without postMessage, for Playwright. */
+    previewControl: PreviewControl;
+  }
+}

@@ -1,0 +1,38 @@
+import {Emitter} from '@core/observable';
+import type {PermissionName, Permissions, PermissionStatus} from '@core/permissions';
+
+export class FakePermissions implements Permissions {
+  statuses: Record<PermissionName, PermissionStatus> = {
+    microphone: 'granted',
+    notifications: 'granted',
+  };
+  /** The status that a requestable permission takes when it is requested. */
+  promptResult: PermissionStatus = 'granted';
+  readonly openedSettings: PermissionName[] = [];
+
+  private readonly changes = new Emitter();
+
+  async getStatus(name: PermissionName) {
+    return this.statuses[name];
+  }
+
+  async requestPermission(name: PermissionName) {
+    if (this.statuses[name] === 'requestable') {
+      this.setStatus(name, this.promptResult);
+    }
+    return this.statuses[name];
+  }
+
+  async openSettings(name: PermissionName) {
+    this.openedSettings.push(name);
+  }
+
+  subscribeToChanges(listener: () => void) {
+    return this.changes.subscribe(listener);
+  }
+
+  setStatus(name: PermissionName, status: PermissionStatus): void {
+    this.statuses = {...this.statuses, [name]: status};
+    this.changes.emit();
+  }
+}

@@ -1,0 +1,10 @@
+import {View} from 'react-native';
+
+import type {NativeComponents} from '@shared/nativeComponents';
+
+/** Tests find these by testID and call their props with fireEvent(element, 'confirm', date). */
+export const fakeNativeComponents: NativeComponents = {
+  IconGlyph: ({name}) => <View testID={`icon-${name}`} />,
+  DateTimePicker: ({mode}) => <View testID={`${mode}-picker`} />,
+  WebView: ({url}) => <View testID="web-view" accessibilityValue={{text: url}} />,
+};

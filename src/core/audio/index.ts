@@ -1,0 +1,3 @@
+export * from './AudioPlayer';
+export * from './CallAudio';
+export * from './MicrophoneMeter';

@@ -1,0 +1,3 @@
+export * from './Emitter';
+export * from './ObservableValue';
+export * from './useObservable';

@@ -1,0 +1,6 @@
+/** The subset of AsyncStorage that Firebase's getReactNativePersistence accepts. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
