@@ -3,7 +3,7 @@ const nodeProject = {
   transform: {'\\.m?[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
   // These packages ship ES modules only.
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*/)?(jose|oauth4webapi|openid-client|request-filtering-agent)/)',
+    '/node_modules/(?!(.*/)?(d3-random|jose|oauth4webapi|openid-client|request-filtering-agent)/)',
   ],
   moduleNameMapper: {
     '^@domain$': '<rootDir>/domain/src',
