@@ -1,5 +1,24 @@
-export const callbackCommands = {};
+import {z} from 'zod';
 
-export type CallbackErrorCode = never;
+import {defineCommand} from '../api/defineCommand';
+import {outboundCallInputSchema} from '../calls/contract';
+import {idSchema} from '../common';
+import {telephonyResultSchemas} from '../telephony';
+import type {Callback, CallbackClaimBlock} from './callback';
 
-export interface CallbackCollections {}
+export const callbackCommands = {
+  /** Claims the callback and places its call in one commit. Otherwise it behaves as placeCall. */
+  claimCallback: defineCommand({
+    access: 'agent',
+    input: outboundCallInputSchema.extend({callbackId: idSchema}),
+    output: telephonyResultSchemas.createVoiceSession,
+  }),
+  /** Deletes a pending callback. Allowed for its owner and for supervisors. */
+  cancelCallback: defineCommand({access: 'agent', input: z.object({callbackId: idSchema})}),
+};
+
+export type CallbackErrorCode = CallbackClaimBlock;
+
+export interface CallbackCollections {
+  callbacks: Callback;
+}

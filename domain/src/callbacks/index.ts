@@ -1,1 +1,2 @@
+export * from './callback';
 export * from './contract';

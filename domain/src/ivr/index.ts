@@ -1,1 +1,4 @@
 export * from './contract';
+export * from './ivrDailyCount';
+export * from './ivrMenu';
+export * from './stepIvr';

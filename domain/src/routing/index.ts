@@ -1,1 +1,2 @@
+export * from './queueEntry';
 export * from './routeTarget';
