@@ -1,1 +1,3 @@
+export * from './BaseTelephony';
 export * from './Telephony';
+export * from './webhooks';

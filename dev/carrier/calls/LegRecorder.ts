@@ -1,0 +1,45 @@
+import type {TelephonyParams} from '@domain';
+
+import type {Leg} from './Leg';
+import type {LegRegistry} from './LegRegistry';
+import type {Recording, RecordingStore} from '../audio/RecordingStore';
+
+/** Starts, pauses and reports call recordings and voicemail. */
+export class LegRecorder {
+  constructor(
+    private readonly legs: LegRegistry,
+    private readonly store: RecordingStore,
+  ) {}
+
+  setRecording(leg: Leg, {commandId, state}: TelephonyParams<'setRecording'>): void {
+    const callRecording = leg.callRecording ?? {commandId, recording: this.store.startRecording()};
+    this.legs.updateLeg(leg, {callRecording: {...callRecording, isPaused: state === 'paused'}});
+  }
+
+  startVoicemail(leg: Leg, commandId: string): void {
+    const voicemail = leg.voicemail ?? {recording: this.store.startRecording(), lines: []};
+    this.legs.updateLeg(leg, {voicemail: {...voicemail, commandId}});
+  }
+
+  finishRecordings(leg: Leg): void {
+    if (leg.callRecording) {
+      this.reportRecording(leg, 'call', leg.callRecording, null);
+    }
+    if (leg.voicemail) {
+      this.reportRecording(leg, 'voicemail', leg.voicemail, leg.voicemail.lines.join(' ') || null);
+    }
+  }
+
+  private reportRecording(
+    leg: Leg,
+    kind: 'call' | 'voicemail',
+    {commandId, recording}: {commandId: string; recording: Recording},
+    transcriptText: string | null,
+  ): void {
+    const {recordingId, startedAt} = recording;
+    const details = {commandId, kind, recordingId, startedAt, transcriptText};
+    this.store.finishRecording(recording, result =>
+      this.legs.emitEvent(leg, {type: 'recording.ready', ...details, ...result}),
+    );
+  }
+}
