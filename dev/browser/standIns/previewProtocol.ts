@@ -8,10 +8,16 @@ import type {
 import type {PermissionName, PermissionStatus} from '@core/permissions';
 import type {VoiceState} from '@core/voice';
 
-/** The state of the simulated device around the previewed app. */
-export interface PreviewState {
+/** The localStorage key of the PreviewSettings JSON. A test may set any part of it before load. */
+export const PREVIEW_SETTINGS_KEY = 'preview.settings';
+
+export interface PreviewSettings {
   isAirplaneMode: boolean;
   permissions: Record<PermissionName, PermissionStatus>;
+}
+
+/** The state of the simulated device around the previewed app. */
+export interface PreviewState extends PreviewSettings {
   /** Empty, and incomingCall null, without the notification permission. */
   notifications: AppNotification[];
   incomingCall: IncomingCallNotification | null;

@@ -1,1 +1,2 @@
 export * from './Cache';
+export * from './eraseCache';

@@ -1,1 +1,3 @@
+export * from './AudioPeer';
 export * from './Voice';
+export * from './VoiceClient';

@@ -12,6 +12,8 @@ export class FakePermissions implements Permissions {
 
   private readonly changes = new Emitter();
 
+  constructor(private readonly onOpenSettings?: (name: PermissionName) => void) {}
+
   async getStatus(name: PermissionName) {
     return this.statuses[name];
   }
@@ -25,6 +27,7 @@ export class FakePermissions implements Permissions {
 
   async openSettings(name: PermissionName) {
     this.openedSettings.push(name);
+    this.onOpenSettings?.(name);
   }
 
   subscribeToChanges(listener: () => void) {

@@ -1,0 +1,48 @@
+import type {VoiceSession} from '@domain';
+
+import type {PeerConnection} from './AudioPeer';
+
+/** An unreachable ICE server delays completion, so the offer goes out with what has arrived. */
+export const ICE_GATHERING_TIMEOUT_MS = 1_000;
+
+/** Returns an SDP offer that includes its ICE candidates; the protocol has no trickle ICE. */
+export async function createOffer(connection: PeerConnection): Promise<string> {
+  await connection.setLocalDescription();
+  await waitForIceGathering(connection);
+  if (!connection.localDescription) {
+    throw new Error('localDescription is null after ICE gathering');
+  }
+  return connection.localDescription.sdp;
+}
+
+/** Returns the SDP answer. */
+export async function postOffer(
+  session: VoiceSession,
+  offer: string,
+  signal: AbortSignal,
+): Promise<string> {
+  const response = await fetch(session.url, {
+    method: 'POST',
+    headers: {Authorization: `Bearer ${session.token}`, 'Content-Type': 'application/sdp'},
+    body: offer,
+    signal,
+  });
+  if (!response.ok) {
+    throw new Error(`The SDP offer was rejected with HTTP status ${response.status}`);
+  }
+  return response.text();
+}
+
+function waitForIceGathering(connection: PeerConnection): Promise<void> {
+  return new Promise(resolve => {
+    const timeoutId = setTimeout(resolve, ICE_GATHERING_TIMEOUT_MS);
+    const resolveIfComplete = () => {
+      if (connection.iceGatheringState === 'complete') {
+        clearTimeout(timeoutId);
+        resolve();
+      }
+    };
+    connection.addEventListener('icegatheringstatechange', resolveIfComplete);
+    resolveIfComplete();
+  });
+}
