@@ -54,7 +54,9 @@ service cloud.firestore {
       allow read: if collectionName in ['calls', 'voicemails']
         && (isSupervisor() || isParticipant(resource.data));
 
-      allow read: if collectionName in ['dailyUsage'] && hasAnyRole(['admin']);
+      allow read: if collectionName in [
+        'dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'
+      ] && hasAnyRole(['admin']);
     }
 
     match /users/{userId} {
@@ -75,7 +77,8 @@ service cloud.firestore {
 
     match /wrapUps/{wrapUpId} {
       allow get: if isOwner(resource.data.agentId);
-      allow create: if isOwner(request.resource.data.agentId)
+      // An agent handles one call twice if it returns to them from the queue.
+      allow create, update: if isOwner(request.resource.data.agentId)
         && hasExactFields(['callId', 'agentId', 'disposition', 'note', 'callbackAt', 'savedAt'])
         && wrapUpId == request.resource.data.callId + '_' + request.auth.uid
         && isParticipant(getDocument('calls', request.resource.data.callId))

@@ -28,8 +28,8 @@ const MEMBER_COLLECTIONS = [
 ];
 const PARTICIPANT_COLLECTIONS = ['calls', 'voicemails'];
 const SUPERVISOR_COLLECTIONS: string[] = [];
-const ADMIN_COLLECTIONS = ['dailyUsage'];
-const PRIVATE_COLLECTIONS = ['heartbeats', 'wrapUps'];
+const ADMIN_COLLECTIONS = ['dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'];
+const PRIVATE_COLLECTIONS = ['commandOutboxes', 'heartbeats', 'wrapUps'];
 const PRIVATE_ROOT_COLLECTIONS = ['numberRoutes'];
 
 function buildCases(names: string[], readers: Caller[]) {

@@ -33,18 +33,16 @@ export const selectWorkspace: CommandHandler<'selectWorkspace'> = async (
   {workspaceId},
 ) => {
   const {uid} = context.idToken;
-  const [memberSnapshot, account] = await Promise.all([
-    getCollection({...context, workspaceId}, 'users')
-      .doc(uid)
-      .get(),
-    context.auth.getUser(uid),
-  ]);
+  const memberSnapshot = await getCollection({...context, workspaceId}, 'users')
+    .doc(uid)
+    .get();
   const member = memberSnapshot.data();
   if (!member) {
     throw new CommandError('permissionDenied', `User ${uid} is not in workspace ${workspaceId}`);
   }
 
   // The account's claims are shared by all devices and may be newer than this request's ID token.
+  const account = await context.auth.getUser(uid);
   const previousWorkspaceId = workspaceClaimsSchema.safeParse(account.customClaims).data
     ?.workspaceId;
   if (previousWorkspaceId && previousWorkspaceId !== workspaceId) {
