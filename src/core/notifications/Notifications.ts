@@ -42,14 +42,17 @@ export interface Notifications {
   cancelAllNotifications(): Promise<void>;
   subscribeToPresses(listener: Listener<NotificationPayload>): Unsubscribe;
 
-  /** Wakes the screen and offers Answer and Decline. CallAudio plays the ringtone. */
+  /**
+   * Wakes the screen and offers Answer and Decline. It is deferred while the app is in the
+   * foreground. CallAudio plays the ringtone.
+   */
   showIncomingCall(notification: IncomingCallNotification): Promise<void>;
   cancelIncomingCall(): Promise<void>;
   subscribeToCallActions(listener: Listener<IncomingCallAction>): Unsubscribe;
 
   /**
    * Keeps timers, listeners and the microphone running in the background on Android; no effect on
-   * iOS. The first call must happen in the foreground. Later calls update the text.
+   * iOS. The start is deferred while the app is in the background. Later calls update the text.
    */
   startForegroundService(content: NotificationContent): Promise<void>;
   /** Idempotent. */
