@@ -1,0 +1,6 @@
+export * from './clock';
+export * from './useDebouncedValue';
+export * from './useDisclosure';
+export * from './useEasedValue';
+export * from './useIsScreenFocused';
+export * from './useReduceMotion';

@@ -1,0 +1,3 @@
+import type {AccountErrorCode} from '@domain';
+
+export const accountErrors: Record<AccountErrorCode, string> = {};

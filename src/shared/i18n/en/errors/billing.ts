@@ -1,0 +1,4 @@
+import type {BillingErrorCode} from '@domain';
+
+export const billingErrors: Record<BillingErrorCode, string> = {
+  featureNotInPlan: 'Your plan doesn’t include this. An admin can change it in Settings.',};

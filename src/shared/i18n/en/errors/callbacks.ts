@@ -1,0 +1,3 @@
+import type {CallbackErrorCode} from '@domain';
+
+export const callbackErrors: Record<CallbackErrorCode, string> = {};

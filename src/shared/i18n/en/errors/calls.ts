@@ -1,0 +1,3 @@
+import type {CallErrorCode} from '@domain';
+
+export const callErrors: Record<CallErrorCode, string> = {};

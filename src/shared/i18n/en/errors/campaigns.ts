@@ -1,0 +1,3 @@
+import type {CampaignErrorCode} from '@domain';
+
+export const campaignErrors: Record<CampaignErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {ContactErrorCode} from '@domain';
+
+export const contactErrors: Record<ContactErrorCode, string> = {};

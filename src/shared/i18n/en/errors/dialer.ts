@@ -1,0 +1,3 @@
+import type {DialerErrorCode} from '@domain';
+
+export const dialerErrors: Record<DialerErrorCode, string> = {};

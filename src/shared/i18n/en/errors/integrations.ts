@@ -1,0 +1,3 @@
+import type {IntegrationErrorCode} from '@domain';
+
+export const integrationErrors: Record<IntegrationErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {IvrErrorCode} from '@domain';
+
+export const ivrErrors: Record<IvrErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {KpiErrorCode} from '@domain';
+
+export const kpiErrors: Record<KpiErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {MessageErrorCode} from '@domain';
+
+export const messageErrors: Record<MessageErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {MonitoringErrorCode} from '@domain';
+
+export const monitoringErrors: Record<MonitoringErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {NumberErrorCode} from '@domain';
+
+export const numberErrors: Record<NumberErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {PresenceErrorCode} from '@domain';
+
+export const presenceErrors: Record<PresenceErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type {QueueErrorCode} from '@domain';
+
+export const queueErrors: Record<QueueErrorCode, string> = {};

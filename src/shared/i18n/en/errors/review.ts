@@ -1,0 +1,3 @@
+import type {ReviewErrorCode} from '@domain';
+
+export const reviewErrors: Record<ReviewErrorCode, string> = {};

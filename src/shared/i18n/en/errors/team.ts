@@ -1,0 +1,3 @@
+import type {TeamErrorCode} from '@domain';
+
+export const teamErrors: Record<TeamErrorCode, string> = {};

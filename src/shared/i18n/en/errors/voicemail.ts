@@ -1,0 +1,3 @@
+import type {VoicemailErrorCode} from '@domain';
+
+export const voicemailErrors: Record<VoicemailErrorCode, string> = {};

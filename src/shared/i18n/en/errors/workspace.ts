@@ -1,0 +1,3 @@
+import type {WorkspaceErrorCode} from '@domain';
+
+export const workspaceErrors: Record<WorkspaceErrorCode, string> = {};

@@ -1,0 +1,25 @@
+export const formats = {
+  /** Luxon format tokens. */
+  patterns: {
+    time: 'HH:mm',
+    date: 'ccc d LLL',
+    dateWithYear: 'd LLL yyyy',
+    shortDate: 'd LLL',
+  },
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  dayAndTime: '{{day}}, {{time}}',
+  justNow: 'just now',
+  past: '{{duration}} ago',
+  future: 'in {{duration}}',
+  seconds: '{{count}} s',
+  minutes: '{{count}} min',
+  hours: '{{count}} h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  truncatedList: '{{items}} +{{count}}',
+  timezone: '{{city}} time',
+  /** Calling regions that the time zone database omits or names with a leading article. */
+  countries: {AC: 'Ascension Island', NL: 'Netherlands', TA: 'Tristan da Cunha', XK: 'Kosovo'},
+} as const;

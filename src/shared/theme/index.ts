@@ -1,0 +1,5 @@
+export * from './createStyles';
+export * from './ThemeProvider';
+export * from './themes';
+export * from './tokens';
+export * from './useNavigationTheme';
