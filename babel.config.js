@@ -18,5 +18,5 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [['module-resolver', {alias}]],
+  plugins: [['module-resolver', {alias, extensions: ['.ts', '.tsx', '.js', '.json']}]],
 };
