@@ -4,6 +4,8 @@ import {createSilence, mixSamples, toSampleCount} from './pcm';
 import type {SoundCache} from './SoundCache';
 import type {Clip} from './sounds';
 
+const CHUNK_MS = 1000;
+
 /** The interval during which a clip was audible. */
 interface ClipSpan {
   clip: Clip;
@@ -21,7 +23,8 @@ export interface TrackRenderer {
 export class AudioTrack {
   private readonly spans: ClipSpan[] = [];
   private readonly openSpans = new Map<Clip, ClipSpan>();
-  private readonly frames: {at: EpochMs; samples: Float32Array}[] = [];
+  /** Mixed microphone frames, by the start time of their chunk. */
+  private readonly chunks = new Map<EpochMs, Float32Array>();
 
   constructor(private readonly frameRetentionMs = Infinity) {}
 
@@ -40,10 +43,15 @@ export class AudioTrack {
     }
   }
 
+  /** at must be a multiple of FRAME_MS, so that the frame lies within one chunk. */
   addFrame(samples: Float32Array, at: EpochMs): void {
-    this.frames.push({at, samples});
-    while (this.frames[0]!.at < at - this.frameRetentionMs) {
-      this.frames.shift();
+    const chunkStartAt = at - (at % CHUNK_MS);
+    const chunk = this.chunks.get(chunkStartAt) ?? createSilence(CHUNK_MS);
+    this.chunks.set(chunkStartAt, chunk);
+    mixSamples(chunk, samples, toSampleCount(at - chunkStartAt));
+    const [oldestStartAt = at] = this.chunks.keys();
+    if (oldestStartAt + CHUNK_MS < at - this.frameRetentionMs) {
+      this.chunks.delete(oldestStartAt);
     }
   }
 
@@ -63,8 +71,8 @@ export class AudioTrack {
           );
           buffer.mixInto(region, fromAt - clip.startedAt);
         }
-        for (const {at, samples} of this.frames) {
-          mixSamples(output, samples, toSampleCount(at - startAt));
+        for (const [chunkStartAt, chunk] of this.chunks) {
+          mixSamples(output, chunk, toSampleCount(chunkStartAt - startAt));
         }
         return output;
       },

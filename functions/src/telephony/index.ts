@@ -1,3 +1,4 @@
 export * from './BaseTelephony';
+export * from './HttpTelephony';
 export * from './Telephony';
 export * from './webhooks';
