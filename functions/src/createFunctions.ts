@@ -1,3 +1,4 @@
+import {once} from 'es-toolkit';
 import {onDocumentUpdated, onDocumentWritten} from 'firebase-functions/firestore';
 import {HttpsError, onCall, onRequest, type FunctionsErrorCode} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
@@ -21,10 +22,11 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   notFound: 'not-found',
 };
 
-function createCommandFunction(server: Server, workload: Workload) {
+function createCommandFunction(getServer: () => Server, workload: Workload) {
   return onCall(WORKLOAD_OPTIONS[workload], async ({data, auth, rawRequest}) => {
     // Google's front end appends the peer address. Earlier X-Forwarded-For entries are client input.
     const clientIp = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim() ?? null;
+    const server = getServer();
     try {
       return await server.executeCommand(data, {idToken: auth?.token ?? null, clientIp, workload});
     } catch (error) {
@@ -45,15 +47,16 @@ function createCommandFunction(server: Server, workload: Workload) {
   });
 }
 
-function createTimerFunction(server: Server, workload: Workload) {
+function createTimerFunction(getServer: () => Server, workload: Workload) {
   return onTaskDispatched(
     {...WORKLOAD_OPTIONS[workload], retryConfig: {maxAttempts: 5, minBackoffSeconds: 1}},
-    ({data}) => server.runTimer(timerSchema.parse(data)),
+    ({data}) => getServer().runTimer(timerSchema.parse(data)),
   );
 }
 
-function createWebhookFunction(server: Server) {
+function createWebhookFunction(getServer: () => Server) {
   return onRequest(WORKLOAD_OPTIONS.live, async (request, response) => {
+    const server = getServer();
     try {
       await server.handleTelephonyEvents(server.context.telephony.parseWebhook(request));
       response.sendStatus(204);
@@ -65,31 +68,31 @@ function createWebhookFunction(server: Server) {
   });
 }
 
-export function createFunctions(dependencies: ServerDependencies) {
-  const server = createServer(dependencies);
+/** createDependencies runs on the first request, because secrets are unset during deployment. */
+export function createFunctions(createDependencies: () => ServerDependencies) {
+  const getServer = once(() => createServer(createDependencies()));
   const triggerOptions = {...WORKLOAD_OPTIONS.live, retry: true};
 
   return {
-    executeCommand: createCommandFunction(server, 'live'),
-    executeBulkCommand: createCommandFunction(server, 'bulk'),
-    runTimer: createTimerFunction(server, 'live'),
-    runBulkTimer: createTimerFunction(server, 'bulk'),
-    handleTelephonyWebhook: createWebhookFunction(server),
-    reconcileState: onSchedule(
-      {...WORKLOAD_OPTIONS.bulk, schedule: 'every 1 minutes'},
-      server.reconcileState,
+    executeCommand: createCommandFunction(getServer, 'live'),
+    executeBulkCommand: createCommandFunction(getServer, 'bulk'),
+    runTimer: createTimerFunction(getServer, 'live'),
+    runBulkTimer: createTimerFunction(getServer, 'bulk'),
+    handleTelephonyWebhook: createWebhookFunction(getServer),
+    reconcileState: onSchedule({...WORKLOAD_OPTIONS.bulk, schedule: 'every 1 minutes'}, () =>
+      getServer().reconcileState(),
     ),
     applyRequestedStatus: onDocumentUpdated(
       {...triggerOptions, document: 'workspaces/{workspaceId}/users/{userId}'},
       async ({data, params}) => {
         if (data?.before.get('requestedStatus') !== data?.after.get('requestedStatus')) {
-          await server.runTrigger('requestedStatusChanged', params.workspaceId, params.userId);
+          await getServer().runTrigger('requestedStatusChanged', params.workspaceId, params.userId);
         }
       },
     ),
     applyWrapUp: onDocumentWritten(
       {...triggerOptions, document: 'workspaces/{workspaceId}/wrapUps/{wrapUpId}'},
-      ({params}) => server.runTrigger('wrapUpWritten', params.workspaceId, params.wrapUpId),
+      ({params}) => getServer().runTrigger('wrapUpWritten', params.workspaceId, params.wrapUpId),
     ),
   };
 }

@@ -1,0 +1,55 @@
+import {initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {getFunctions} from 'firebase-admin/functions';
+import {logger, setGlobalOptions} from 'firebase-functions';
+import {defineSecret, defineString} from 'firebase-functions/params';
+
+import {createFunctions} from './createFunctions';
+import {systemClock, type ServerDependencies} from './server';
+import {CloudTasksTimerScheduler} from './server/CloudTasksTimerScheduler';
+import {HttpTelephony} from './telephony';
+
+const telephonyUrl = defineString('TELEPHONY_URL', {
+  description: 'HTTPS address of the carrier gateway',
+  input: {
+    text: {
+      validationRegex: '^https://',
+      validationErrorMessage: 'TELEPHONY_URL must start with https://',
+    },
+  },
+});
+const telephonyApiKey = defineSecret('TELEPHONY_API_KEY');
+const telephonyWebhookSecret = defineSecret('TELEPHONY_WEBHOOK_SECRET');
+
+setGlobalOptions({secrets: [telephonyApiKey, telephonyWebhookSecret]});
+initializeApp();
+
+function createProductionDependencies(): ServerDependencies {
+  return {
+    firestore: getFirestore(),
+    auth: getAuth(),
+    clock: systemClock,
+    logger,
+    telephony: new HttpTelephony({
+      url: telephonyUrl.value(),
+      apiKey: telephonyApiKey.value(),
+      webhookSecret: telephonyWebhookSecret.value(),
+    }),
+    timerScheduler: new CloudTasksTimerScheduler(
+      name => getFunctions().taskQueue(name),
+      systemClock,
+    ),
+  };
+}
+
+export const {
+  applyRequestedStatus,
+  applyWrapUp,
+  executeBulkCommand,
+  executeCommand,
+  handleTelephonyWebhook,
+  reconcileState,
+  runBulkTimer,
+  runTimer,
+} = createFunctions(createProductionDependencies);
