@@ -1,0 +1,29 @@
+import type {Call, Contact, EpochMs, PhoneNumber, Queue, User} from '@domain';
+import type {WorkspaceContext} from '@functions/server';
+
+import type {Random} from './Random';
+import type {WorkspaceFixture} from '../builders/WorkspaceFixture';
+import type {CarrierControlClient} from '../carrier/CarrierControlClient';
+import type {CarrierControl} from '../carrier/control/CarrierControl';
+
+/** The carrier's HTTP client, or its in-process control in tests. Await every result. */
+export type SeedCarrier = CarrierControlClient | CarrierControl;
+
+/** Northwind's server context, plus the documents that earlier steps have written. */
+export interface SeedContext extends WorkspaceContext {
+  carrier: SeedCarrier;
+  fixture: WorkspaceFixture;
+  random: Random;
+  /** The time at which seeding started. */
+  now: EpochMs;
+  /** The creation time of the workspace and its configuration. It precedes all history. */
+  createdAt: EpochMs;
+  users: User[];
+  queues: Queue[];
+  numbers: PhoneNumber[];
+  contacts: Contact[];
+  /** Finished calls, oldest first. */
+  calls: Call[];
+}
+
+export type SeedStep = (context: SeedContext) => Promise<void>;

@@ -1,0 +1,52 @@
+import {DAY_MS} from '@domain';
+import {createServer} from '@functions/createServer';
+import type {ServerDependencies} from '@functions/server';
+
+import {Random} from './Random';
+import type {SeedCarrier, SeedContext, SeedStep} from './SeedContext';
+import {resetEmptyWorkspace} from './steps/resetEmptyWorkspace';
+import {seedAccounts} from './steps/seedAccounts';
+import {seedContacts} from './steps/seedContacts';
+import {seedInboundRouting} from './steps/seedInboundRouting';
+import {seedWorkspace} from './steps/seedWorkspace';
+import {NORTHWIND_WORKSPACE_ID} from './testLogins';
+import {WorkspaceFixture} from '../builders/WorkspaceFixture';
+
+const RANDOM_SEED = 20_270_112;
+const WORKSPACE_AGE_MS = 90 * DAY_MS;
+
+/** Each step may use what the steps before it have added to the context. */
+const SEED_STEPS: SeedStep[] = [
+  seedWorkspace,
+  seedAccounts,
+  seedInboundRouting,
+  seedContacts,
+  resetEmptyWorkspace,
+];
+
+export interface SeedOptions {
+  dependencies: ServerDependencies;
+  carrier: SeedCarrier;
+}
+
+/** Fills empty emulators with Northwind, the empty workspace and the test logins. */
+export async function seedDevData({dependencies, carrier}: SeedOptions): Promise<void> {
+  const now = dependencies.clock.now();
+  const context: SeedContext = {
+    ...createServer(dependencies).context,
+    workspaceId: NORTHWIND_WORKSPACE_ID,
+    carrier,
+    fixture: new WorkspaceFixture(dependencies.firestore, NORTHWIND_WORKSPACE_ID),
+    random: new Random(RANDOM_SEED),
+    now,
+    createdAt: now - WORKSPACE_AGE_MS,
+    users: [],
+    queues: [],
+    numbers: [],
+    contacts: [],
+    calls: [],
+  };
+  for (const runStep of SEED_STEPS) {
+    await runStep(context);
+  }
+}
