@@ -1,0 +1,44 @@
+import {TEST_LOGINS} from '@dev/seed/testLogins';
+
+import {DeviceControls} from './DeviceControls';
+import {StatusBar} from './StatusBar';
+import {usePreview} from './usePreview';
+
+const FRAME_PERMISSIONS = [
+  'autoplay',
+  'clipboard-read',
+  'clipboard-write',
+  'microphone',
+  'publickey-credentials-create',
+  'publickey-credentials-get',
+].join('; ');
+
+export function Phone({name, previewUrl}: {name: string; previewUrl: string}) {
+  const {frameRef, state, sendCommand, signIn} = usePreview(previewUrl);
+  return (
+    <section className="phone stack compact" aria-label={name}>
+      <div className="phone-toolbar row">
+        <select
+          className="grow"
+          aria-label="Sign in as"
+          value=""
+          disabled={state?.isAirplaneMode}
+          onChange={event => signIn(event.target.value)}>
+          <option value="" hidden>
+            {name}: sign in as…
+          </option>
+          {TEST_LOGINS.map(login => (
+            <option key={login.id} value={login.email}>
+              {login.name} · {login.description}
+            </option>
+          ))}
+        </select>
+        {state && <DeviceControls state={state} sendCommand={sendCommand} />}
+      </div>
+      <div className="phone-frame">
+        {state && <StatusBar state={state} sendCommand={sendCommand} />}
+        <iframe ref={frameRef} title={name} src={previewUrl} allow={FRAME_PERMISSIONS} />
+      </div>
+    </section>
+  );
+}
