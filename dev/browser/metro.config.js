@@ -30,10 +30,13 @@ function enhanceMiddleware(metroMiddleware) {
   };
 }
 
-module.exports = mergeConfig(getDefaultConfig(PROJECT_ROOT), {
+const defaultConfig = getDefaultConfig(PROJECT_ROOT);
+
+module.exports = mergeConfig(defaultConfig, {
   projectRoot: PROJECT_ROOT,
   resolver: {
     platforms: ['web'],
+    assetExts: [...defaultConfig.resolver.assetExts, 'wasm'],
     resolverMainFields: ['browser', 'module', 'main'],
     unstable_conditionNames: ['browser'],
     blockList: /[/\\](\.build|\.screenshots|test-results)[/\\]/,

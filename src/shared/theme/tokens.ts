@@ -8,6 +8,8 @@ export const radii = {input: 12, card: 16, bubble: 18, dialog: 20, sheet: 24, fu
 export const MIN_TOUCH_SIZE = 44;
 export const TRANSITION_DURATION_MS = 300;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Font scale limit for text in a container that cannot grow, such as the header. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 

@@ -6,9 +6,6 @@ import {i18n, LOCALE} from '../i18n';
 import {formatDurationUnits} from './durations';
 import {NO_DATA} from './numbers';
 
-/** Pass as a timezone to format in the device's own zone. */
-export const DEVICE_TIMEZONE = 'system';
-
 const RELATIVE_DAYS = [
   {days: 0, key: 'formats.today'},
   {days: -1, key: 'formats.yesterday'},

@@ -17,6 +17,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
+  minimize: 'Minimize',
   more: 'More',
   none: 'None',
   remove: 'Remove',
@@ -27,6 +28,7 @@ export const common = {
   seeAll: 'See all',
   send: 'Send',
   share: 'Share',
+  unreadTab: '{{label}}, {{count}} unread',
   withheldNumber: 'Withheld number',
   roles: {agent: 'Agent', supervisor: 'Supervisor', admin: 'Admin'},
   inputs: {
@@ -37,6 +39,7 @@ export const common = {
     decrease: 'Decrease {{label}}',
     addItem: 'Add {{label}}',
     removeItem: 'Remove {{label}}',
+    selectedCount: '{{count, number}} selected',
     startDate: 'From',
     endDate: 'To',
   },
@@ -49,7 +52,6 @@ export const common = {
   states: {
     errorTitle: 'This didn’t load',
     offlineTitle: 'You’re offline',
-    offlineMessage: 'This will be here once you’re connected again.',
     refusedTitle: 'You don’t have access',
     notFoundTitle: 'No longer here',
     noResultsTitle: 'No matches',

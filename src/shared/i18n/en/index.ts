@@ -30,6 +30,7 @@ import {presence} from './presence';
 import {queueBoard} from './queueBoard';
 import {queues} from './queues';
 import {settings} from './settings';
+import {shell} from './shell';
 import {team} from './team';
 import {transfer} from './transfer';
 import {validation} from './validation';
@@ -69,6 +70,7 @@ export const en = {
   queueBoard,
   queues,
   settings,
+  shell,
   team,
   transfer,
   validation,

@@ -6,4 +6,5 @@ export const apiErrors: Record<ApiErrorCode, string> = {
   invalidInput: 'Some of those details aren’t valid. Check them and try again.',
   notFound: 'We couldn’t find that. It may have been deleted.',
   conflict: 'Someone else just changed this. Check it and try again.',
-  carrierUnavailable: 'The phone network isn’t responding. Try again in a moment.',};
+  carrierUnavailable: 'The phone network isn’t responding. Try again in a moment.',
+};

@@ -1,4 +1,5 @@
 import type {BillingErrorCode} from '@domain';
 
 export const billingErrors: Record<BillingErrorCode, string> = {
-  featureNotInPlan: 'Your plan doesn’t include this. An admin can change it in Settings.',};
+  featureNotInPlan: 'Your plan doesn’t include this. An admin can change it in Settings.',
+};

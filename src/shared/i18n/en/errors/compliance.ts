@@ -7,4 +7,5 @@ export const complianceErrors: Record<ComplianceErrorCode, string> = {
   countryBlocked: 'Your admin has blocked calls and texts to this country.',
   doNotCall: 'This number is on your do-not-call list.',
   dailyCallLimitReached: 'You’ve reached your plan’s limit of {{limit, number}} calls a day.',
-  dailyMessageLimitReached: 'You’ve reached your plan’s limit of {{limit, number}} texts a day.',};
+  dailyMessageLimitReached: 'You’ve reached your plan’s limit of {{limit, number}} texts a day.',
+};

@@ -1,0 +1,11 @@
+import type {NativeComponents} from '@shared/nativeComponents';
+
+import {BrowserDateTimePicker} from './BrowserDateTimePicker';
+import {BrowserIconGlyph} from './BrowserIconGlyph';
+import {BrowserWebView} from './BrowserWebView';
+
+export const browserComponents: NativeComponents = {
+  IconGlyph: BrowserIconGlyph,
+  DateTimePicker: BrowserDateTimePicker,
+  WebView: BrowserWebView,
+};

@@ -1,0 +1,26 @@
+import type {ReactNode} from 'react';
+
+import {Column} from '../primitives/Flex';
+import {Text} from '../primitives/Text';
+
+interface HeadlineProps {
+  title: string;
+  subtitle?: ReactNode;
+  align?: 'left' | 'center';
+}
+
+/** The large text that opens a screen, such as the greeting. */
+export function Headline({title, subtitle, align}: HeadlineProps) {
+  return (
+    <Column gap="xs">
+      <Text role="heading" variant="display" align={align}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text color="textSecondary" align={align}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

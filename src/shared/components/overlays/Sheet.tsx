@@ -1,0 +1,150 @@
+import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import ActionSheet, {ScrollView, type ActionSheetRef} from 'react-native-actions-sheet';
+
+import {useIsScreenFocused} from '@shared/hooks';
+import {createStyles, radii, spacing, useTheme} from '@shared/theme';
+
+import {OverlayHost} from './OverlayHost';
+import {useConfirmDiscard} from './useDiscardGuard';
+import {IconButton} from '../buttons/IconButton';
+import {ContentLayoutContext} from '../layout/contentLayout';
+import {Column, Row} from '../primitives/Flex';
+import {Caption, Text} from '../primitives/Text';
+
+interface SheetContentProps {
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** "scroll" pads the children, "rows" scrolls them edge to edge and "fixed" does not scroll. */
+  layout?: 'scroll' | 'rows' | 'fixed';
+  footer?: ReactNode;
+  /** Called for the close button, a swipe, the backdrop and Android back. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export interface SheetProps extends SheetContentProps {
+  isOpen: boolean;
+  /** Called once the sheet has left the screen. iOS can present another modal only after that. */
+  onClosed?: () => void;
+  /** Asks for confirmation before onClose. */
+  hasUnsavedChanges?: boolean;
+}
+
+function SheetContent({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  layout = 'scroll',
+  footer,
+  onClose,
+  children,
+}: SheetContentProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <ContentLayoutContext value={null}>
+      <Row style={styles.header}>
+        {leading}
+        <Column flex={1} gap="none">
+          <Text role="heading" variant="header" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? <Caption>{subtitle}</Caption> : null}
+        </Column>
+        {trailing}
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          color="textSecondary"
+          size={32}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      </Row>
+      {layout === 'fixed' ? (
+        children
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </ContentLayoutContext>
+  );
+}
+
+/** A controlled bottom sheet. It hides while another screen, such as a call, covers its own. */
+export function Sheet({isOpen, onClose, onClosed, hasUnsavedChanges, ...contentProps}: SheetProps) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const confirmDiscard = useConfirmDiscard();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const isVisible = useIsScreenFocused() && isOpen;
+  // True from show() until the closing animation ends.
+  const [isPresented, setIsPresented] = useState(false);
+
+  // A closing sheet keeps its last content, although the caller may have cleared its data.
+  const visibleContentProps = useRef(contentProps);
+  if (isVisible) {
+    visibleContentProps.current = contentProps;
+  }
+
+  useEffect(() => {
+    if (isVisible && !isPresented) {
+      Keyboard.dismiss();
+      sheetRef.current?.show();
+      setIsPresented(true);
+    } else if (!isVisible && isPresented) {
+      sheetRef.current?.hide();
+    }
+  }, [isVisible, isPresented]);
+
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      disableElevation
+      overlayColor={colors.backdrop}
+      defaultOverlayOpacity={1}
+      backdropProps={{accessible: false}}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      ExtraOverlayComponent={<OverlayHost isSuspended={!isVisible} />}
+      onRequestClose={() => {
+        void requestClose();
+        // Only isOpen closes the sheet.
+        return false;
+      }}
+      onClose={() => {
+        setIsPresented(false);
+        onClosed?.();
+      }}>
+      <SheetContent {...visibleContentProps.current} onClose={requestClose} />
+    </ActionSheet>
+  );
+}
+
+const useStyles = createStyles(({colors, tints}) => ({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.elevated,
+  },
+  indicator: {width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.disabled},
+  header: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md},
+  closeButton: {backgroundColor: tints.neutral},
+  scroll: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
+  rows: {paddingBottom: spacing.md},
+  footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm},
+}));

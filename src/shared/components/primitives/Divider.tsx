@@ -1,0 +1,12 @@
+import {View} from 'react-native';
+
+import {createStyles} from '@shared/theme';
+
+export function Divider() {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+const useStyles = createStyles(({colors}) => ({
+  divider: {height: 1, backgroundColor: colors.border},
+}));

@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+
+import {useTheme, type ColorName} from '@shared/theme';
+
+interface SpinnerProps {
+  color?: ColorName;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({color = 'primary', size = 'small'}: SpinnerProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} size={size} />;
+}
