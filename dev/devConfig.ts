@@ -20,7 +20,6 @@ const PORT_OFFSETS = {
   console: 0,
   preview: 1,
   secondPreview: 2,
-  previewMetro: 3,
   auth: 10,
   firestore: 11,
   functions: 12,
@@ -31,10 +30,11 @@ const PORT_OFFSETS = {
   tasks: 17,
   carrier: 20,
   timers: 21,
-  mailInbox: 22,
-  smtp: 23,
-  openIdProvider: 24,
-  crm: 25,
+  seed: 22,
+  mailInbox: 30,
+  smtp: 31,
+  openIdProvider: 32,
+  crm: 33,
 };
 
 export type PortName = keyof typeof PORT_OFFSETS;

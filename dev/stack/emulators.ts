@@ -5,6 +5,8 @@ import productionConfig from '../../firebase.json';
 import {DEV_PROJECT_ID, LOOPBACK_HOST, type DevConfig} from '../devConfig';
 import {buildStackEnvironment} from './environment';
 import {getStackDirectory, PROJECT_ROOT} from './paths';
+import {reservePortBlock} from './ports';
+import {assertEmulatorPrerequisites} from './prerequisites';
 import {startProcess, type RunningService} from './startProcess';
 
 /** The Functions emulator starts one process per concurrent request, up to this many requests. */
@@ -68,4 +70,19 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningS
     readyPattern: /All emulators ready/,
     onOutputLine,
   });
+}
+
+/**
+ * Starts Auth and Firestore on free ports and names them in process.env, unless it already names
+ * both. They run until exitProcess.
+ */
+export async function ensureEmulators(): Promise<void> {
+  if (process.env.FIRESTORE_EMULATOR_HOST && process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+    process.env.METADATA_SERVER_DETECTION = 'none';
+    return;
+  }
+  assertEmulatorPrerequisites();
+  const config = await reservePortBlock();
+  await startEmulators({config});
+  Object.assign(process.env, buildStackEnvironment(config));
 }
