@@ -25,6 +25,7 @@ export function installAirplaneMode(isOnline: Observable<boolean>): void {
 
   interceptFetch(() => abortController.signal);
   interceptXmlHttpRequest(() => abortController.signal);
+  interceptImages(isOnline);
   const sendBeacon = navigator.sendBeacon.bind(navigator);
   // Returning false would make Firestore fall back to an image request.
   navigator.sendBeacon = (url, data) => !isOnline.getValue() || sendBeacon(url, data);
@@ -56,6 +57,17 @@ function interceptXmlHttpRequest(getOfflineSignal: () => AbortSignal): void {
   };
 }
 
+/** After a stream error, Firestore tests the network by loading an image from a public host. */
+function interceptImages(isOnline: Observable<boolean>): void {
+  Object.defineProperty(HTMLImageElement.prototype, 'src', {
+    set(this: HTMLImageElement, url: string) {
+      const isBlocked = !isOnline.getValue() && isCrossOrigin(url);
+      this.setAttribute('src', isBlocked ? UNREACHABLE_URL : url);
+    },
+  });
+}
+
 function isCrossOrigin(url: string | URL): boolean {
-  return new URL(url, window.location.href).origin !== window.location.origin;
+  const {origin, protocol} = new URL(url, window.location.href);
+  return protocol !== 'data:' && origin !== window.location.origin;
 }

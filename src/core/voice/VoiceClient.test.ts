@@ -9,7 +9,7 @@ const SESSION: VoiceSession = {
   url: 'https://carrier.example/voice',
   token: 'leg-token',
   expiresAt: 0,
-  iceServers: [],
+  iceServers: [{urls: 'turn:carrier.example'}],
 };
 
 class FakePeerConnection extends EventTarget {
@@ -96,6 +96,16 @@ describe('connect', () => {
     await startConnecting(client);
     expect(fetchMock).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(ICE_GATHERING_TIMEOUT_MS);
+
+    expect(fetchMock).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not wait for ICE gathering without ICE servers', async () => {
+    const {client, peer} = createClient();
+    peer.connection.iceGatheringState = 'gathering';
+
+    void client.connect({...SESSION, iceServers: []});
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(fetchMock).toHaveBeenCalledTimes(1);
   });

@@ -69,7 +69,7 @@ export class VoiceConnection {
     connection.addEventListener('connectionstatechange', () =>
       this.handleConnectionState(connection.connectionState),
     );
-    const offer = await createOffer(connection);
+    const offer = await createOffer(connection, session);
     const answer = await postOffer(session, offer, this.abortController.signal);
     await connection.setRemoteDescription({type: 'answer', sdp: answer});
   }

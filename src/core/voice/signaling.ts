@@ -5,12 +5,20 @@ import type {PeerConnection} from './AudioPeer';
 /** An unreachable ICE server delays completion, so the offer goes out with what has arrived. */
 export const ICE_GATHERING_TIMEOUT_MS = 1_000;
 
-/** Returns an SDP offer that includes its ICE candidates; the protocol has no trickle ICE. */
-export async function createOffer(connection: PeerConnection): Promise<string> {
+/**
+ * Returns the SDP offer. The protocol has no trickle ICE, so candidates from session.iceServers
+ * must be in it. Without ICE servers, the carrier learns the address from the connectivity checks.
+ */
+export async function createOffer(
+  connection: PeerConnection,
+  session: VoiceSession,
+): Promise<string> {
   await connection.setLocalDescription();
-  await waitForIceGathering(connection);
+  if (session.iceServers.length > 0) {
+    await waitForIceGathering(connection);
+  }
   if (!connection.localDescription) {
-    throw new Error('localDescription is null after ICE gathering');
+    throw new Error('localDescription is null after setLocalDescription');
   }
   return connection.localDescription.sdp;
 }
