@@ -47,8 +47,8 @@ service cloud.firestore {
 
     match /{collectionName}/{documentId} {
       allow read: if collectionName in [
-        'callbacks', 'contacts', 'numbers', 'phoneConsents', 'plan', 'queueEntries', 'queues',
-        'settings', 'users'
+        'callbacks', 'contacts', 'crmLookups', 'integrations', 'numbers', 'phoneConsents', 'plan',
+        'queueEntries', 'queues', 'settings', 'users'
       ] && isMember();
 
       allow read: if collectionName in ['calls', 'voicemails']

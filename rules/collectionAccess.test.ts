@@ -18,6 +18,8 @@ const {writeDocuments, listAllowedCallers} = setUpRulesEnvironment('demo-rules-a
 const MEMBER_COLLECTIONS = [
   'callbacks',
   'contacts',
+  'crmLookups',
+  'integrations',
   'numbers',
   'phoneConsents',
   'plan',
@@ -29,7 +31,14 @@ const MEMBER_COLLECTIONS = [
 const PARTICIPANT_COLLECTIONS = ['calls', 'voicemails'];
 const SUPERVISOR_COLLECTIONS: string[] = [];
 const ADMIN_COLLECTIONS = ['dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'];
-const PRIVATE_COLLECTIONS = ['commandOutboxes', 'heartbeats', 'wrapUps'];
+const PRIVATE_COLLECTIONS = [
+  'commandOutboxes',
+  'crmCallLogs',
+  'heartbeats',
+  'integrationAuthorizations',
+  'integrationCredentials',
+  'wrapUps',
+];
 const PRIVATE_ROOT_COLLECTIONS = ['numberRoutes'];
 
 function buildCases(names: string[], readers: Caller[]) {
