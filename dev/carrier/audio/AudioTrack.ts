@@ -1,5 +1,6 @@
 import type {EpochMs} from '@domain';
 
+import {measurePeak} from './analysis';
 import {createSilence, mixSamples, toSampleCount} from './pcm';
 import type {SoundCache} from './SoundCache';
 import type {Clip} from './sounds';
@@ -17,6 +18,7 @@ export interface TrackRenderer {
   /** Speech that is silent in renderSamples until its promise settles. */
   pendingSyntheses: Promise<void>[];
   renderSamples(startAt: EpochMs, endAt: EpochMs): Float32Array;
+  renderPeak(startAt: EpochMs, endAt: EpochMs): number;
 }
 
 /** A timeline of clips and microphone frames. Clips cost nothing until they are rendered. */
@@ -58,23 +60,35 @@ export class AudioTrack {
   /** Starts the synthesis of every sound on the track. */
   createRenderer(sounds: SoundCache): TrackRenderer {
     const spans = this.spans.map(span => ({...span, buffer: sounds.getBuffer(span.clip.sound)}));
+    const {chunks} = this;
+
+    function listAudibleSpans(startAt: EpochMs, endAt: EpochMs) {
+      return spans.flatMap(({clip, buffer, startedAt, endedAt}) => {
+        const fromAt = Math.max(startAt, startedAt, clip.startedAt);
+        const toAt = Math.min(endAt, endedAt);
+        const offsetMs = fromAt - clip.startedAt;
+        return fromAt < toAt && buffer.hasSamplesFrom(offsetMs)
+          ? {buffer, fromAt, toAt, offsetMs}
+          : [];
+      });
+    }
+
+    function renderSamples(startAt: EpochMs, endAt: EpochMs): Float32Array {
+      const output = createSilence(endAt - startAt);
+      const toIndex = (at: EpochMs) => toSampleCount(at - startAt);
+      for (const {buffer, fromAt, toAt, offsetMs} of listAudibleSpans(startAt, endAt)) {
+        buffer.mixInto(output.subarray(toIndex(fromAt), toIndex(toAt)), offsetMs);
+      }
+      chunks.forEach((chunk, chunkStartAt) => mixSamples(output, chunk, toIndex(chunkStartAt)));
+      return output;
+    }
+
     return {
       pendingSyntheses: spans.flatMap(({buffer}) => buffer.pendingSynthesis ?? []),
-      renderSamples: (startAt, endAt) => {
-        const output = createSilence(endAt - startAt);
-        for (const {clip, buffer, startedAt, endedAt} of spans) {
-          const fromAt = Math.max(startAt, startedAt);
-          const toAt = Math.max(fromAt, Math.min(endAt, endedAt));
-          const region = output.subarray(
-            toSampleCount(fromAt - startAt),
-            toSampleCount(toAt - startAt),
-          );
-          buffer.mixInto(region, fromAt - clip.startedAt);
-        }
-        for (const [chunkStartAt, chunk] of this.chunks) {
-          mixSamples(output, chunk, toSampleCount(chunkStartAt - startAt));
-        }
-        return output;
+      renderSamples,
+      renderPeak(startAt, endAt) {
+        const isSilent = chunks.size === 0 && listAudibleSpans(startAt, endAt).length === 0;
+        return isSilent ? 0 : measurePeak(renderSamples(startAt, endAt));
       },
     };
   }

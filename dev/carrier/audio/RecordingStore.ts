@@ -5,7 +5,6 @@ import {range, round} from 'es-toolkit';
 import type {EpochMs, TelephonyResult} from '@domain';
 import {TelephonyError} from '@functions/telephony';
 
-import {measurePeak} from './analysis';
 import {AudioTrack} from './AudioTrack';
 import type {SoundCache} from './SoundCache';
 import {getSpeechAmplitude, getSpeechDurationMs, type Clip} from './sounds';
@@ -57,11 +56,11 @@ export class RecordingStore {
     recording.endedAt = Math.max(startedAt, this.network.scheduler.getTime());
     const durationMs = recording.endedAt - startedAt;
     const sliceMs = durationMs / WAVEFORM_SLICE_COUNT;
-    const {pendingSyntheses, renderSamples} = track.createRenderer(this.sounds);
+    const {pendingSyntheses, renderPeak} = track.createRenderer(this.sounds);
     const reportWaveform = () => {
       const waveform = range(WAVEFORM_SLICE_COUNT)
         .map(sliceIndex => startedAt + sliceIndex * sliceMs)
-        .map(sliceStartAt => measurePeak(renderSamples(sliceStartAt, sliceStartAt + sliceMs)));
+        .map(sliceStartAt => renderPeak(sliceStartAt, sliceStartAt + sliceMs));
       onReady({durationMs, waveform});
     };
     if (pendingSyntheses.length === 0) {

@@ -27,6 +27,10 @@ export class SoundBuffer {
       });
   }
 
+  hasSamplesFrom(offsetMs: number): boolean {
+    return isLooping(this.sound) || toSampleCount(offsetMs) < (this.samples?.length ?? 0);
+  }
+
   /** Adds the sound, from offsetMs onwards, to output. */
   mixInto(output: Float32Array, offsetMs: number): void {
     const {samples} = this;

@@ -8,7 +8,7 @@ import {getSpeechDurationMs} from './sounds';
 import {decodeWav} from './wav';
 
 const ESPEAK_VOICES = {system: 'en-gb+f3', agent: 'en-us+f2', customer: 'en-gb+m3'};
-const WORDS_PER_MINUTE = 185;
+const WORDS_PER_MINUTE = 195;
 const MAX_PROCESS_COUNT = 2;
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 
@@ -28,7 +28,15 @@ export async function createEspeakSynthesizer(): Promise<SpeechSynthesizer | nul
   return async ({text, voice}) => {
     await semaphore.acquire();
     try {
-      const options = ['--stdout', '-v', ESPEAK_VOICES[voice], '-s', String(WORDS_PER_MINUTE)];
+      // -z omits the pause after the last sentence.
+      const options = [
+        '--stdout',
+        '-z',
+        '-v',
+        ESPEAK_VOICES[voice],
+        '-s',
+        String(WORDS_PER_MINUTE),
+      ];
       return decodeWav(await runEspeak([...options, '--', text]), getSpeechDurationMs(text));
     } finally {
       semaphore.release();

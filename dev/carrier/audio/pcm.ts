@@ -1,5 +1,3 @@
-import {clamp} from 'es-toolkit';
-
 /** All audio is mono, 8 kHz, as Float32Array samples from -1 to 1. */
 export const SAMPLE_RATE_HZ = 8000;
 export const FRAME_MS = 20;
@@ -23,7 +21,11 @@ export function mixSamples(output: Float32Array, source: Float32Array, outputInd
 }
 
 export function toInt16Samples(samples: Float32Array): Int16Array {
-  return new Int16Array(samples.map(sample => Math.round(clamp(sample, -1, 1) * INT16_MAX)));
+  const output = new Int16Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    output[index] = Math.round(Math.max(-1, Math.min(1, samples[index]!)) * INT16_MAX);
+  }
+  return output;
 }
 
 export function fromInt16Samples(samples: ArrayLike<number>): Float32Array {

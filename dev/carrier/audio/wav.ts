@@ -5,7 +5,9 @@ import {fromInt16Samples, SAMPLE_RATE_HZ, toInt16Samples} from './pcm';
 /** Encodes samples as a 16-bit mono WAV file. */
 export function encodeWav(samples: Float32Array): Buffer {
   const wav = new WaveFile();
-  wav.fromScratch(1, SAMPLE_RATE_HZ, '16', toInt16Samples(samples));
+  wav.fromScratch(1, SAMPLE_RATE_HZ, '16', []);
+  // Passing samples to fromScratch packs them one by one, which stalls the mixer on long files.
+  Object.assign(wav.data, {samples: new Uint8Array(toInt16Samples(samples).buffer)});
   return Buffer.from(wav.toBuffer());
 }
 

@@ -21,6 +21,11 @@ function createMediaConnection(
 ): MediaConnection {
   const jitterBuffer = new JitterBuffer();
   let sentPacketCount = 0;
+  let isClosed = false;
+  // Without a state callback, a closed PeerConnection keeps the Node process alive.
+  peer.onStateChange(state => {
+    isClosed = CLOSED_STATES.includes(state);
+  });
   track.onMessage(packet => {
     const payload = readPcmuPayload(packet);
     if (payload) {
@@ -30,7 +35,7 @@ function createMediaConnection(
   return {
     isPeerSending,
     getState() {
-      if (CLOSED_STATES.includes(peer.state())) {
+      if (isClosed) {
         return 'closed';
       }
       return track.isOpen() ? 'connected' : 'connecting';

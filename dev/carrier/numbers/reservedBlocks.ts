@@ -30,7 +30,7 @@ export const RESERVED_BLOCKS: Partial<Record<CountryCode, Record<string, string 
     '+4969900092': 'Frankfurt',
     '+4917139200': null,
   },
-  FR: {'+331990012': 'Paris', '+334657112': 'South-east France', '+336399812': null},
+  FR: {'+331990012': 'Paris', '+334657112': 'South-east France'},
   AU: {'+612555012': 'New South Wales', '+613701012': 'Victoria', '+617555012': 'Queensland'},
   SE: {'+468465004': 'Stockholm', '+463139006': 'Gothenburg', '+464062804': 'Malmö'},
 };
