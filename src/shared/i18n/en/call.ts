@@ -1,1 +1,82 @@
-export const call = {} as const;
+export const call = {
+  directions: {inbound: 'Inbound', outbound: 'Outbound'},
+  incoming: {
+    title: 'Incoming call',
+    answer: 'Answer',
+    decline: 'Decline',
+    direct: 'Direct call',
+    transfer: 'Transfer',
+    waited: 'waited',
+  },
+  previousCall: {
+    self: 'Spoke with you {{time}}',
+    other: 'Spoke with {{agentName}} {{time}}',
+  },
+  status: {connecting: 'Connecting…', calling: 'Calling…', ringing: 'Ringing…'},
+  controls: {
+    mute: 'Mute',
+    keypad: 'Keypad',
+    hold: 'Hold',
+    audioRoute: 'Play the call through',
+    end: 'End call',
+  },
+  audioRoutes: {
+    earpiece: 'Phone',
+    speaker: 'Speaker',
+    wiredHeadset: 'Headset',
+    bluetooth: 'Bluetooth',
+  },
+  recording: {
+    recording: {label: 'Recording', action: 'Pause recording'},
+    paused: {label: 'Recording paused', action: 'Resume recording'},
+  },
+  hold: {title: 'On hold', message: 'They hear music and can’t hear you.'},
+  reconnecting: {
+    title: 'Reconnecting audio…',
+    message: 'They stay on the line for up to 30 seconds.',
+  },
+  note: {
+    label: 'Note',
+    title: 'Call note',
+    subtitle: 'It carries over to the wrap-up.',
+    placeholder: 'What should the next person know?',
+  },
+  returnBar: {
+    incoming: '{{name}} is calling',
+    inCall: 'On a call with {{name}}',
+    wrapUp: 'Finish the wrap-up for {{name}}',
+  },
+  blocks: {
+    offline: 'You can’t call while offline',
+    alreadyInCall: 'Finish your current call first',
+  },
+  outsideHours: {title: 'Call outside their hours?', confirm: 'Call anyway'},
+  unanswered: {
+    redial: 'Call again',
+    busy: {title: 'Line busy', message: 'They’re on another call. Try again in a few minutes.'},
+    noAnswer: {title: 'No answer', message: 'It rang, but no one picked up.'},
+    answeringMachine: {title: 'Answering machine', message: 'No message was left.'},
+    agentLost: {title: 'Audio didn’t connect', message: 'Check your connection and try again.'},
+    failed: {title: 'Call failed', message: 'The call couldn’t be connected. Check the number.'},
+  },
+  wrapUp: {
+    title: 'Wrap-up',
+    timeLeft: 'Time left for the wrap-up',
+    disposition: 'Outcome',
+    dispositionPlaceholder: 'Choose an outcome',
+    dispositionRequired: 'Choose how the call ended.',
+    scheduleCallback: 'Schedule a callback',
+    callbackTime: 'Call back',
+    callbackInPast: 'Pick a time in the future.',
+    customerTime: '{{time}} for {{name}} in {{city}}',
+    customer: 'the customer',
+    saveForNextCall: 'Save and take next call',
+    saveForNextLead: 'Save and go to next lead',
+    saved: 'Wrap-up saved',
+    savedWithCallback: 'Wrap-up saved and callback scheduled',
+    timedOut: {
+      title: 'Wrap-up time is over',
+      message: 'Calls can ring again. You can still save the outcome and note.',
+    },
+  },
+} as const;

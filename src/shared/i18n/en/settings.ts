@@ -1,1 +1,8 @@
-export const settings = {} as const;
+export const settings = {
+  sections: {
+    callHandling: 'Call handling',
+    workspace: 'Workspace',
+    device: 'This phone',
+    account: 'Account',
+  },
+} as const;

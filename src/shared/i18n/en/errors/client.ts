@@ -2,5 +2,12 @@
 export const clientErrors = {
   offline: 'Can’t reach Dialtide. Check your connection and try again.',
   timeout: 'That’s taking too long. Check your connection and try again.',
+  serverUnavailable: 'Dialtide isn’t responding right now. Try again in a moment.',
   unknown: 'Something went wrong. Please try again.',
+  invalidCredentials: 'That email and password don’t match. Check them and try again.',
+  accountDisabled: 'This account has been disabled. Ask your admin.',
+  tooManySignInAttempts: 'Too many attempts. Wait a few minutes, then try again.',
+  signOutDuringCall: 'Finish your call and its wrap-up before signing out.',
+  microphoneDenied: 'Calls need the microphone. Allow it in your phone’s settings.',
+  audioFailed: 'The call’s audio didn’t connect. Check your connection.',
 };

@@ -1,0 +1,58 @@
+import type {Listener, Unsubscribe} from '@core/observable';
+import type {CommandRequest, CommandResponse, WorkspaceClaims} from '@domain';
+
+import type {UntypedQuery} from './query';
+
+export interface Account {
+  id: string;
+  email: string | null;
+  isEmailVerified: boolean;
+}
+
+export interface AuthClient {
+  /** Calls listener once the stored session is read, then on sign-in, sign-out and token refresh. */
+  subscribeToAccount(listener: Listener<Account | null>): Unsubscribe;
+  signInWithPassword(email: string, password: string): Promise<void>;
+  signInWithCustomToken(customToken: string): Promise<void>;
+  /** Returns the workspace claims of the current ID token, or null if it has none. */
+  getClaims(): Promise<WorkspaceClaims | null>;
+  refreshIdToken(): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+export type DocumentFields = Record<string, unknown>;
+
+export interface Snapshot<Data> {
+  data: Data;
+  isFromCache: boolean;
+}
+
+export interface SnapshotObserver<Data> {
+  onSnapshot: Listener<Snapshot<Data>>;
+  /** The subscription ends after an error. */
+  onError: Listener<unknown>;
+}
+
+/** Paths start at the database root. One-off reads come from the server, never from a cache. */
+export interface Database {
+  subscribeToDocument(path: string, observer: SnapshotObserver<DocumentFields | null>): Unsubscribe;
+  subscribeToQuery(
+    path: string,
+    query: UntypedQuery,
+    observer: SnapshotObserver<DocumentFields[]>,
+  ): Unsubscribe;
+  getDocument(path: string): Promise<DocumentFields | null>;
+  getDocuments(path: string, query: UntypedQuery): Promise<DocumentFields[]>;
+  countDocuments(path: string, query: UntypedQuery): Promise<number>;
+  setDocument(path: string, fields: DocumentFields): Promise<void>;
+  updateDocument(path: string, fields: DocumentFields): Promise<void>;
+  deleteDocument(path: string): Promise<void>;
+  createDocumentId(): string;
+}
+
+/** The server as the app sees it. Expected failures reject with a ClientError or CommandError. */
+export interface Backend {
+  auth: AuthClient;
+  database: Database;
+  sendCommand(request: CommandRequest): Promise<CommandResponse>;
+}

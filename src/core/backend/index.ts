@@ -1,0 +1,4 @@
+export * from './Backend';
+export * from './BackendContext';
+export * from './documents';
+export * from './query';

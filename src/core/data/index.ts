@@ -1,0 +1,9 @@
+export * from './commandHooks';
+export * from './connectionHooks';
+export * from './listenerHooks';
+export type {QueryResult} from './QueryResult';
+export {combineResults} from './QueryResult';
+export * from './useAsyncAction';
+export * from './useCount';
+export * from './useDatabase';
+export * from './usePagedCollection';

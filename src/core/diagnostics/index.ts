@@ -1,0 +1,3 @@
+export type {DiagnosticEntry} from '@core/store';
+
+export * from './useDiagnosticsLog';

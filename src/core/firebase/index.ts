@@ -1,0 +1,2 @@
+export * from './createFirebaseBackend';
+export * from './createFirebaseClients';

@@ -1,0 +1,2 @@
+export * from './useNotificationRouting';
+export * from './useNotify';

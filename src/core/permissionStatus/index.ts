@@ -1,0 +1,2 @@
+export * from './requireMicrophone';
+export * from './usePermission';

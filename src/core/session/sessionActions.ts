@@ -1,0 +1,59 @@
+import {isEqual} from 'es-toolkit';
+
+import {eraseCache} from '@core/cache';
+import {
+  resetWorkspaceState,
+  sendCommand,
+  workspaceAccessLost,
+  workspaceOpened,
+  type AppThunk,
+} from '@core/store';
+import type {Membership, WorkspaceClaims} from '@domain';
+
+function applyClaims(claims: WorkspaceClaims): AppThunk {
+  return (dispatch, getState, {listenerRetries}) => {
+    if (getState().session.claims?.workspaceId !== claims.workspaceId) {
+      dispatch(resetWorkspaceState());
+    }
+    dispatch(workspaceOpened(claims));
+    listenerRetries.emit();
+  };
+}
+
+/** Opens the workspace, or renews the claims of the open one after a role change. */
+export function openWorkspace(workspaceId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {backend}) => {
+    const claims = await dispatch(sendCommand('selectWorkspace', {workspaceId}));
+    await backend.auth.refreshIdToken();
+    dispatch(applyClaims(claims));
+  };
+}
+
+/** Saves two requests at sign-in if the ID token already names the account's only workspace. */
+export function openOnlyWorkspace({workspaceId, role}: Membership): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {backend}) => {
+    if (isEqual(await backend.auth.getClaims(), {workspaceId, role})) {
+      dispatch(applyClaims({workspaceId, role}));
+    } else {
+      await dispatch(openWorkspace(workspaceId));
+    }
+  };
+}
+
+/** Returns to the workspace picker. */
+export function closeWorkspace(): AppThunk {
+  return dispatch => {
+    dispatch(workspaceAccessLost());
+    dispatch(resetWorkspaceState());
+  };
+}
+
+/** Removes every SQLite table and displayed notification, since both hold customer data. */
+export function eraseLocalData(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, {services}) => {
+    await Promise.all([
+      eraseCache(services.cache),
+      services.notifications.cancelAllNotifications(),
+    ]);
+  };
+}

@@ -1,0 +1,12 @@
+export * from './backendApi';
+export * from './connectionSlice';
+export * from './createAppStore';
+export * from './diagnosticsSlice';
+export * from './hooks';
+export * from './listenWithRetry';
+export * from './persistence';
+export * from './preferencesSlice';
+export * from './rememberedValuesSlice';
+export * from './sendCommand';
+export * from './sessionSlice';
+export type * from './types';

@@ -1,0 +1,40 @@
+import {createContext, useMemo, type PropsWithChildren, type ReactNode} from 'react';
+
+import type {QueryResult} from '@core/data';
+import {SessionContext} from '@core/session';
+import {useAppSelector, type WorkspaceData} from '@core/store';
+import type {WorkspaceClaims} from '@domain';
+
+import {useEffectiveRole} from './useEffectiveRole';
+import {useLiveWorkspaceData} from './useLiveWorkspaceData';
+
+export const WorkspaceDataContext = createContext<WorkspaceData | null>(null);
+
+interface WorkspaceProviderProps extends PropsWithChildren {
+  userId: string;
+  claims: WorkspaceClaims;
+  /** Rendered until the server or the stored copy has supplied the WorkspaceData. */
+  renderFallback: (result: QueryResult<unknown>) => ReactNode;
+}
+
+export function WorkspaceProvider({
+  userId,
+  claims,
+  renderFallback,
+  children,
+}: WorkspaceProviderProps) {
+  const {workspaceId} = claims;
+  const liveResult = useLiveWorkspaceData(workspaceId, userId);
+  const data = useAppSelector(state => liveResult.data ?? state.session.workspaceData);
+  const role = useEffectiveRole(claims, data?.user.role);
+  const session = useMemo(() => ({userId, workspaceId, role}), [userId, workspaceId, role]);
+
+  if (!data) {
+    return renderFallback(liveResult);
+  }
+  return (
+    <SessionContext value={session}>
+      <WorkspaceDataContext value={data}>{children}</WorkspaceDataContext>
+    </SessionContext>
+  );
+}
