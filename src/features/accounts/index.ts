@@ -1,0 +1,5 @@
+import type {AppFeature} from '@core/registry';
+
+export type AccountsRoutes = {};
+
+export const accountsFeature: AppFeature<AccountsRoutes> = {};

@@ -1,0 +1,3 @@
+import {SECOND_MS} from '@domain';
+
+export const SIGN_IN_TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,0 +1,66 @@
+import {DateTime} from 'luxon';
+import {useTranslation} from 'react-i18next';
+
+import {useDocument} from '@core/data';
+import type {Call} from '@domain';
+import {DateTimeField, ListGroup, SwitchRow} from '@shared/components';
+import {useFormField} from '@shared/forms';
+import {useNow} from '@shared/hooks';
+import {
+  formatTimeOfDay,
+  getDeviceTimezone,
+  getTimezoneCity,
+  getWallClock,
+  parseWallClock,
+} from '@shared/utils';
+
+import type {WrapUpControl} from '../hooks/useWrapUpForm';
+
+/** Returns "11:00 for Lena in Berlin", or undefined if the customer's time zone is unknown. */
+function useCustomerTime({contactId}: Call, callbackTime: string | null): string | undefined {
+  const {t} = useTranslation();
+  const {data: contact} = useDocument('contacts', contactId);
+  const timezone = contact?.timezone;
+  if (!timezone || !callbackTime) {
+    return undefined;
+  }
+  return t('call.wrapUp.customerTime', {
+    time: formatTimeOfDay(parseWallClock(callbackTime, getDeviceTimezone()), timezone),
+    name: contact?.firstName || t('call.wrapUp.customer'),
+    city: getTimezoneCity(timezone),
+  });
+}
+
+export function CallbackFields({call, control}: {call: Call; control: WrapUpControl}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const field = useFormField(control, 'callbackTime');
+  const customerTime = useCustomerTime(call, field.value);
+
+  function toggleCallback(isEnabled: boolean) {
+    const defaultTime = DateTime.fromMillis(now).plus({days: 1}).startOf('hour').toMillis();
+    field.onChange(isEnabled ? getWallClock(defaultTime, getDeviceTimezone(), 'datetime') : null);
+  }
+
+  return (
+    <ListGroup>
+      <SwitchRow
+        icon="phone-clock"
+        title={t('call.wrapUp.scheduleCallback')}
+        value={field.value !== null}
+        onChange={toggleCallback}
+      />
+      {field.value !== null && (
+        <DateTimeField
+          {...field}
+          mode="datetime"
+          variant="row"
+          tone="accent"
+          label={t('call.wrapUp.callbackTime')}
+          hint={customerTime}
+          minDate={getWallClock(now, getDeviceTimezone(), 'date')}
+        />
+      )}
+    </ListGroup>
+  );
+}

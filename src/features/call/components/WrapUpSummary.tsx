@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+
+import {SECOND_MS, WRAP_UP_TIMEOUT_MS, type Call, type CallHandling, type EpochMs} from '@domain';
+import {
+  Avatar,
+  Caption,
+  Card,
+  Column,
+  Countdown,
+  ProgressRing,
+  Row,
+  Text,
+} from '@shared/components';
+import {useNow} from '@shared/hooks';
+import {formatDuration, joinDetails} from '@shared/utils';
+
+import {getCustomerName} from '../getCustomerName';
+
+const WARNING_THRESHOLD_MS = 20 * SECOND_MS;
+
+function CountdownRing({deadline}: {deadline: EpochMs}) {
+  const {t} = useTranslation();
+  const remainingMs = deadline - useNow(SECOND_MS);
+  return (
+    <ProgressRing
+      label={t('call.wrapUp.timeLeft')}
+      progress={remainingMs / WRAP_UP_TIMEOUT_MS}
+      tone={remainingMs > WARNING_THRESHOLD_MS ? 'primary' : 'warning'}>
+      <Countdown until={deadline} />
+    </ProgressRing>
+  );
+}
+
+export function WrapUpSummary({call, handling}: {call: Call; handling: CallHandling | undefined}) {
+  const {t} = useTranslation();
+  const direction = t(`call.directions.${call.direction}`);
+  return (
+    <Card>
+      <Row>
+        <Avatar name={call.contactName} />
+        <Column flex={1} gap="xxs">
+          <Text variant="title">{getCustomerName(call)}</Text>
+          <Caption>
+            {joinDetails(direction, call.queueName, formatDuration(handling?.talkSeconds))}
+          </Caption>
+        </Column>
+        {handling?.wrapUpDeadline ? <CountdownRing deadline={handling.wrapUpDeadline} /> : null}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCurrentUser} from '@core/workspace';
+import {getAgentHandling, MAX_NOTE_LENGTH, type Call, type User} from '@domain';
+import {Banner, Button, Card, ErrorBanner, Screen} from '@shared/components';
+import {FormTextField} from '@shared/forms';
+
+import {CallbackFields} from '../components/CallbackFields';
+import {DispositionField} from '../components/DispositionField';
+import {WrapUpSummary} from '../components/WrapUpSummary';
+import {useWrapUpForm} from '../hooks/useWrapUpForm';
+
+function getSubmitLabelKey(call: Call, user: User) {
+  if (user.activeCallId !== call.id) {
+    return 'common.save';
+  }
+  if (call.dialer) {
+    return 'call.wrapUp.saveForNextLead';
+  }
+  return user.requestedStatus === 'available' ? 'call.wrapUp.saveForNextCall' : 'common.save';
+}
+
+export function WrapUpScreen({call}: {call: Call}) {
+  const {t} = useTranslation();
+  const user = useCurrentUser();
+  const {control, ...form} = useWrapUpForm(call);
+  const handling = getAgentHandling(call, user.id);
+  const hasTimedOut = !handling?.wrapUpDeadline;
+
+  const footer = (
+    <>
+      <ErrorBanner error={form.submitError} />
+      <Button
+        label={t(getSubmitLabelKey(call, user))}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('call.wrapUp.title')}
+      backButton={hasTimedOut ? 'close' : 'minimize'}
+      onBack={hasTimedOut ? form.skipWrapUp : undefined}
+      footer={footer}>
+      {hasTimedOut && (
+        <Banner
+          tone="warning"
+          icon="timer-sand-complete"
+          title={t('call.wrapUp.timedOut.title')}
+          message={t('call.wrapUp.timedOut.message')}
+        />
+      )}
+      <WrapUpSummary call={call} handling={handling} />
+      <Card>
+        <DispositionField control={control} />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('call.note.label')}
+          placeholder={t('call.note.placeholder')}
+          multiline
+          characterLimit={MAX_NOTE_LENGTH}
+        />
+      </Card>
+      {form.canScheduleCallback && <CallbackFields call={call} control={control} />}
+    </Screen>
+  );
+}

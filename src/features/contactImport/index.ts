@@ -1,0 +1,5 @@
+import type {AppFeature} from '@core/registry';
+
+export type ContactImportRoutes = {};
+
+export const contactImportFeature: AppFeature<ContactImportRoutes> = {};

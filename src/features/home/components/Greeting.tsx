@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+
+import {useIsOnline} from '@core/data';
+import {useCurrentUser, useQueues} from '@core/workspace';
+import {getDisplayedStatus} from '@features/presence';
+import {Headline} from '@shared/components';
+import {useNow} from '@shared/hooks';
+import {formatList} from '@shared/utils';
+
+function getDayPeriod(hour: number) {
+  if (hour < 5 || hour >= 18) {
+    return 'evening';
+  }
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+function useStatusSummary(): string {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const user = useCurrentUser();
+  const {data: queues = []} = useQueues();
+  const status = getDisplayedStatus(user);
+  const queueNames = queues.filter(({id}) => user.queueIds.includes(id)).map(({name}) => name);
+
+  if (!isOnline) {
+    return t('home.summary.disconnected');
+  }
+  if (user.activity) {
+    return t('home.summary.afterCall', {status: t(`presence.statuses.${user.requestedStatus}`)});
+  }
+  if (status === 'available' && user.queueIds.length === 0) {
+    return t('home.summary.noQueues');
+  }
+  if (status === 'available' && queueNames.length > 0) {
+    return t('home.summary.queues', {queueNames: formatList(queueNames)});
+  }
+  return t(`home.summary.${status}`);
+}
+
+export function Greeting() {
+  const {t} = useTranslation();
+  const [firstName = ''] = useCurrentUser().name.split(' ');
+  const dayPeriod = getDayPeriod(new Date(useNow()).getHours());
+  const summary = useStatusSummary();
+  return <Headline title={t(`home.greeting.${dayPeriod}`, {firstName})} subtitle={summary} />;
+}

@@ -1,0 +1,5 @@
+import {SegmentedTabScreen} from '@core/registry';
+
+export function MessagesTab() {
+  return <SegmentedTabScreen tab="Messages" />;
+}

@@ -1,0 +1,5 @@
+import type {AppFeature} from '@core/registry';
+
+export type NumbersRoutes = {};
+
+export const numbersFeature: AppFeature<NumbersRoutes> = {};

@@ -1,0 +1,5 @@
+import type {AppFeature} from '@core/registry';
+
+export type TeamRoutes = {};
+
+export const teamFeature: AppFeature<TeamRoutes> = {};
