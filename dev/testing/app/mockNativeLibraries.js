@@ -5,7 +5,6 @@ require('react-native-gesture-handler/jestSetup');
 const {default: nativeMethods} = require('@react-native/jest-preset/jest/MockNativeMethods');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
