@@ -1,2 +1,3 @@
+export * from './applyCallbackAction';
 export * from './callback';
 export * from './contract';

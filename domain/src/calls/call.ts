@@ -76,6 +76,8 @@ export interface Call {
   /** The latest queue that the call entered, or the queue of the callback that it returns. */
   queueId: string | null;
   queueName: string | null;
+  /** The user whom the call was routed or transferred to, until it enters a queue. */
+  directUserId: string | null;
   /** The agents who may read the call. An agent who misses a queue's ring is removed again. */
   participantIds: string[];
 
@@ -106,8 +108,8 @@ export interface Call {
   recordingSpans: TimeSpan[];
   recording: Recording | null;
   hasRecording: boolean;
-  /** True if a Voicemail exists under the call's id. */
-  hasVoicemail: boolean;
+  /** Once set, a Voicemail exists under the call's id. */
+  voicemail: {recording: Recording; transcriptText: string | null} | null;
 
   /** The callback that this outbound call returns. */
   callbackId: string | null;

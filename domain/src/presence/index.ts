@@ -1,2 +1,4 @@
+export * from './callActivity';
 export * from './contract';
 export * from './presence';
+export * from './presenceTransitions';

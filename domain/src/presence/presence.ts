@@ -40,3 +40,12 @@ export function buildOfflinePresence(now: EpochMs): AgentPresence {
     idleSince: null,
   };
 }
+
+export function isHeartbeatFresh(heartbeat: Heartbeat | undefined, now: EpochMs): boolean {
+  return heartbeat !== undefined && now - heartbeat.at.toMillis() < HEARTBEAT_TIMEOUT_MS;
+}
+
+/** True if the user is available and unassigned. Routing also requires a fresh heartbeat. */
+export function isAgentIdle({status, activeCallId}: AgentPresence): boolean {
+  return status === 'available' && activeCallId === null;
+}

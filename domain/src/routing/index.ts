@@ -1,2 +1,3 @@
+export * from './matchCallsToAgents';
 export * from './queueEntry';
 export * from './routeTarget';
