@@ -1,3 +1,8 @@
 import type {ServerFeature} from '../server';
+import {addVoicemailWrite} from './addVoicemailWrite';
+import {getVoicemailUrl, setVoicemailHandled} from './commandHandlers';
 
-export const voicemailFeature: ServerFeature = {};
+export const voicemailFeature: ServerFeature = {
+  commandHandlers: {getVoicemailUrl, setVoicemailHandled},
+  callObserver: {addWrites: addVoicemailWrite},
+};

@@ -1,0 +1,32 @@
+import type {DocumentReference, DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
+
+/**
+ * Holds the reads of one commit attempt, so that a decision and the precondition that guards it
+ * use the same snapshot, and so that a caller can pass in what it has already read.
+ */
+export class SnapshotCache {
+  private readonly snapshotsByPath = new Map<string, DocumentSnapshot<unknown>>();
+
+  constructor(private readonly firestore: Firestore) {}
+
+  addSnapshots(snapshots: DocumentSnapshot<unknown>[]): void {
+    snapshots.forEach(snapshot => this.snapshotsByPath.set(snapshot.ref.path, snapshot));
+  }
+
+  /** Reads the documents that are not cached yet in one request, at one point in time. */
+  async preloadSnapshots(references: DocumentReference<unknown>[]): Promise<void> {
+    const missingReferences = references.filter(({path}) => !this.snapshotsByPath.has(path));
+    if (missingReferences.length > 0) {
+      this.addSnapshots(await this.firestore.getAll(...(missingReferences as DocumentReference[])));
+    }
+  }
+
+  async loadSnapshot<Data>(reference: DocumentReference<Data>): Promise<DocumentSnapshot<Data>> {
+    await this.preloadSnapshots([reference]);
+    return this.snapshotsByPath.get(reference.path) as DocumentSnapshot<Data>;
+  }
+
+  async loadData<Data>(reference: DocumentReference<Data>): Promise<Data | undefined> {
+    return (await this.loadSnapshot(reference)).data();
+  }
+}

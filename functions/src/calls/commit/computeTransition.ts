@@ -1,0 +1,89 @@
+import {
+  applyCallEvent,
+  getIvrVersionId,
+  getQueueEntry,
+  isAgentIdle,
+  isHeartbeatFresh,
+  MissingLookupError,
+  type Call,
+  type CallConfig,
+  type CallEvent,
+  type CallLookups,
+  type CallTransition,
+  type LookupName,
+} from '@domain';
+
+import type {SnapshotCache} from './SnapshotCache';
+import {getCollection, type WorkspaceContext} from '../../server';
+
+interface LookupScope {
+  context: WorkspaceContext;
+  snapshots: SnapshotCache;
+  call: Call;
+}
+
+async function loadQueue({context, snapshots}: LookupScope, queueId: string) {
+  return (await snapshots.loadData(getCollection(context, 'queues').doc(queueId))) ?? null;
+}
+
+async function loadIdleAgent({context, snapshots}: LookupScope, userId: string) {
+  const [user, heartbeat] = await Promise.all([
+    snapshots.loadData(getCollection(context, 'users').doc(userId)),
+    snapshots.loadData(getCollection(context, 'heartbeats').doc(userId)),
+  ]);
+  return user && isAgentIdle(user) && isHeartbeatFresh(heartbeat, context.clock.now())
+    ? user
+    : null;
+}
+
+async function loadIvrVersion({context, snapshots}: LookupScope, versionId: string) {
+  return (await snapshots.loadData(getCollection(context, 'ivrVersions').doc(versionId))) ?? null;
+}
+
+async function loadPublishedMenu(scope: LookupScope, menuId: string) {
+  const menu = await scope.snapshots.loadData(getCollection(scope.context, 'ivrMenus').doc(menuId));
+  const revision = menu?.publishedRevision ?? null;
+  return revision === null ? null : loadIvrVersion(scope, getIvrVersionId(menuId, revision));
+}
+
+async function loadQueuePosition({context, call}: LookupScope) {
+  const entry = getQueueEntry(call);
+  if (!entry) {
+    throw new Error(`Call ${call.id} has no queue position in phase ${call.phase.name}`);
+  }
+  const entriesAhead = await getCollection(context, 'queueEntries')
+    .where('queueId', '==', entry.queueId)
+    .where('orderedAt', '<', entry.orderedAt)
+    .count()
+    .get();
+  return entriesAhead.data().count + 1;
+}
+
+const LOOKUP_LOADERS: {
+  [Name in LookupName]: (scope: LookupScope, id: string) => Promise<CallLookups[Name]>;
+} = {
+  queues: loadQueue,
+  idleAgents: loadIdleAgent,
+  publishedMenus: loadPublishedMenu,
+  ivrVersions: loadIvrVersion,
+  queuePositions: loadQueuePosition,
+};
+
+/** Runs the state machine, loading each value that it asks for. */
+export async function computeTransition(
+  scope: LookupScope,
+  event: CallEvent,
+  config: CallConfig,
+): Promise<CallTransition> {
+  try {
+    return applyCallEvent(scope.call, event, config);
+  } catch (error) {
+    if (!(error instanceof MissingLookupError)) {
+      throw error;
+    }
+    const {lookupName, id} = error;
+    const value = await LOOKUP_LOADERS[lookupName](scope, id);
+    const table = new Map<string, unknown>(config[lookupName]).set(id, value);
+    return computeTransition(scope, event, {...config, [lookupName]: table});
+  }
+}

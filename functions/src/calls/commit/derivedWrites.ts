@@ -1,0 +1,84 @@
+import {groupBy, isEqual} from 'es-toolkit';
+import type {WriteBatch} from 'firebase-admin/firestore';
+
+import {
+  applyActivityChange,
+  applyCallbackAction,
+  getQueueEntry,
+  type ActivityChange,
+  type Call,
+  type CallTransition,
+  type EpochMs,
+} from '@domain';
+
+import type {SnapshotCache} from './SnapshotCache';
+import {getCollection, waitForAll, type WorkspaceContext} from '../../server';
+
+export interface WriteScope {
+  context: WorkspaceContext;
+  snapshots: SnapshotCache;
+  batch: WriteBatch;
+  now: EpochMs;
+}
+
+/** The call's precondition guards its entry too. Returns true if the entry needs an agent anew. */
+export function addQueueEntryWrite(
+  {context, batch}: WriteScope,
+  previous: Call,
+  next: Call,
+): boolean {
+  const entry = getQueueEntry(next);
+  if (isEqual(getQueueEntry(previous), entry)) {
+    return false;
+  }
+  const entryRef = getCollection(context, 'queueEntries').doc(next.id);
+  if (entry) {
+    batch.set(entryRef, entry);
+  } else {
+    batch.delete(entryRef);
+  }
+  return entry?.state === 'waiting';
+}
+
+export function addPresenceWrites(
+  {context, snapshots, batch, now}: WriteScope,
+  changes: ActivityChange[],
+): Promise<void> {
+  return waitForAll(
+    changes.map(async change => {
+      const userRef = getCollection(context, 'users').doc(change.userId);
+      const snapshot = await snapshots.loadSnapshot(userRef);
+      const user = snapshot.data();
+      if (user) {
+        const presence = applyActivityChange(user, change, now);
+        batch.update(userRef, {...presence}, {lastUpdateTime: snapshot.updateTime});
+      }
+    }),
+  );
+}
+
+export function addCallbackWrites(
+  {context, snapshots, batch, now}: WriteScope,
+  {call, callbackActions}: CallTransition,
+): Promise<void> {
+  const actionsById = groupBy(callbackActions, ({callbackId}) => callbackId);
+  return waitForAll(
+    Object.entries(actionsById).map(async ([callbackId, actions]) => {
+      const callbackRef = getCollection(context, 'callbacks').doc(callbackId);
+      const snapshot = await snapshots.loadSnapshot(callbackRef);
+      const previous = snapshot.data() ?? null;
+      const next = actions.reduce(
+        (callback, action) => applyCallbackAction(callback, action, call, now),
+        previous,
+      );
+      const precondition = {lastUpdateTime: snapshot.updateTime};
+      if (previous && next) {
+        batch.update(callbackRef, {...next}, precondition);
+      } else if (next) {
+        batch.create(callbackRef, next);
+      } else if (previous) {
+        batch.delete(callbackRef, precondition);
+      }
+    }),
+  );
+}

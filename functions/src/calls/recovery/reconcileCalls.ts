@@ -1,0 +1,101 @@
+import {uniq} from 'es-toolkit';
+import type {Query} from 'firebase-admin/firestore';
+
+import {
+  getCallReference,
+  getLiveAppLegs,
+  inferMissedEvents,
+  isOrphanLeg,
+  parseClientReference,
+  type ActiveLeg,
+} from '@domain';
+
+import {endOrphanLeg, loadActiveLegs} from './activeLegs';
+import {callTimerHandlers} from './timerHandlers';
+import {routeWaitingCalls} from '../../routing';
+import {
+  getCollection,
+  getCollectionGroup,
+  getParentWorkspaceId,
+  loadDocuments,
+  waitForAll,
+  type DocumentHandler,
+  type ServerContext,
+} from '../../server';
+import {processCallEvents} from '../effects/runCallEffects';
+import {receiveIncomingLeg} from '../receiveIncomingLeg';
+
+async function runForEachDocument(
+  context: ServerContext,
+  query: Query<unknown>,
+  handler: DocumentHandler,
+): Promise<void> {
+  const {docs} = await query.select().get();
+  await waitForAll(
+    docs.map(({id, ref}) => handler({...context, workspaceId: getParentWorkspaceId(ref)}, id)),
+  );
+}
+
+function sendUnconfirmedCommands(context: ServerContext): Promise<void> {
+  const outboxes = getCollectionGroup(context.firestore, 'commandOutboxes');
+  return runForEachDocument(context, outboxes, callTimerHandlers.retryCallCommands);
+}
+
+/** Adopts an incoming leg whose first event was lost, and ends a leg that outlived its call. */
+async function reconcileUnknownLeg(context: ServerContext, leg: ActiveLeg): Promise<void> {
+  const {legId, kind, from, to, startedAt} = leg;
+  const reference = parseClientReference(leg.clientReference);
+  if (reference) {
+    const calls = getCollection({...context, workspaceId: reference.workspaceId}, 'calls');
+    const call = (await calls.doc(reference.documentId).get()).data();
+    if (call && isOrphanLeg(call, legId)) {
+      await endOrphanLeg(context, legId, getCallReference(call));
+    }
+  } else if (kind === 'incoming' && to !== null) {
+    await receiveIncomingLeg(context, {legId, from, to, occurredAt: startedAt});
+  }
+}
+
+async function reconcileLegs(context: ServerContext): Promise<void> {
+  const liveCalls = await loadDocuments(
+    getCollectionGroup(context.firestore, 'calls').where('endedAt', '==', null),
+  );
+  const activeLegs = await loadActiveLegs(context);
+  const knownLegIds = new Set(
+    liveCalls.flatMap(call => [call.customerLeg, ...getLiveAppLegs(call)]).map(({id}) => id),
+  );
+  const unknownLegs = [...activeLegs.values()].filter(({legId}) => !knownLegIds.has(legId));
+  await waitForAll([
+    ...unknownLegs.map(leg => reconcileUnknownLeg(context, leg)),
+    ...liveCalls.map(call => {
+      const events = inferMissedEvents(call, activeLegs, context.clock.now());
+      return processCallEvents({...context, workspaceId: call.workspaceId}, call.id, events);
+    }),
+  ]);
+}
+
+function expireOverdueDeadlines(context: ServerContext): Promise<void> {
+  const calls = getCollectionGroup(context.firestore, 'calls');
+  const overdueCalls = calls.where('nextDeadline', '<=', context.clock.now());
+  return runForEachDocument(context, overdueCalls, callTimerHandlers.expireCallDeadlines);
+}
+
+async function routeAllWorkspaces(context: ServerContext): Promise<void> {
+  const {docs} = await getCollectionGroup(context.firestore, 'queueEntries').select().get();
+  const workspaceIds = uniq(docs.map(({ref}) => getParentWorkspaceId(ref)));
+  await waitForAll(workspaceIds.map(workspaceId => routeWaitingCalls({...context, workspaceId})));
+}
+
+/** Recovers from lost webhooks, lost timers and handlers that died after their commit. */
+export async function reconcileCalls(context: ServerContext): Promise<void> {
+  const steps = [
+    sendUnconfirmedCommands,
+    reconcileLegs,
+    expireOverdueDeadlines,
+    routeAllWorkspaces,
+  ];
+  for (const runStep of steps) {
+    // One failed step, for example during a carrier outage, must not skip the later ones.
+    await runStep(context).catch(error => context.logger.error(`${runStep.name} failed`, error));
+  }
+}

@@ -1,0 +1,1 @@
+export {routeWaitingCalls} from './routeWaitingCalls';

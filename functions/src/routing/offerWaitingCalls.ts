@@ -1,0 +1,72 @@
+import {GrpcStatus} from 'firebase-admin/firestore';
+
+import {isHeartbeatFresh, type CallMatch} from '@domain';
+
+import {findMatches} from './findMatches';
+import type {CallChange} from '../calls/CallObserver';
+import {attemptCallCommit, getCallRefs} from '../calls/commit/commitCallEvent';
+import {SnapshotCache} from '../calls/commit/SnapshotCache';
+import {syncPresence} from '../presence/updatePresence';
+import {getCollection, waitForAll, type WorkspaceContext} from '../server';
+
+/** A call changed between the query and its read. It is retried like a failed precondition. */
+class StaleMatchError extends Error {
+  readonly code = GrpcStatus.ABORTED;
+}
+
+async function listUnreachableAgentIds(
+  context: WorkspaceContext,
+  snapshots: SnapshotCache,
+  matches: CallMatch[],
+): Promise<string[]> {
+  const agentIds: string[] = [];
+  for (const {agent} of matches) {
+    const heartbeat = await snapshots.loadData(getCollection(context, 'heartbeats').doc(agent.id));
+    if (!isHeartbeatFresh(heartbeat, context.clock.now())) {
+      agentIds.push(agent.id);
+    }
+  }
+  return agentIds;
+}
+
+/**
+ * Rings an agent for every waiting caller who has one, and returns the number of callers left.
+ * Each pair commits alone, with preconditions on the call and the agent. Rejects on a conflict.
+ */
+export async function offerWaitingCalls(
+  context: WorkspaceContext,
+  onOffered: (change: CallChange) => void,
+): Promise<number> {
+  const {matches, agentSnapshots, waitingCount} = await findMatches(context);
+  const snapshots = new SnapshotCache(context.firestore);
+  snapshots.addSnapshots(agentSnapshots);
+  await snapshots.preloadSnapshots(
+    matches.flatMap(({entry, agent}) => [
+      ...getCallRefs(context, entry.id),
+      getCollection(context, 'heartbeats').doc(agent.id),
+    ]),
+  );
+
+  // No pair commits in this case, or a later caller would be served before an earlier one.
+  const unreachableAgentIds = await listUnreachableAgentIds(context, snapshots, matches);
+  if (unreachableAgentIds.length > 0) {
+    await waitForAll(unreachableAgentIds.map(userId => syncPresence(context, userId)));
+    return offerWaitingCalls(context, onOffered);
+  }
+
+  const results = await Promise.allSettled(
+    matches.map(async ({entry, agent}) => {
+      const event = {type: 'agentMatched', userId: agent.id} as const;
+      const {change} = await attemptCallCommit(context, entry.id, event, {snapshots});
+      if (!change) {
+        throw new StaleMatchError(`Call ${entry.id} no longer waits for agent ${agent.id}`);
+      }
+      onOffered(change);
+    }),
+  );
+  const failure = results.find(result => result.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+  return waitingCount - matches.length;
+}
