@@ -14,10 +14,9 @@ import {StartupError} from './StartupError';
 const WARM_WORKER_COUNTS = {executeCommand: 3, handleTelephonyWebhook: 2, runTimer: 1};
 
 const EXTERNAL_REQUEST_PATTERN = /^\s+- URL: "(.*)"/;
-/** The emulator prefixes a function's own output with ">", a warning with "⚠", an error with "⬢". */
-const FUNCTION_OUTPUT_PATTERN = /^[>⚠⬢]\s+(?<text>.*)/;
-const ROUTINE_OUTPUT_PATTERN =
-  /verification passed|MOTD|not currently authenticated|multiple instances|"node" version|outdated version|emulators are not running/;
+/** The emulator prefixes a function's output with ">", a warning with "⚠" and an error with "⬢". */
+const PRINTED_LINE_PATTERN = /^(>|[⚠⬢] +(functions|External|Google|Error|Your))/;
+const ROUTINE_LINE_PATTERN = /verification passed|"node" version|outdated version|are not running/;
 
 export interface Backend extends RunningService {
   /** Addresses outside this machine that a function has requested. */
@@ -49,9 +48,8 @@ export async function startBackend(context: StackContext): Promise<Backend> {
     if (externalUrl) {
       externalRequestUrls.push(externalUrl);
     }
-    const text = externalUrl ?? FUNCTION_OUTPUT_PATTERN.exec(line)?.groups?.text;
-    if (text && !ROUTINE_OUTPUT_PATTERN.test(text)) {
-      console.log(`[functions] ${text}`);
+    if (externalUrl || (PRINTED_LINE_PATTERN.test(line) && !ROUTINE_LINE_PATTERN.test(line))) {
+      console.log(`[emulators] ${line}`);
     }
   }
 

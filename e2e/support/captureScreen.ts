@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type {CDPSession, Page} from '@playwright/test';
+import type {CDPSession, Page, ViewportSize} from '@playwright/test';
 import {sumBy} from 'es-toolkit';
 import sharp from 'sharp';
 
@@ -8,17 +8,20 @@ import {PROJECT_ROOT} from '@dev/stack/paths';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, '.screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const DEVICES = [
+const DEVICES: Device[] = [
   {viewport: {width: 390, height: 844}, insets: {top: 47, bottom: 34}},
   {viewport: {width: 320, height: 568}, insets: {top: 20, bottom: 0}},
 ];
 const SHEET_GAP = 16;
 const SHEET_BACKGROUND = '#808080';
 
-interface Capture {
+interface Device {
+  viewport: ViewportSize;
+  insets: {top: number; bottom: number};
+}
+
+interface Capture extends ViewportSize {
   image: Buffer;
-  width: number;
-  height: number;
 }
 
 /** Resolves once the DOM has not changed for 150 ms, or after 1.5 s on a screen that animates. */
@@ -44,11 +47,19 @@ async function waitForStableLayout(page: Page): Promise<void> {
   });
 }
 
+async function emulateDevice(page: Page, session: CDPSession, {viewport, insets}: Device) {
+  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  // An open action sheet adapts to a new window height only on its next layout, so resize twice.
+  await page.setViewportSize({...viewport, width: viewport.width + 1});
+  await waitForStableLayout(page);
+  await page.setViewportSize(viewport);
+}
+
 async function captureVariants(page: Page, session: CDPSession, name: string): Promise<Capture[]> {
   const captures: Capture[] = [];
-  for (const {viewport, insets} of DEVICES) {
-    await page.setViewportSize(viewport);
-    await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  for (const device of DEVICES) {
+    const {viewport} = device;
+    await emulateDevice(page, session, device);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({colorScheme});
       await waitForStableLayout(page);
@@ -85,8 +96,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await writeSheet(await captureVariants(page, session, name), name);
 
   await page.emulateMedia({colorScheme: 'light'});
-  await page.setViewportSize(originalViewport);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {insets: {}});
+  await emulateDevice(page, session, {viewport: originalViewport, insets: {top: 0, bottom: 0}});
   await session.detach();
   await waitForStableLayout(page);
 }

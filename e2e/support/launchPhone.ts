@@ -41,5 +41,7 @@ export async function launchPhone(
     login ? {email: login.email, password: login.password ?? TEST_PASSWORD} : {},
   );
   await page.goto(`${origin}/?${query}`);
+  // The entry renders only after it has signed in.
+  await page.locator('#root:not(:empty)').waitFor();
   return new Phone(page);
 }

@@ -23,7 +23,7 @@ function matchesFilter(timer: Timer, filter: TimerFilter): boolean {
 
 /** Holds timers in memory and dispatches each when it is due. */
 export class TimerQueue {
-  private readonly timeouts = new Map<ScheduledTimer, NodeJS.Timeout>();
+  private readonly timeouts = new Map<ScheduledTimer, ReturnType<typeof setTimeout>>();
 
   constructor(
     private readonly dispatchTimer: (scheduledTimer: ScheduledTimer) => Promise<void>,
