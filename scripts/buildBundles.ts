@@ -20,6 +20,7 @@ function buildBundle(platform: string, bundlePath: string): void {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ];
   execFileSync('node_modules/.bin/react-native', ['bundle', ...options], {
     stdio: ['ignore', 'ignore', 'inherit'],
