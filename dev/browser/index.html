@@ -45,6 +45,11 @@
         -webkit-font-smoothing: antialiased;
         text-rendering: geometricPrecision;
       }
+      /* A covered screen keeps its layout. FlashList would render every row if rows measured 0. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input,
       textarea {
         min-width: 0;

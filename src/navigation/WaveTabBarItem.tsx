@@ -70,5 +70,5 @@ export function WaveTabBarItem({
 const styles = StyleSheet.create({
   tab: {flex: 1, height: TAB_ITEM_HEIGHT},
   layer: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'flex-end'},
-  badge: {position: 'absolute', top: 8, left: '54%'},
+  badge: {position: 'absolute', top: 7, left: '58%'},
 });

@@ -63,6 +63,7 @@ export * from './pickers/OptionSheet';
 export * from './pickers/PickerTrigger';
 export * from './pickers/Select';
 export * from './pickers/TimezonePicker';
+export * from './player/PlayerControls';
 export * from './primitives/Divider';
 export * from './primitives/Flex';
 export * from './primitives/Icon';

@@ -55,6 +55,12 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     form.reset(form.getValues(), {keepValues: true});
   }
 
+  function reportFormIssue(errors: object) {
+    if (FORM_ISSUE_PATH in errors) {
+      setSubmitError({code: 'invalidInput'});
+    }
+  }
+
   async function submitForm() {
     if (isSubmitPending.current) {
       return;
@@ -62,7 +68,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     isSubmitPending.current = true;
     setSubmitError(null);
     try {
-      await form.handleSubmit(submitValues)();
+      await form.handleSubmit(submitValues, reportFormIssue)();
     } catch (error) {
       setSubmitError(error);
     }

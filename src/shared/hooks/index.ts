@@ -3,4 +3,5 @@ export * from './useDebouncedValue';
 export * from './useDisclosure';
 export * from './useEasedValue';
 export * from './useIsScreenFocused';
+export * from './useIsSmallScreen';
 export * from './useReduceMotion';

@@ -6,6 +6,7 @@ import {getInitials} from '@shared/utils';
 import {IconTile} from './IconTile';
 
 const AVATAR_TONES = ['primary', 'accent', 'success', 'warning'] as const;
+const HASH_MODULUS = 13;
 
 interface AvatarProps {
   /** Null, or a name without letters such as a phone number, shows a person icon. */
@@ -15,7 +16,7 @@ interface AvatarProps {
 }
 
 function getAvatarTone(name: string): Tone | undefined {
-  const hash = sumBy([...name], character => character.charCodeAt(0));
+  const hash = sumBy([...name], character => character.charCodeAt(0) % HASH_MODULUS);
   return AVATAR_TONES[hash % AVATAR_TONES.length];
 }
 

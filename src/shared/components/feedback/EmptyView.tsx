@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useIsSmallScreen} from '@shared/hooks';
+
 import {Illustration, type IllustrationName} from './Illustration';
 import {Button, type ButtonAction} from '../buttons/Button';
 import {LinkButton} from '../buttons/LinkButton';
@@ -14,6 +16,12 @@ const FULL_LAYOUT = {
   titleVariant: 'figure',
   messageVariant: 'body',
   buttonProps: {size: 'large', variant: 'primary'},
+} as const;
+const SMALL_SCREEN_LAYOUT = {
+  ...FULL_LAYOUT,
+  illustrationWidth: 120,
+  gap: 'lg',
+  titleVariant: 'header',
 } as const;
 const COMPACT_LAYOUT = {
   illustrationWidth: 100,
@@ -42,7 +50,8 @@ export function EmptyView({
   secondaryAction,
   isCompact,
 }: EmptyViewProps) {
-  const layout = isCompact ? COMPACT_LAYOUT : FULL_LAYOUT;
+  const screenLayout = useIsSmallScreen() ? SMALL_SCREEN_LAYOUT : FULL_LAYOUT;
+  const layout = isCompact ? COMPACT_LAYOUT : screenLayout;
   return (
     <Column
       gap={layout.gap}

@@ -1,6 +1,6 @@
 import {chunk} from 'es-toolkit';
-import {useWindowDimensions} from 'react-native';
 
+import {useIsSmallScreen} from '@shared/hooks';
 import {createStyles, radii} from '@shared/theme';
 
 import {Column, Row} from '../primitives/Flex';
@@ -19,7 +19,6 @@ const DIGIT_LETTERS: Record<string, string> = {
   8: 'TUV',
   9: 'WXYZ',
 };
-const COMPACT_WINDOW_HEIGHT = 740;
 
 interface KeypadProps {
   onPressDigit: (digit: string) => void;
@@ -33,7 +32,7 @@ interface KeypadProps {
 
 export function Keypad({onPressDigit, hasPlus, variant = 'raised', keySize}: KeypadProps) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsSmallScreen();
   const size = keySize ?? (isCompact ? 54 : 76);
 
   function renderKey(digit: string) {

@@ -8,6 +8,8 @@ import {getHitSlop, Touchable} from '../primitives/Touchable';
 
 const SEGMENT_HEIGHT = 34;
 const TRACK_PADDING = 3;
+/** More segments than this are sized by their labels, so that they fit a narrow screen. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
 const HIT_SLOP = {top: getHitSlop(SEGMENT_HEIGHT), bottom: getHitSlop(SEGMENT_HEIGHT)};
 
 export interface SegmentedControlProps<Value> {
@@ -30,8 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  // Segments are equal in width until a label needs more than this share of the track.
-  const minWidth = `${75 / options.length}%` as const;
+  const hasEqualWidths = options.length <= MAX_EQUAL_SEGMENT_COUNT;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -47,7 +48,11 @@ export function SegmentedControl<Value extends string | number>({
             disabled={isDisabled}
             hitSlop={HIT_SLOP}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, {minWidth}, isSelected && styles.selected]}>
+            style={[
+              styles.segment,
+              hasEqualWidths && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}>
             {option.dotTone && <StatusDot tone={option.dotTone} />}
             <Text
               variant="label"
@@ -83,5 +88,6 @@ const useStyles = createStyles(({colors, shadows}) => ({
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.input - TRACK_PADDING,
   },
+  equalWidth: {flexBasis: 0},
   selected: {backgroundColor: colors.thumb, boxShadow: shadows.thumb},
 }));

@@ -1,4 +1,4 @@
-import {groupBy} from 'es-toolkit';
+import {DateTime} from 'luxon';
 import type {ReactNode} from 'react';
 
 import type {EpochMs} from '@domain';
@@ -41,13 +41,30 @@ export function flattenSections<Item>(
   });
 }
 
-/** Returns one section per calendar day in timezone, keeping the order of items. */
+/**
+ * Splits items, which must be ordered by time, into one section per calendar day in timezone.
+ * Converts zones once per day instead of once per item, because Intl calls are slow.
+ */
 export function groupByDay<Item>(
   items: readonly Item[],
   getTime: (item: Item) => EpochMs,
   timezone: string,
   now: EpochMs,
 ): ListSection<Item>[] {
-  const itemsByDay = groupBy(items, item => formatDay(getTime(item), timezone, now));
-  return Object.entries(itemsByDay).map(([title, dayItems]) => ({title, items: dayItems}));
+  const days: {startAt: EpochMs; endAt: EpochMs; items: Item[]}[] = [];
+  for (const item of items) {
+    const at = getTime(item);
+    const day = days[days.length - 1];
+    if (!day || at < day.startAt || at > day.endAt) {
+      const localTime = DateTime.fromMillis(at, {zone: timezone});
+      days.push({
+        startAt: localTime.startOf('day').toMillis(),
+        endAt: localTime.endOf('day').toMillis(),
+        items: [item],
+      });
+    } else {
+      day.items.push(item);
+    }
+  }
+  return days.map(day => ({title: formatDay(day.startAt, timezone, now), items: day.items}));
 }

@@ -109,6 +109,10 @@ const useStyles = createStyles(({colors, shadows}) => ({
   // Dropdown's touch target is only as large as its content, so the padding belongs to the text.
   value: {
     ...typography.body,
+    // Replaces Dropdown's flex: 1, whose zero basis would stop a pill from fitting its text.
+    flex: undefined,
+    flexGrow: 1,
+    flexShrink: 1,
     paddingLeft: INPUT_PADDING,
     paddingVertical: spacing.md,
     color: colors.text,
