@@ -1,0 +1,21 @@
+/** A string literal in SOQL or in a Freshdesk query. */
+export function quoteSingle(text: string): string {
+  return `'${text.replace(/['\\]/g, '\\$&')}'`;
+}
+
+/** A string literal in the search syntax of Stripe, Klaviyo, Shopify, Close or Twenty. */
+export function quoteDouble(text: string): string {
+  return `"${text.replace(/["\\]/g, '\\$&')}"`;
+}
+
+export function quoteODataString(text: string): string {
+  return `'${text.replaceAll("'", "''")}'`;
+}
+
+export function escapeSoslTerm(text: string): string {
+  return text.replace(/[?&|!{}[\]()^~*:\\"'+-]/g, '\\$&');
+}
+
+export function quoteAirtableField(fieldName: string): string {
+  return `{${fieldName.replace(/[}\\]/g, '\\$&')}}`;
+}
