@@ -1,6 +1,7 @@
 import type {ServerDependencies} from '@functions/server';
 import {HttpTelephony} from '@functions/telephony';
 
+import {FakeCrmClient} from '../crm/FakeCrmClient';
 import {DEV_CARRIER_CREDENTIALS} from '../devConfig';
 import {devClock, getClockOffsetMs} from './devClock';
 import {getAdminServices} from '../stack/adminServices';
@@ -15,6 +16,7 @@ export function createDevDependencies(): ServerDependencies {
     ...getAdminServices(),
     clock: devClock,
     logger: console,
+    crmTransport: new FakeCrmClient(config.urls.crm),
     telephony: new HttpTelephony({url: config.urls.carrier, ...DEV_CARRIER_CREDENTIALS}),
     timerScheduler: {
       scheduleTimer: timer => timerClient.scheduleTimer({timer, clockOffsetMs: getClockOffsetMs()}),

@@ -6,6 +6,7 @@ import {startHttpServer} from './startHttpServer';
 import {startTimerService} from './timers/startTimerService';
 import {startCarrierServer} from '../carrier/startCarrierServer';
 import {startConsole} from '../console/startConsole';
+import {startFakeCrm} from '../crm/startFakeCrm';
 import {DEV_CARRIER_CREDENTIALS, getFunctionUrl, LOOPBACK_HOST} from '../devConfig';
 import {seedDevData} from '../seed/seedDevData';
 
@@ -31,6 +32,7 @@ const startSeedService: DevService = context => {
 
 /** Started in the stack's own process, in parallel, once the emulators are ready. */
 export const DEV_SERVICES: DevService[] = [
+  startFakeCrm,
   startCarrier,
   startTimerService,
   startSeedService,

@@ -20,6 +20,7 @@ import {ManualClock} from './ManualClock';
 import {TEST_TIME} from '../builders/workspace';
 import {createWorkspaceFixture, type WorkspaceFixtureOptions} from '../builders/WorkspaceFixture';
 import {FakeTelephony} from '../carrier/FakeTelephony';
+import {FakeCrm} from '../crm/FakeCrm';
 
 export interface TestContextOptions extends WorkspaceFixtureOptions {
   now?: EpochMs;
@@ -63,6 +64,7 @@ export async function createTestContext(options: TestContextOptions = {}) {
     auth,
     clock,
     telephony,
+    crmTransport: new FakeCrm(),
     timerScheduler: {
       async scheduleTimer(timer) {
         pendingTimers.push(timer);

@@ -6,6 +6,7 @@ import {logger, setGlobalOptions} from 'firebase-functions';
 import {defineSecret, defineString} from 'firebase-functions/params';
 
 import {createFunctions} from './createFunctions';
+import {HttpsCrmTransport} from './integrations/engine/HttpsCrmTransport';
 import {systemClock, type ServerDependencies} from './server';
 import {CloudTasksTimerScheduler} from './server/CloudTasksTimerScheduler';
 import {HttpTelephony} from './telephony';
@@ -31,6 +32,7 @@ function createProductionDependencies(): ServerDependencies {
     auth: getAuth(),
     clock: systemClock,
     logger,
+    crmTransport: new HttpsCrmTransport(),
     telephony: new HttpTelephony({
       url: telephonyUrl.value(),
       apiKey: telephonyApiKey.value(),

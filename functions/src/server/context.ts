@@ -4,6 +4,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {Clock} from './Clock';
 import type {TimerScheduler} from './TimerScheduler';
 import type {CallObserver} from '../calls/CallObserver';
+import type {CrmTransport} from '../integrations/engine/CrmTransport';
 import type {Telephony} from '../telephony/Telephony';
 
 export interface Logger {
@@ -16,6 +17,7 @@ export interface ServerDependencies {
   firestore: Firestore;
   auth: Auth;
   telephony: Telephony;
+  crmTransport: CrmTransport;
   timerScheduler: TimerScheduler;
   clock: Clock;
   logger: Logger;
