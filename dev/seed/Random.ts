@@ -1,4 +1,4 @@
-import {randomExponential, randomInt, randomLcg, randomLogNormal} from 'd3-random';
+import {randomInt, randomLcg, randomLogNormal} from 'd3-random';
 import {sumBy} from 'es-toolkit';
 
 export type WeightedItems<Item> = readonly (readonly [item: Item, weight: number])[];
@@ -18,10 +18,6 @@ export class Random {
 
   sampleBoolean(trueProbability: number): boolean {
     return this.source() < trueProbability;
-  }
-
-  sampleExponential(mean: number): number {
-    return randomExponential.source(this.source)(1 / mean)();
   }
 
   sampleLogNormal(median: number, sigma: number): number {

@@ -3,7 +3,7 @@ import type {WorkspaceContext} from '@functions/server';
 
 import type {Random} from './Random';
 import type {WorkspaceFixture} from '../builders/WorkspaceFixture';
-import type {CarrierControlClient} from '../carrier/CarrierControlClient';
+import type {CarrierControlClient, ScriptedRecording} from '../carrier/CarrierControlClient';
 import type {CarrierControl} from '../carrier/control/CarrierControl';
 
 /** The carrier's HTTP client, or its in-process control in tests. Await every result. */
@@ -24,6 +24,8 @@ export interface SeedContext extends WorkspaceContext {
   contacts: Contact[];
   /** Finished calls, oldest first. */
   calls: Call[];
+  /** The timed lines of each call's recording or voicemail. */
+  recordingsByCallId: Map<string, ScriptedRecording>;
 }
 
 export type SeedStep = (context: SeedContext) => Promise<void>;

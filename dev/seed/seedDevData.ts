@@ -4,8 +4,10 @@ import type {ServerDependencies} from '@functions/server';
 
 import {Random} from './Random';
 import type {SeedCarrier, SeedContext, SeedStep} from './SeedContext';
+import {markOldVoicemailsHandled} from './steps/markOldVoicemailsHandled';
 import {resetEmptyWorkspace} from './steps/resetEmptyWorkspace';
 import {seedAccounts} from './steps/seedAccounts';
+import {seedCallHistory} from './steps/seedCallHistory';
 import {seedContacts} from './steps/seedContacts';
 import {seedInboundRouting} from './steps/seedInboundRouting';
 import {seedWorkspace} from './steps/seedWorkspace';
@@ -21,6 +23,8 @@ const SEED_STEPS: SeedStep[] = [
   seedAccounts,
   seedInboundRouting,
   seedContacts,
+  seedCallHistory,
+  markOldVoicemailsHandled,
   resetEmptyWorkspace,
 ];
 
@@ -45,6 +49,7 @@ export async function seedDevData({dependencies, carrier}: SeedOptions): Promise
     numbers: [],
     contacts: [],
     calls: [],
+    recordingsByCallId: new Map(),
   };
   for (const runStep of SEED_STEPS) {
     await runStep(context);

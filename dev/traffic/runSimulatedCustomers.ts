@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@domain';
+import {ACCEPT_CALLBACK_DIGIT, SECOND_MS} from '@domain';
 
 import {
   MAX_CALL_DURATION_MS,
@@ -11,8 +11,6 @@ import type {TrafficContext} from './TrafficContext';
 import type {DialOutcome} from '../carrier/CarrierControlClient';
 import {INBOUND_ROUTES} from '../seed/northwind/inboundRoutes';
 import type {WeightedItems} from '../seed/Random';
-
-const ACCEPT_CALLBACK_DIGIT = '1';
 
 const DIAL_OUTCOMES: WeightedItems<DialOutcome> = [
   ['answer', 6],

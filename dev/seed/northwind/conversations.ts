@@ -13,6 +13,19 @@ const GREETING = 'Thank you for calling Northwind. How can I help you today?';
 const CLOSING = 'Is there anything else I can help with? Thank you, and have a good day.';
 const OUTBOUND_GREETING = 'Hello, this is Northwind calling about your trial. Is now a good time?';
 
+export const GUARANTEE_CONVERSATION: Conversation = {
+  lines: [
+    GREETING,
+    'We lose a lot of orders over lunch. Will this fix that?',
+    'I guarantee you’ll see it in a week.',
+    'That sounds great. Send me the quote.',
+    CLOSING,
+  ],
+  disposition: 'followUp',
+  note: 'Sent the annual quote. They will confirm after the board meeting.',
+  weight: 2,
+};
+
 const SALES_CONVERSATIONS: Conversation[] = [
   {
     lines: [
@@ -26,18 +39,7 @@ const SALES_CONVERSATIONS: Conversation[] = [
     note: 'Annual plan, 40 seats. Order sent by email.',
     weight: 4,
   },
-  {
-    lines: [
-      GREETING,
-      'We lose a lot of orders over lunch. Will this fix that?',
-      'I guarantee you’ll see it in a week.',
-      'That sounds great. Send me the quote.',
-      CLOSING,
-    ],
-    disposition: 'followUp',
-    note: 'Sent the annual quote. They will confirm after the board meeting.',
-    weight: 2,
-  },
+  GUARANTEE_CONVERSATION,
   {
     lines: [
       GREETING,
