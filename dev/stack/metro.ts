@@ -22,32 +22,35 @@ function printMetroProblem(line: string): void {
   }
 }
 
-export const startPhoneMetro: DevService = ({bindHost}) =>
-  startProcess({
-    name: 'Metro for the phone',
-    command: path.join(BIN_DIRECTORY, 'react-native'),
-    args: ['start', '--no-interactive', `--host=${bindHost}`, `--port=${PHONE_METRO_PORT}`],
-    cwd: PROJECT_ROOT,
-    readyPattern: /Dev server ready/,
-    onOutputLine: printMetroProblem,
-  });
-
-/** Serves the preview from Metro, so a reload shows each edit. The second origin is a proxy. */
-export const startLivePreview: DevService = async ({config: {ports, urls}}) => {
+/** Resolves once readyUrl responds. */
+async function startMetro(executableName: string, args: string[], readyUrl: string) {
   const metro = await startProcess({
-    name: 'Metro for the preview',
-    command: path.join(BIN_DIRECTORY, 'metro'),
-    args: ['serve', ...PREVIEW_CONFIG_ARGS, `--host=${LOOPBACK_HOST}`, `--port=${ports.preview}`],
+    name: `${executableName} ${args[0]}`,
+    command: path.join(BIN_DIRECTORY, executableName),
+    args,
     cwd: PROJECT_ROOT,
     readyPattern: /Welcome to Metro/,
     onOutputLine: printMetroProblem,
   });
-  // Metro prints its banner before it listens. This request also builds the bundle.
-  await retry(() => fetch(`${urls.preview}${PREVIEW_BUNDLE_PATH}?platform=web`, {method: 'HEAD'}), {
-    retries: 100,
-    delay: 200,
-  });
+  // Metro prints its banner before it listens.
+  await retry(() => fetch(readyUrl, {method: 'HEAD'}), {retries: 300, delay: 200});
+  return metro;
+}
 
+export const startPhoneMetro: DevService = ({bindHost}) =>
+  startMetro(
+    'react-native',
+    ['start', '--no-interactive', `--host=${bindHost}`, `--port=${PHONE_METRO_PORT}`],
+    `http://${LOOPBACK_HOST}:${PHONE_METRO_PORT}/status`,
+  );
+
+/** Serves the preview from Metro, so a reload shows each edit. The second origin is a proxy. */
+export const startLivePreview: DevService = async ({config: {ports, urls}}) => {
+  const metro = await startMetro(
+    'metro',
+    ['serve', ...PREVIEW_CONFIG_ARGS, `--host=${LOOPBACK_HOST}`, `--port=${ports.preview}`],
+    `${urls.preview}${PREVIEW_BUNDLE_PATH}?platform=web`,
+  );
   const proxy = await startHttpServer(
     (request, response) => {
       const {url, method, headers} = request;

@@ -5,6 +5,7 @@ import {stripVTControlCharacters} from 'node:util';
 import {exitWithError, stopProcess, trackProcess} from './shutdown';
 import {StartupError} from './StartupError';
 
+const START_TIMEOUT_MS = 300_000;
 const ERROR_CONTEXT_LINE_COUNT = 15;
 
 export interface ProcessOptions {
@@ -31,7 +32,14 @@ export function startProcess(options: ProcessOptions): Promise<RunningService> {
   let isReady = false;
   let recentLines: string[] = [];
 
+  const buildError = (problem: string) =>
+    new StartupError([`${name} ${problem}:`, ...recentLines].join('\n'));
+
   return new Promise((resolve, reject) => {
+    const startTimer = setTimeout(
+      () => reject(buildError(`did not print ${readyPattern} within ${START_TIMEOUT_MS} ms`)),
+      START_TIMEOUT_MS,
+    );
     for (const input of [child.stdout, child.stderr]) {
       createInterface({input}).on('line', rawLine => {
         const line = stripVTControlCharacters(rawLine);
@@ -39,18 +47,18 @@ export function startProcess(options: ProcessOptions): Promise<RunningService> {
         onOutputLine?.(line);
         if (readyPattern.test(line)) {
           isReady = true;
+          clearTimeout(startTimer);
           resolve({stop: () => stopProcess(child)});
         }
       });
     }
     child.once('error', reject);
     child.once('close', (exitCode, signal) => {
-      if (child.killed) {
-        return;
+      clearTimeout(startTimer);
+      if (!child.killed) {
+        const reportError = isReady ? exitWithError : reject;
+        void reportError(buildError(`exited with ${signal ?? `code ${exitCode}`}`));
       }
-      const summary = `${name} exited with ${signal ?? `code ${exitCode}`}:`;
-      const reportError = isReady ? exitWithError : reject;
-      void reportError(new StartupError([summary, ...recentLines].join('\n')));
     });
   });
 }
