@@ -9,6 +9,7 @@ import {createEspeakSynthesizer} from './audio/createEspeakSynthesizer';
 import {FakeTelephony} from './FakeTelephony';
 import {LOOPBACK_HOST} from '../devConfig';
 import {Mixer} from './media/Mixer';
+import {releaseWebRtcModule} from './media/webRtcModule';
 import {createCommandRouter} from './server/createCommandRouter';
 import {createControlRouter} from './server/createControlRouter';
 import {createRecordingRouter} from './server/createRecordingRouter';
@@ -72,6 +73,7 @@ export async function startCarrierServer(options: CarrierServerOptions) {
       forwarder.stop();
       sender.abortDeliveries();
       mixer.closeConnections();
+      releaseWebRtcModule();
       server.close().closeAllConnections();
       await once(server, 'close');
     },

@@ -1,18 +1,7 @@
-import {ManualClock} from '../../testing/ManualClock';
+import {describeCarriers} from '../../testing/carrier/describeCarriers';
 import {buildCommand, connectAppLeg, joinConference, startAnsweredCall} from '../testing/testCalls';
-import {CARRIER_IMPLEMENTATIONS, type TestCarrier} from '../testing/testCarriers';
 
-describe.each(CARRIER_IMPLEMENTATIONS)('$name conferences', ({startCarrier}) => {
-  let clock: ManualClock;
-  let carrier: TestCarrier;
-
-  beforeEach(async () => {
-    clock = new ManualClock(0);
-    carrier = await startCarrier(clock);
-  });
-
-  afterEach(() => carrier.stop());
-
+describeCarriers('conferences', carrier => {
   /** Returns the legId of a recorded customer who is in a conference with the leg "agent". */
   async function startRecordedCall(): Promise<string> {
     await connectAppLeg(carrier, 'agent');
@@ -37,7 +26,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name conferences', ({startCarrier}) => 
     await joinConference(carrier, 'supervisor', mode);
 
     await carrier.control.playTone('supervisor', 2000, {levelDbfs: -12});
-    clock.advanceTo(2000);
+    carrier.clock.advanceTo(2000);
 
     const {recordingIds} = await carrier.control.getLeg(legId);
     expect({
@@ -77,7 +66,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name conferences', ({startCarrier}) => 
     const legId = await startAnsweredCall(carrier);
 
     await carrier.telephony.setHold(buildCommand({legId, isHeld: true}));
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     const level = await carrier.control.measureReceivedLevel(legId, 440, {windowMs: 10_000});
     expect(level).toBeGreaterThan(-40);
@@ -94,12 +83,12 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name conferences', ({startCarrier}) => 
   it('records a paused span as silence', async () => {
     const legId = await startRecordedCall();
     await carrier.control.playTone(legId, 2000, {levelDbfs: -6});
-    clock.advanceTo(4000);
+    carrier.clock.advanceTo(4000);
 
     await carrier.telephony.setRecording(buildCommand({legId, state: 'paused'}));
-    clock.advanceTo(7000);
+    carrier.clock.advanceTo(7000);
     await carrier.telephony.setRecording(buildCommand({legId, state: 'recording'}));
-    clock.advanceTo(10_000);
+    carrier.clock.advanceTo(10_000);
     await carrier.control.hangUp(legId);
 
     const waveform = [...Array(40).fill(0.5), ...Array(30).fill(0), ...Array(30).fill(0.5)];

@@ -1,4 +1,4 @@
-import {ManualClock} from '../../testing/ManualClock';
+import {describeCarriers} from '../../testing/carrier/describeCarriers';
 import {
   buildCommand,
   buildDialCommand,
@@ -7,19 +7,8 @@ import {
   CUSTOMER_NUMBER,
   startAnsweredCall,
 } from '../testing/testCalls';
-import {CARRIER_IMPLEMENTATIONS, type TestCarrier} from '../testing/testCarriers';
 
-describe.each(CARRIER_IMPLEMENTATIONS)('$name legs', ({startCarrier}) => {
-  let clock: ManualClock;
-  let carrier: TestCarrier;
-
-  beforeEach(async () => {
-    clock = new ManualClock(0);
-    carrier = await startCarrier(clock);
-  });
-
-  afterEach(() => carrier.stop());
-
+describeCarriers('legs', carrier => {
   it('reports a withheld caller with a null from', async () => {
     const legId = await carrier.control.placeCall({from: null, to: BUSINESS_NUMBER});
 
@@ -61,7 +50,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name legs', ({startCarrier}) => {
   it('ends an unanswered outgoing leg at its ring timeout', async () => {
     await carrier.telephony.dialLeg(buildDialCommand({ringTimeoutSeconds: 15}));
 
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([
       {type: 'leg.ringing'},
@@ -73,7 +62,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name legs', ({startCarrier}) => {
     await carrier.telephony.dialLeg(buildDialCommand({legId: 'outgoing'}));
 
     await carrier.control.resolveDial('outgoing', 'answer');
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([
       {type: 'leg.ringing'},
@@ -90,7 +79,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name legs', ({startCarrier}) => {
     await carrier.control.setNumberBehavior(CUSTOMER_NUMBER, {dialOutcome, ringDurationMs: 3000});
     await carrier.telephony.dialLeg(buildDialCommand({detectMachine: true}));
 
-    clock.advanceTo(5000);
+    carrier.clock.advanceTo(5000);
 
     expect((await carrier.takeEvents()).at(-1)).toMatchObject({...expected, occurredAt: 3000});
   });
@@ -98,7 +87,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name legs', ({startCarrier}) => {
   it('ends an app leg whose voice session expires unused', async () => {
     const {expiresAt} = await carrier.telephony.createVoiceSession(buildCommand({legId: 'agent'}));
 
-    clock.advanceTo(expiresAt);
+    carrier.clock.advanceTo(expiresAt);
 
     expect(await carrier.takeEvents()).toMatchObject([{type: 'leg.ended', reason: 'noAnswer'}]);
   });
@@ -117,7 +106,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name legs', ({startCarrier}) => {
     await carrier.control.dropMedia('agent');
 
     await connectAppLeg(carrier, 'agent');
-    clock.advanceTo(120_000);
+    carrier.clock.advanceTo(120_000);
 
     expect(await carrier.takeEvents()).toMatchObject([
       {type: 'leg.answered'},
@@ -130,7 +119,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name legs', ({startCarrier}) => {
     await connectAppLeg(carrier, 'agent');
     await carrier.control.dropMedia('agent');
 
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.control.getLeg('agent')).toMatchObject({endReason: 'failed'});
   });

@@ -1,18 +1,7 @@
-import {ManualClock} from '../../testing/ManualClock';
+import {describeCarriers} from '../../testing/carrier/describeCarriers';
 import {buildCommand} from '../testing/testCalls';
-import {CARRIER_IMPLEMENTATIONS, type TestCarrier} from '../testing/testCarriers';
 
-describe.each(CARRIER_IMPLEMENTATIONS)('$name numbers', ({startCarrier}) => {
-  let clock: ManualClock;
-  let carrier: TestCarrier;
-
-  beforeEach(async () => {
-    clock = new ManualClock(0);
-    carrier = await startCarrier(clock);
-  });
-
-  afterEach(() => carrier.stop());
-
+describeCarriers('numbers', carrier => {
   const e164 = '+442079460200';
 
   async function findFirstLondonNumber() {
@@ -63,7 +52,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name numbers', ({startCarrier}) => {
     await carrier.control.setNumberBehavior(e164, {purchaseOutcome});
 
     const result = await carrier.telephony.purchaseNumber(buildCommand({e164}));
-    clock.advanceTo(10_000);
+    carrier.clock.advanceTo(10_000);
 
     expect(result.state).toBe('pending');
     expect(await carrier.takeEvents()).toMatchObject([{type: 'number.status', e164, state}]);

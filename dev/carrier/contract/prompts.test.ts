@@ -1,18 +1,7 @@
-import {ManualClock} from '../../testing/ManualClock';
+import {describeCarriers} from '../../testing/carrier/describeCarriers';
 import {buildCommand, BUSINESS_NUMBER, startAnsweredCall} from '../testing/testCalls';
-import {CARRIER_IMPLEMENTATIONS, type TestCarrier} from '../testing/testCarriers';
 
-describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
-  let clock: ManualClock;
-  let carrier: TestCarrier;
-
-  beforeEach(async () => {
-    clock = new ManualClock(0);
-    carrier = await startCarrier(clock);
-  });
-
-  afterEach(() => carrier.stop());
-
+describeCarriers('prompts', carrier => {
   /** The 10 characters of this prompt play for 900 ms. */
   function playMenu(legId: string, commandId = 'menu'): Promise<void> {
     const prompt = {text: 'Press one.', gather: {timeoutSeconds: 5}};
@@ -23,7 +12,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
     const legId = await startAnsweredCall(carrier);
     await carrier.telephony.playPrompt(buildCommand({legId, text: 'a'.repeat(100)}));
 
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([{type: 'prompt.ended', occurredAt: 6300}]);
   });
@@ -31,7 +20,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
   it('ends a gather without a digit timeoutSeconds after the prompt', async () => {
     await playMenu(await startAnsweredCall(carrier));
 
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([{digit: null, occurredAt: 5900}]);
   });
@@ -42,7 +31,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
 
     await carrier.control.pressDigits(legId, '2');
     await carrier.control.pressDigits(legId, '3');
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([{commandId: 'menu', digit: '2'}]);
   });
@@ -65,7 +54,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
     await playMenu(legId, 'first');
 
     await playMenu(legId, 'second');
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([{commandId: 'second'}]);
   });
@@ -75,7 +64,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
     await playMenu(legId);
 
     await carrier.telephony.stopPlayback(buildCommand({legId}));
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toEqual([]);
   });
@@ -89,10 +78,10 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
   it('records and transcribes voicemail until maxSeconds', async () => {
     const legId = await startAnsweredCall(carrier);
     await carrier.telephony.recordVoicemail(buildCommand({legId, text: 'Hello', maxSeconds: 10}));
-    clock.advanceTo(2000);
+    carrier.clock.advanceTo(2000);
 
     await carrier.control.speakLine(legId, 'Please call me back');
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([
       {type: 'leg.ended', reason: 'command'},
@@ -105,7 +94,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name prompts', ({startCarrier}) => {
     await carrier.telephony.recordVoicemail(buildCommand({legId, text: 'Hello', maxSeconds: 10}));
 
     await carrier.control.hangUp(legId);
-    clock.advanceTo(60_000);
+    carrier.clock.advanceTo(60_000);
 
     expect(await carrier.takeEvents()).toMatchObject([{type: 'leg.ended'}]);
   });

@@ -1,18 +1,7 @@
-import {ManualClock} from '../../testing/ManualClock';
+import {describeCarriers} from '../../testing/carrier/describeCarriers';
 import {buildSmsCommand, BUSINESS_NUMBER, CUSTOMER_NUMBER} from '../testing/testCalls';
-import {CARRIER_IMPLEMENTATIONS, type TestCarrier} from '../testing/testCarriers';
 
-describe.each(CARRIER_IMPLEMENTATIONS)('$name texts', ({startCarrier}) => {
-  let clock: ManualClock;
-  let carrier: TestCarrier;
-
-  beforeEach(async () => {
-    clock = new ManualClock(0);
-    carrier = await startCarrier(clock);
-  });
-
-  afterEach(() => carrier.stop());
-
+describeCarriers('texts', carrier => {
   it.each([
     ['delivered', {state: 'delivered', failureReason: null}],
     ['filtered', {state: 'failed', failureReason: 'filtered'}],
@@ -20,7 +9,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name texts', ({startCarrier}) => {
     await carrier.control.setNumberBehavior(CUSTOMER_NUMBER, {smsOutcome});
 
     await carrier.telephony.sendSms({...buildSmsCommand(), commandId: 'text'});
-    clock.advanceTo(1000);
+    carrier.clock.advanceTo(1000);
 
     expect(await carrier.takeEvents()).toMatchObject([
       {commandId: 'text', state: 'sent'},
@@ -59,7 +48,7 @@ describe.each(CARRIER_IMPLEMENTATIONS)('$name texts', ({startCarrier}) => {
       retryAfterMs: 1000,
     });
 
-    clock.advanceTo(1000);
+    carrier.clock.advanceTo(1000);
     await carrier.telephony.sendSms(command);
 
     expect(await carrier.control.listTexts()).toHaveLength(2);

@@ -21,7 +21,7 @@ interface Endpoint {
 /** Moves audio between connections every FRAME_MS. Its timer runs only while it has a connection. */
 export class Mixer {
   private readonly endpoints = new Set<Endpoint>();
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private nextFrameAt: EpochMs = 0;
 
   constructor(private readonly simulation: Simulation) {}

@@ -9,6 +9,7 @@ import {TelephonyError} from '@functions/telephony';
 import {JitterBuffer} from './JitterBuffer';
 import type {MediaConnection} from './MediaConnection';
 import {buildPcmuPacket, PCMU_PAYLOAD_TYPE, readPcmuPayload} from './rtp';
+import {loadWebRtcModule} from './webRtcModule';
 import {fromInt16Samples, toInt16Samples} from '../audio/pcm';
 
 const ICE_GATHERING_TIMEOUT_MS = 5000;
@@ -22,7 +23,6 @@ function createMediaConnection(
   const jitterBuffer = new JitterBuffer();
   let sentPacketCount = 0;
   let isClosed = false;
-  // Without a state callback, a closed PeerConnection keeps the Node process alive.
   peer.onStateChange(state => {
     isClosed = CLOSED_STATES.includes(state);
   });
@@ -66,8 +66,7 @@ export async function answerOffer(offer: string, bindAddress: string) {
   if (mid === undefined || !offer.includes('PCMU/8000')) {
     throw new TelephonyError('refused', 'The SDP offer must have an audio section with PCMU/8000');
   }
-  // Imported here so that a server without WebRTC clients never loads the native module.
-  const {Audio, PeerConnection} = await import('node-datachannel');
+  const {Audio, PeerConnection} = await loadWebRtcModule();
   const ssrc = randomInt(1, 2 ** 31);
   const isPeerSending = !/^a=recvonly/m.test(offer);
   const audio = new Audio(mid, isPeerSending ? 'SendRecv' : 'SendOnly');

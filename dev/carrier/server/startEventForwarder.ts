@@ -7,8 +7,8 @@ export function startEventForwarder(
   network: Network,
   onEvents: (events: TelephonyEvent[]) => void,
 ) {
-  let immediate: NodeJS.Immediate | undefined;
-  let deadlineTimer: NodeJS.Timeout | undefined;
+  let immediate: ReturnType<typeof setImmediate> | undefined;
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
   function clearTimers(): void {
     clearImmediate(immediate);

@@ -65,9 +65,3 @@ export async function startHttpCarrier(clock: Clock) {
 }
 
 export type HttpTestCarrier = Awaited<ReturnType<typeof startHttpCarrier>>;
-
-/** The table for describe.each that runs a contract suite on both implementations. */
-export const CARRIER_IMPLEMENTATIONS = [
-  {name: 'FakeTelephony', startCarrier: startInProcessCarrier},
-  {name: 'HttpTelephony', startCarrier: startHttpCarrier},
-];

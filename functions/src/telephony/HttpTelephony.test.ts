@@ -18,13 +18,13 @@ async function createTelephony(
   return new HttpTelephony({url: server.url, ...CREDENTIALS, ...options});
 }
 
-it('sends the current value of an API key parameter as a bearer token', async () => {
+it('sends apiKey as a bearer token, without a trailing newline', async () => {
   const handleRequest = jest.fn((_, response) => response.end('{"result":null}'));
-  const telephony = await createTelephony(handleRequest, {apiKey: {value: () => 'rotated\n'}});
+  const telephony = await createTelephony(handleRequest, {apiKey: 'key\n'});
 
   await telephony.sendSms(buildSmsCommand());
 
-  expect(handleRequest.mock.lastCall?.[0].headers.authorization).toBe('Bearer rotated');
+  expect(handleRequest.mock.lastCall?.[0].headers.authorization).toBe('Bearer key');
 });
 
 it('reports a refused connection as unavailable', async () => {

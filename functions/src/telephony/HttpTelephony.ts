@@ -23,13 +23,10 @@ const LOOPBACK_HOSTNAMES = ['127.0.0.1', '[::1]', 'localhost'];
 
 const resultSchemas: Partial<Record<TelephonyCommandName, z.ZodType>> = telephonyResultSchemas;
 
-/** A value, or a Firebase parameter. Parameters have no value until a function runs. */
-type Setting = string | {value(): string};
-
 export interface HttpTelephonyOptions {
-  url: Setting;
-  apiKey: Setting;
-  webhookSecret: Setting;
+  url: string;
+  apiKey: string;
+  webhookSecret: string;
   clock?: Pick<Clock, 'now'>;
   /** Overrides the timeout of every command. */
   timeoutMs?: number;
@@ -88,8 +85,7 @@ export class HttpTelephony extends BaseTelephony {
   }
 
   private readSetting(name: 'url' | 'apiKey' | 'webhookSecret'): string {
-    const setting = this.options[name];
-    const value = (typeof setting === 'string' ? setting : setting.value()).trim();
+    const value = this.options[name].trim();
     if (!value) {
       throw new TelephonyError('unavailable', `Telephony setting ${name} is empty`);
     }
