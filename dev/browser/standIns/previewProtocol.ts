@@ -5,7 +5,7 @@ import type {
   IncomingCallNotification,
   NotificationContent,
 } from '@core/notifications';
-import type {PermissionName, PermissionStatus} from '@core/permissions';
+import type {PermissionName, PermissionState} from '@core/permissions';
 import type {VoiceState} from '@core/voice';
 
 /** The localStorage key of the PreviewSettings JSON. A test may set any part of it before load. */
@@ -13,7 +13,7 @@ export const PREVIEW_SETTINGS_KEY = 'preview.settings';
 
 export interface PreviewSettings {
   isAirplaneMode: boolean;
-  permissions: Record<PermissionName, PermissionStatus>;
+  permissions: Record<PermissionName, PermissionState>;
 }
 
 /** The state of the simulated device around the previewed app. */
@@ -38,7 +38,7 @@ export type PreviewCommand =
   | {type: 'publishState'}
   | {type: 'restart'}
   | {type: 'setAirplaneMode'; isEnabled: boolean}
-  | {type: 'setPermission'; name: PermissionName; status: PermissionStatus}
+  | {type: 'setPermission'; name: PermissionName; status: PermissionState}
   | {type: 'pressNotification'; id: string}
   | {type: 'pressCallAction'; action: IncomingCallAction['type']};
 

@@ -6,16 +6,17 @@ import {
   PERMISSIONS,
   request,
   requestNotifications,
-  type PermissionStatus as SystemStatus,
 } from 'react-native-permissions';
 
 import {Emitter} from '@core/observable';
 
-import type {PermissionName, Permissions, PermissionStatus} from './Permissions';
+import type {PermissionName, Permissions, PermissionState} from './Permissions';
+
+type SystemStatus = Awaited<ReturnType<typeof check>>;
 
 const BLUETOOTH_CONNECT_MIN_API_LEVEL = 31;
 
-const STATUSES: Record<SystemStatus, PermissionStatus> = {
+const STATUSES: Record<SystemStatus, PermissionState> = {
   granted: 'granted',
   limited: 'granted',
   denied: 'requestable',
@@ -26,7 +27,7 @@ const STATUSES: Record<SystemStatus, PermissionStatus> = {
 export class NativePermissions implements Permissions {
   private readonly changes = new Emitter();
   /** Android reports `blocked` only as the result of a request. */
-  private readonly lastRequestResults = new Map<PermissionName, PermissionStatus>();
+  private readonly lastRequestResults = new Map<PermissionName, PermissionState>();
 
   constructor() {
     AppState.addEventListener('change', state => {
@@ -36,13 +37,13 @@ export class NativePermissions implements Permissions {
     });
   }
 
-  async getStatus(name: PermissionName): Promise<PermissionStatus> {
+  async getStatus(name: PermissionName): Promise<PermissionState> {
     const status = STATUSES[await checkSystemStatus(name)];
     const wasBlocked = this.lastRequestResults.get(name) === 'blocked';
     return status === 'requestable' && wasBlocked ? 'blocked' : status;
   }
 
-  async requestPermission(name: PermissionName): Promise<PermissionStatus> {
+  async requestPermission(name: PermissionName): Promise<PermissionState> {
     const status = STATUSES[await showSystemPrompt(name)];
     this.lastRequestResults.set(name, status);
     this.changes.emit();

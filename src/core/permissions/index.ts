@@ -1,1 +1,2 @@
 export * from './Permissions';
+export type {PermissionState as PermissionStatus} from './Permissions';

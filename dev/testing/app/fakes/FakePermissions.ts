@@ -1,13 +1,13 @@
 import {Emitter} from '@core/observable';
-import type {PermissionName, Permissions, PermissionStatus} from '@core/permissions';
+import type {PermissionName, Permissions, PermissionState} from '@core/permissions';
 
 export class FakePermissions implements Permissions {
-  statuses: Record<PermissionName, PermissionStatus> = {
+  statuses: Record<PermissionName, PermissionState> = {
     microphone: 'granted',
     notifications: 'granted',
   };
   /** The status that a requestable permission takes when it is requested. */
-  promptResult: PermissionStatus = 'granted';
+  promptResult: PermissionState = 'granted';
   readonly openedSettings: PermissionName[] = [];
 
   private readonly changes = new Emitter();
@@ -34,7 +34,7 @@ export class FakePermissions implements Permissions {
     return this.changes.subscribe(listener);
   }
 
-  setStatus(name: PermissionName, status: PermissionStatus): void {
+  setStatus(name: PermissionName, status: PermissionState): void {
     this.statuses = {...this.statuses, [name]: status};
     this.changes.emit();
   }
