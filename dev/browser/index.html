@@ -67,6 +67,7 @@
         border-radius: 15px !important;
       }
       div:has(> input[role='switch']) > div:nth-child(2) {
+        top: 2px;
         width: 26px !important;
         height: 26px !important;
         margin-left: 2px !important;

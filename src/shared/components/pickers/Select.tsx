@@ -123,7 +123,7 @@ const useStyles = createStyles(({colors, shadows}) => ({
     marginVertical: spacing.xs,
     borderRadius: radii.input,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.disabled,
     backgroundColor: colors.elevated,
     boxShadow: shadows.overlay,
     overflow: 'hidden',

@@ -1,0 +1,50 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {renderWithUi} from '@dev/testing/renderWithUi';
+
+import {QueryView, type QueryState} from './QueryView';
+import {Text} from '../primitives/Text';
+
+function renderQuery(query: Partial<QueryState<string[]>>) {
+  renderWithUi(
+    <QueryView
+      query={{data: undefined, isLoading: false, ...query}}
+      skeleton={<Text>Skeleton</Text>}
+      empty={<Text>No calls yet</Text>}>
+      {names => <Text>{names.join()}</Text>}
+    </QueryView>,
+  );
+}
+
+it('shows the skeleton while loading', () => {
+  renderQuery({isLoading: true});
+
+  expect(screen.getByText('Skeleton')).toBeOnTheScreen();
+});
+
+it('shows the empty view for a confirmed empty result', () => {
+  renderQuery({data: []});
+
+  expect(screen.getByText('No calls yet')).toBeOnTheScreen();
+});
+
+it('treats an empty result from the cache as offline', () => {
+  renderQuery({data: [], isFromCache: true});
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
+
+it('keeps showing data after an error', () => {
+  renderQuery({data: ['Lena'], error: {code: 'timeout'}});
+
+  expect(screen.getByText('Lena')).toBeOnTheScreen();
+});
+
+it('offers a retry after an error without data', () => {
+  const retry = jest.fn();
+  renderQuery({error: {code: 'timeout'}, retry});
+
+  fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+
+  expect(retry).toHaveBeenCalledTimes(1);
+});

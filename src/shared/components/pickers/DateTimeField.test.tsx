@@ -1,0 +1,31 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {renderWithUi} from '@dev/testing/renderWithUi';
+
+import {DateTimeField} from './DateTimeField';
+
+function pickDate(date: string) {
+  const onChange = jest.fn();
+  renderWithUi(
+    <DateTimeField mode="datetime" label="Send at" value="2027-01-13T10:00" onChange={onChange} />,
+  );
+  fireEvent.press(screen.getByRole('button', {name: 'Send at, Wed 13 Jan, 10:00'}));
+  fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(date));
+  return onChange;
+}
+
+it('joins the picked date and time without applying a time zone', () => {
+  const onChange = pickDate('2027-03-14');
+
+  fireEvent(screen.getByTestId('time-picker'), 'confirm', new Date('1970-01-01T02:30Z'));
+
+  expect(onChange.mock.calls).toEqual([['2027-03-14T02:30']]);
+});
+
+it('keeps the value when the time step is cancelled', () => {
+  const onChange = pickDate('2027-03-14');
+
+  fireEvent(screen.getByTestId('time-picker'), 'cancel');
+
+  expect(onChange).not.toHaveBeenCalled();
+});
