@@ -1,0 +1,42 @@
+import type {Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {CRM_SECRET_FIELDS, getCrmSystemInfo, type CrmField, type CrmSystem} from '@domain';
+import {FormSelect, FormTextField} from '@shared/forms';
+
+interface ConnectFieldProps {
+  control: Control<Record<string, string>>;
+  system: CrmSystem;
+  field: CrmField;
+}
+
+function getInputType(field: CrmField) {
+  if (CRM_SECRET_FIELDS.some(secretField => secretField === field)) {
+    return 'secret';
+  }
+  if (field === 'email') {
+    return 'email';
+  }
+  return field === 'siteUrl' ? 'url' : 'identifier';
+}
+
+export function ConnectField({control, system, field}: ConnectFieldProps) {
+  const {t} = useTranslation();
+  const {name, domain = '', regions = []} = getCrmSystemInfo(system);
+  // i18next selects the key with the suffix _{context} and falls back to the plain key.
+  const context: string = system;
+  const props = {
+    control,
+    name: field,
+    label: t(`integrations.fields.${field}`, {context}),
+    hint: t(`integrations.hints.${field}`, {context, name, domain}),
+  };
+  return field === 'region' ? (
+    <FormSelect
+      {...props}
+      options={regions.map(value => ({value, label: t(`integrations.regions.${value}`)}))}
+    />
+  ) : (
+    <FormTextField {...props} type={getInputType(field)} />
+  );
+}

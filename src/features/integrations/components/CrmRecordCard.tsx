@@ -1,0 +1,70 @@
+import type {ComponentProps} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getCrmSystemInfo, type CrmRecord, type CrmSystem} from '@domain';
+import {Caption, Card, Column, Divider, Icon, Row, Text} from '@shared/components';
+import {useDisclosure} from '@shared/hooks';
+import {joinDetails} from '@shared/utils';
+
+import {DealLine, NoteLine, TicketLine} from './ActivityLines';
+import {CrmRecordSheet} from './CrmRecordSheet';
+
+export interface CrmCardOptions {
+  /** Use "inset" inside another card. */
+  variant?: ComponentProps<typeof Card>['variant'];
+  /** The name that the screen already shows, which the card does not repeat. */
+  contactName?: string | null;
+}
+
+interface CrmRecordCardProps extends CrmCardOptions {
+  system: CrmSystem;
+  phone: string;
+  record: CrmRecord;
+}
+
+/** Shows the newest deal or ticket and the newest note. A press opens the rest. */
+export function CrmRecordCard({system, phone, record, variant, contactName}: CrmRecordCardProps) {
+  const {t} = useTranslation();
+  const sheet = useDisclosure();
+  const systemName = getCrmSystemInfo(system).name;
+  const {
+    name,
+    company,
+    email,
+    deals: [deal],
+    tickets: [ticket],
+    notes: [note],
+  } = record;
+  const title = joinDetails(name !== contactName && name, company) || name;
+  return (
+    <>
+      <Card variant={variant} gap="sm" onPress={sheet.open}>
+        <Row gap="xs">
+          <Column flex={1} gap="xxs">
+            <Text variant="title" numberOfLines={2}>
+              {title ?? t('integrations.card.unnamed')}
+            </Text>
+            {email && !deal && !ticket ? <Caption numberOfLines={1}>{email}</Caption> : null}
+          </Column>
+          <Caption>{systemName}</Caption>
+          <Icon name="chevron-right" size={18} color="textSecondary" />
+        </Row>
+        {deal && <DealLine deal={deal} />}
+        {ticket && <TicketLine ticket={ticket} />}
+        {note && (
+          <>
+            <Divider />
+            <NoteLine note={note} isPreview />
+          </>
+        )}
+      </Card>
+      <CrmRecordSheet
+        systemName={systemName}
+        phone={phone}
+        record={record}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}
