@@ -1,11 +1,11 @@
 import {FakeCallAudio} from '@dev/testing/app/fakes/FakeCallAudio';
 
-const TONE_FREQUENCIES_HZ = {ringtone: [660, 880], ringback: [440, 480]};
+const TONE_FREQUENCIES_HZ = [660, 880];
 const TONE_AMPLITUDE = 0.04;
 const TONE_SECONDS = 1;
 const CYCLE_SECONDS = 3;
 
-/** Plays the ringtone and ringback. A browser has one output, so the route is only recorded. */
+/** Plays the ringtone. A browser has one output, so the route is only recorded. */
 export class BrowserCallAudio extends FakeCallAudio {
   private audioContext: AudioContext | null = null;
 
@@ -13,7 +13,7 @@ export class BrowserCallAudio extends FakeCallAudio {
     super();
     this.activeTone.subscribe(tone => {
       void this.audioContext?.close();
-      this.audioContext = tone && playTone(TONE_FREQUENCIES_HZ[tone]);
+      this.audioContext = tone && playTone(TONE_FREQUENCIES_HZ);
     });
   }
 }

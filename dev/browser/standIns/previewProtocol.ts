@@ -22,7 +22,7 @@ export interface PreviewState extends PreviewSettings {
   notifications: AppNotification[];
   incomingCall: IncomingCallNotification | null;
   foregroundService: NotificationContent | null;
-  activeTone: 'ringtone' | 'ringback' | null;
+  activeTone: 'ringtone' | null;
   audioRoute: AudioRoute;
   voiceState: VoiceState;
   /** What the app handed to the operating system, oldest first. */

@@ -19,14 +19,12 @@ export interface CallAudio {
    * system's current non-speaker output.
    */
   readonly routes: Observable<AudioRoutes>;
+  /** Has no effect during a session. */
   startRingtone(): void;
   stopRingtone(): void;
-  /** Plays the local ringing tone of an outbound call. Requires a session. */
-  startRingback(): void;
-  stopRingback(): void;
   /** Stops the ringtone, takes audio focus and enables the proximity sensor. */
   startSession(): void;
-  /** Also stops the ringback and resets the route. */
+  /** Also resets the route. */
   stopSession(): void;
   /** Has no effect outside a session. */
   selectRoute(route: AudioRoute): void;

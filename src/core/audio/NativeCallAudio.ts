@@ -47,17 +47,6 @@ export class NativeCallAudio implements CallAudio {
     InCallManager.stopRingtone();
   }
 
-  startRingback(): void {
-    if (this.isSessionActive) {
-      // iOS has no tone generator; _BUNDLE_ selects assets/sounds/incallmanager_ringback.mp3.
-      InCallManager.startRingback(Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_');
-    }
-  }
-
-  stopRingback(): void {
-    InCallManager.stopRingback();
-  }
-
   startSession(): void {
     if (this.isSessionActive) {
       return;
@@ -72,7 +61,6 @@ export class NativeCallAudio implements CallAudio {
     if (!this.isSessionActive) {
       return;
     }
-    this.stopRingback();
     this.isSessionActive = false;
     InCallManager.stop();
     this.routes.setValue(DEFAULT_AUDIO_ROUTES);

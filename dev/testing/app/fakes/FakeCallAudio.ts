@@ -3,7 +3,7 @@ import {ObservableValue} from '@core/observable';
 
 export class FakeCallAudio implements CallAudio {
   readonly routes = new ObservableValue(DEFAULT_AUDIO_ROUTES);
-  readonly activeTone = new ObservableValue<'ringtone' | 'ringback' | null>(null);
+  readonly activeTone = new ObservableValue<'ringtone' | null>(null);
   isSessionActive = false;
 
   startRingtone() {
@@ -11,17 +11,7 @@ export class FakeCallAudio implements CallAudio {
   }
 
   stopRingtone() {
-    this.stopTone('ringtone');
-  }
-
-  startRingback() {
-    if (this.isSessionActive) {
-      this.activeTone.setValue('ringback');
-    }
-  }
-
-  stopRingback() {
-    this.stopTone('ringback');
+    this.activeTone.setValue(null);
   }
 
   startSession() {
@@ -30,7 +20,6 @@ export class FakeCallAudio implements CallAudio {
   }
 
   stopSession() {
-    this.stopRingback();
     this.isSessionActive = false;
     this.routes.setValue(DEFAULT_AUDIO_ROUTES);
   }
@@ -38,12 +27,6 @@ export class FakeCallAudio implements CallAudio {
   selectRoute(route: AudioRoute) {
     if (this.isSessionActive) {
       this.routes.setValue({...this.routes.getValue(), selected: route});
-    }
-  }
-
-  private stopTone(tone: 'ringtone' | 'ringback') {
-    if (this.activeTone.getValue() === tone) {
-      this.activeTone.setValue(null);
     }
   }
 }
