@@ -20,16 +20,19 @@ function getInputType(field: CrmField) {
   return field === 'siteUrl' ? 'url' : 'identifier';
 }
 
+/** Prefers the system's own text, which the catalog has for some keys only. */
+function getKeyChain<Key extends string>(key: Key, system: CrmSystem): Key[] {
+  return [`${key}_${system}` as Key, key];
+}
+
 export function ConnectField({control, system, field}: ConnectFieldProps) {
   const {t} = useTranslation();
   const {name, domain = '', regions = []} = getCrmSystemInfo(system);
-  // i18next selects the key with the suffix _{context} and falls back to the plain key.
-  const context: string = system;
   const props = {
     control,
     name: field,
-    label: t(`integrations.fields.${field}`, {context}),
-    hint: t(`integrations.hints.${field}`, {context, name, domain}),
+    label: t(getKeyChain(`integrations.fields.${field}`, system)),
+    hint: t(getKeyChain(`integrations.hints.${field}`, system), {name, domain}),
   };
   return field === 'region' ? (
     <FormSelect
