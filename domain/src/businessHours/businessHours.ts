@@ -4,7 +4,10 @@ import {z} from 'zod';
 import {MINUTES_PER_DAY, nameSchema, type EpochMs} from '../common';
 import {routeTargetSchema} from '../routing/routeTarget';
 
-const weeklyIntervalSchema = z.object({
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const MAX_DAILY_INTERVAL_COUNT = 4;
+
+export const weeklyIntervalSchema = z.object({
   /** ISO weekday on which the interval starts: 1 is Monday. */
   weekday: z.int().min(1).max(7),
   startMinute: z.int().min(0).lt(MINUTES_PER_DAY),
@@ -13,13 +16,24 @@ const weeklyIntervalSchema = z.object({
 });
 export type WeeklyInterval = z.infer<typeof weeklyIntervalSchema>;
 
+export const holidaySchema = z.object({date: z.iso.date(), name: nameSchema});
+export type Holiday = z.infer<typeof holidaySchema>;
+
 export const businessHoursSchema = z.object({
-  intervals: z.array(weeklyIntervalSchema).max(28),
-  holidays: z.array(z.object({date: z.iso.date(), name: nameSchema})).max(100),
+  intervals: z.array(weeklyIntervalSchema).max(WEEKDAYS.length * MAX_DAILY_INTERVAL_COUNT),
+  holidays: z.array(holidaySchema).max(100),
   isClosedNow: z.boolean(),
   closedTarget: routeTargetSchema,
 });
 export type BusinessHours = z.infer<typeof businessHoursSchema>;
+
+/** Equivalent to a number without businessHours. */
+export const ALWAYS_OPEN_HOURS: BusinessHours = {
+  intervals: WEEKDAYS.map(weekday => ({weekday, startMinute: 0, endMinute: MINUTES_PER_DAY})),
+  holidays: [],
+  isClosedNow: false,
+  closedTarget: {type: 'voicemail'},
+};
 
 function isWithinInterval(interval: WeeklyInterval, weekday: number, minute: number): boolean {
   const daysSinceStart = (weekday - interval.weekday + 7) % 7;

@@ -1,1 +1,2 @@
 export * from './businessHours';
+export * from './weeklySchedule';

@@ -4,7 +4,11 @@ import {idSchema, nameSchema, type EpochMs} from '../common';
 import {MAX_PROMPT_LENGTH, routeTargetSchema} from '../routing/routeTarget';
 
 export const IVR_DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0', '*', '#'] as const;
+export type IvrDigit = (typeof IVR_DIGITS)[number];
+
 export const MAX_IVR_NODE_COUNT = 50;
+/** The root node has depth 1. */
+export const MAX_IVR_DEPTH = 5;
 
 /** A "node" target is a node of the same tree. An "ivr" target is another menu's root. */
 export const ivrTargetSchema = z.discriminatedUnion('type', [
@@ -25,10 +29,11 @@ export const ivrNodeSchema = z.object({
   timeoutTarget: ivrTargetSchema.nullable().default(null),
 });
 export type IvrNode = z.infer<typeof ivrNodeSchema>;
+export type IvrOption = IvrNode['options'][number];
 
 export const ivrTreeSchema = z.object({
   rootNodeId: idSchema,
-  nodes: z.array(ivrNodeSchema).min(1).max(MAX_IVR_NODE_COUNT),
+  nodes: z.array(ivrNodeSchema).min(1),
 });
 export type IvrTree = z.infer<typeof ivrTreeSchema>;
 

@@ -1,9 +1,10 @@
 import type {IvrNode, IvrTarget, IvrTree} from './ivrMenu';
+import {findIvrNode} from './ivrTree';
 import type {RouteTarget} from '../routing/routeTarget';
 
 export const MAX_IVR_FAILURE_COUNT = 3;
 
-const DEFAULT_TARGET: RouteTarget = {type: 'voicemail'};
+export const DEFAULT_IVR_TARGET: RouteTarget = {type: 'voicemail'};
 
 export interface IvrPosition {
   nodeId: string;
@@ -25,10 +26,10 @@ function followTarget(tree: IvrTree, target: IvrTarget): IvrAction {
   if (target.type !== 'node') {
     return {type: 'exit', target};
   }
-  const node = tree.nodes.find(({id}) => id === target.id);
+  const node = findIvrNode(tree, target.id);
   return node
     ? {type: 'prompt', node, position: {nodeId: node.id, failureCount: 0}}
-    : {type: 'exit', target: DEFAULT_TARGET};
+    : {type: 'exit', target: DEFAULT_IVR_TARGET};
 }
 
 export function startIvr(tree: IvrTree): IvrAction {
@@ -37,7 +38,7 @@ export function startIvr(tree: IvrTree): IvrAction {
 
 /** Applies one input at position. A null digit means that the caller pressed nothing in time. */
 export function stepIvr(tree: IvrTree, position: IvrPosition, digit: string | null): IvrStep {
-  const node = tree.nodes.find(({id}) => id === position.nodeId);
+  const node = findIvrNode(tree, position.nodeId);
   if (!node) {
     throw new RangeError(`position.nodeId ${position.nodeId} is not a node of the tree`);
   }
@@ -50,6 +51,6 @@ export function stepIvr(tree: IvrTree, position: IvrPosition, digit: string | nu
     const action: IvrAction = {type: 'prompt', node, position: {nodeId: node.id, failureCount}};
     return {node, result: 'repeated', action};
   }
-  const timeoutTarget = node.timeoutTarget ?? DEFAULT_TARGET;
+  const timeoutTarget = node.timeoutTarget ?? DEFAULT_IVR_TARGET;
   return {node, result: 'timedOut', action: followTarget(tree, timeoutTarget)};
 }

@@ -37,3 +37,12 @@ export function selectSenderNumber(
   const candidates = localNumbers.length > 0 ? localNumbers : usableNumbers;
   return candidates.find(({id}) => id === defaultNumberId) ?? candidates[0];
 }
+
+/** Returns the numbers that count against the plan's limit and the monthly bill. */
+export function listHeldNumbers(phoneNumbers: PhoneNumber[]): PhoneNumber[] {
+  return phoneNumbers.filter(({state}) => state !== 'failed');
+}
+
+export function canPlaceCalls({state, capabilities}: PhoneNumber): boolean {
+  return state === 'active' && capabilities.voice;
+}

@@ -18,6 +18,8 @@ export const queueSettingsSchema = z.object({
 });
 export type QueueSettings = z.infer<typeof queueSettingsSchema>;
 
+export const memberSkillsSchema = z.object({skills: z.array(skillSchema).max(20)});
+
 export interface Queue extends QueueSettings {
   id: string;
   createdAt: EpochMs;

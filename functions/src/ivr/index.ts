@@ -1,3 +1,9 @@
 import type {ServerFeature} from '../server';
+import {createIvrMenu, deleteIvrMenu, saveIvrDraft} from './drafts';
+import {discardIvrDraft, publishIvrMenu} from './publishing';
 
-export const ivrFeature: ServerFeature = {};
+export {createIvrMenu, publishIvrMenu, saveIvrDraft};
+
+export const ivrFeature: ServerFeature = {
+  commandHandlers: {createIvrMenu, saveIvrDraft, publishIvrMenu, discardIvrDraft, deleteIvrMenu},
+};

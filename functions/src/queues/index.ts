@@ -1,3 +1,8 @@
 import type {ServerFeature} from '../server';
+import {createQueue, deleteQueue, setMemberSkills, updateQueue} from './commandHandlers';
 
-export const queueFeature: ServerFeature = {};
+export {addUserQueueWrites, setUserQueues} from './membership';
+
+export const queueFeature: ServerFeature = {
+  commandHandlers: {createQueue, updateQueue, deleteQueue, setMemberSkills},
+};

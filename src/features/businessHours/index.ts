@@ -1,5 +1,8 @@
 import type {AppFeature} from '@core/registry';
 
-export type BusinessHoursRoutes = {};
+export type BusinessHoursRoutes = {
+  BusinessHours: undefined;
+  BusinessHoursEditor: {numberId: string};
+};
 
 export const businessHoursFeature: AppFeature<BusinessHoursRoutes> = {};

@@ -1,5 +1,5 @@
 import type {AppFeature} from '@core/registry';
 
-export type IvrRoutes = {};
+export type IvrRoutes = {IvrMenus: undefined; IvrEditor: {menuId: string}};
 
 export const ivrFeature: AppFeature<IvrRoutes> = {};

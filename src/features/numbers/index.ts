@@ -1,5 +1,9 @@
 import type {AppFeature} from '@core/registry';
 
-export type NumbersRoutes = {};
+export type NumbersRoutes = {
+  Numbers: undefined;
+  BuyNumber: undefined;
+  NumberDetail: {numberId: string};
+};
 
 export const numbersFeature: AppFeature<NumbersRoutes> = {};

@@ -1,5 +1,5 @@
 import type {AppFeature} from '@core/registry';
 
-export type QueuesRoutes = {};
+export type QueuesRoutes = {Queues: undefined; QueueEditor: {queueId?: string}};
 
 export const queuesFeature: AppFeature<QueuesRoutes> = {};

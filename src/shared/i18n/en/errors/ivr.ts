@@ -1,3 +1,7 @@
-import type {IvrErrorCode} from '@domain';
+import {MAX_IVR_DEPTH, MAX_IVR_NODE_COUNT, type IvrErrorCode} from '@domain';
 
-export const ivrErrors: Record<IvrErrorCode, string> = {};
+export const ivrErrors: Record<IvrErrorCode, string> = {
+  ivrMenuChanged: 'Someone else has changed this menu. Check their version first.',
+  ivrTooDeep: `Menus can go at most ${MAX_IVR_DEPTH} levels deep.`,
+  ivrTooManyNodes: `A phone menu can hold at most ${MAX_IVR_NODE_COUNT} menus.`,
+};

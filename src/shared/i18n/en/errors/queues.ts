@@ -1,3 +1,8 @@
 import type {QueueErrorCode} from '@domain';
 
-export const queueErrors: Record<QueueErrorCode, string> = {};
+export const queueErrors: Record<QueueErrorCode, string> = {
+  queueNameTaken: 'Another queue already has this name.',
+  queueOverflowsToItself: 'A queue can’t overflow into itself. Choose somewhere else.',
+  queueHasCallers: 'Callers are waiting in this queue. Delete it once they’ve been answered.',
+  queueHasCallbacks: 'This queue still has callbacks to make. Finish or cancel them first.',
+};

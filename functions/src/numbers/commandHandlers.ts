@@ -1,0 +1,59 @@
+import {isEqual, uniq} from 'es-toolkit';
+
+import {ALWAYS_OPEN_HOURS, canPlaceCalls, CommandError} from '@domain';
+
+import {assertTargetExists, changeRoutingConfig} from '../routingConfig';
+import {getNumberRouteRef, loadDocument, type CommandHandler} from '../server';
+import {cancelPurchase, rethrowAsCommandError, submitRelease} from './carrierOrders';
+import {deleteNumber, getNumberRef, getSettingsRef} from './numberDocuments';
+
+/** Omits the numbers that a workspace has reserved but the carrier still offers. */
+export const searchNumbers: CommandHandler<'searchNumbers'> = async (context, input) => {
+  const {firestore, telephony} = context;
+  const offers = await telephony
+    .searchNumbers({...input, areaCode: input.areaCode || undefined})
+    .catch(rethrowAsCommandError);
+  if (offers.length === 0) {
+    return [];
+  }
+  const routeRefs = offers.map(({e164}) => getNumberRouteRef(firestore, e164));
+  const routes = await firestore.getAll(...routeRefs);
+  return offers.filter((_offer, index) => !routes[index]?.exists);
+};
+
+export const assignNumber: CommandHandler<'assignNumber'> = (context, {numberId, target}) =>
+  changeRoutingConfig(context, async batch => {
+    const numberRef = getNumberRef(context, numberId);
+    await Promise.all([loadDocument(numberRef), assertTargetExists(context, target)]);
+    batch.update(numberRef, {assignedTo: target});
+  });
+
+export const setDefaultNumber: CommandHandler<'setDefaultNumber'> = (context, {numberId}) =>
+  changeRoutingConfig(context, async batch => {
+    if (!canPlaceCalls(await loadDocument(getNumberRef(context, numberId)))) {
+      throw new CommandError('numberCannotCall', `${numberId} is not an active voice number`);
+    }
+    batch.update(getSettingsRef(context), {defaultNumberId: numberId});
+  });
+
+export const setBusinessHours: CommandHandler<'setBusinessHours'> = (context, input) =>
+  changeRoutingConfig(context, async batch => {
+    const numberRefs = uniq(input.numberIds).map(numberId => getNumberRef(context, numberId));
+    await Promise.all(numberRefs.map(loadDocument));
+    await assertTargetExists(context, input.businessHours.closedTarget);
+    const isAlwaysOpen = isEqual(input.businessHours, ALWAYS_OPEN_HOURS);
+    for (const numberRef of numberRefs) {
+      batch.update(numberRef, {businessHours: isAlwaysOpen ? null : input.businessHours});
+    }
+  });
+
+/** The carrier goes first, so a number that is still billed never leaves the list. */
+export const releaseNumber: CommandHandler<'releaseNumber'> = async (context, {numberId}) => {
+  const number = (await getNumberRef(context, numberId).get()).data();
+  if (number?.state === 'active') {
+    await submitRelease(context, number).catch(rethrowAsCommandError);
+  } else if (number?.state === 'pending') {
+    await cancelPurchase(context, number).catch(rethrowAsCommandError);
+  }
+  await deleteNumber(context, numberId);
+};

@@ -1,0 +1,3 @@
+export * from './changeRoutingConfig';
+export * from './loadRoutingConfig';
+export * from './targetAssertions';

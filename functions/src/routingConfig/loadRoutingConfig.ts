@@ -1,0 +1,60 @@
+import {compact, uniq} from 'es-toolkit';
+
+import {
+  getIvrVersionId,
+  type CollectionName,
+  type IvrMenu,
+  type IvrTarget,
+  type IvrVersion,
+  type RoutingConfig,
+  type TargetDirectory,
+  type TargetReference,
+  type WorkspaceCollections,
+} from '@domain';
+
+import {getCollection, loadDocuments, type WorkspaceScope} from '../server';
+
+/** Returns those of the documents that exist. */
+export async function loadDocumentsById<Name extends CollectionName>(
+  scope: WorkspaceScope,
+  name: Name,
+  ids: string[],
+): Promise<WorkspaceCollections[Name][]> {
+  const references = uniq(ids).map(id => getCollection(scope, name).doc(id));
+  const snapshots = references.length > 0 ? await scope.firestore.getAll(...references) : [];
+  return compact(snapshots.map(snapshot => snapshot.data())) as WorkspaceCollections[Name][];
+}
+
+/** Loads only the documents that targets name. */
+export async function loadTargetDirectory(
+  scope: WorkspaceScope,
+  targets: IvrTarget[],
+): Promise<TargetDirectory> {
+  const listIds = (type: TargetReference['type']) =>
+    targets.flatMap(target => (target.type === type ? [target.id] : []));
+  const [menus, queues, users] = await Promise.all([
+    loadDocumentsById(scope, 'ivrMenus', listIds('ivr')),
+    loadDocumentsById(scope, 'queues', listIds('queue')),
+    loadDocumentsById(scope, 'users', listIds('user')),
+  ]);
+  return {menus, queues, users};
+}
+
+export function loadPublishedVersions(
+  scope: WorkspaceScope,
+  menus: IvrMenu[],
+): Promise<IvrVersion[]> {
+  const versionIds = menus.flatMap(({id, publishedRevision}) =>
+    publishedRevision === null ? [] : [getIvrVersionId(id, publishedRevision)],
+  );
+  return loadDocumentsById(scope, 'ivrVersions', versionIds);
+}
+
+export async function loadRoutingConfig(scope: WorkspaceScope): Promise<RoutingConfig> {
+  const [numbers, queues, menus] = await Promise.all([
+    loadDocuments(getCollection(scope, 'numbers')),
+    loadDocuments(getCollection(scope, 'queues')),
+    loadDocuments(getCollection(scope, 'ivrMenus')),
+  ]);
+  return {numbers, queues, menus, publishedVersions: await loadPublishedVersions(scope, menus)};
+}
