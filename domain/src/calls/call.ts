@@ -62,7 +62,7 @@ export interface Call {
   /** Null when the caller withholds their number. */
   from: string | null;
   to: string;
-  /** from for an inbound call and to for an outbound call. */
+  /** from or to, by direction. Null if the caller ID is withheld or is not a valid number. */
   customerPhone: string | null;
   /** The workspace's number, in either direction. */
   callerIdNumberId: string;

@@ -1,5 +1,6 @@
 import type {Call} from './call';
 import {getContactName, type Contact} from '../contacts/contact';
+import {normalizePhone} from '../phone';
 
 export type NewCall = Pick<
   Call,
@@ -22,7 +23,7 @@ export function createCall({contact, ...fields}: NewCall): Call {
   const isInbound = fields.direction === 'inbound';
   return {
     ...fields,
-    customerPhone: isInbound ? fields.from : fields.to,
+    customerPhone: isInbound ? normalizePhone(fields.from ?? '') : fields.to,
     contactId: contact?.id ?? null,
     contactName: contact && getContactName(contact),
     previousCall: contact?.lastCall ?? null,

@@ -45,7 +45,20 @@ export function isHeartbeatFresh(heartbeat: Heartbeat | undefined, now: EpochMs)
   return heartbeat !== undefined && now - heartbeat.at.toMillis() < HEARTBEAT_TIMEOUT_MS;
 }
 
-/** True if the user is available and unassigned. Routing also requires a fresh heartbeat. */
+/** True if the user is available and unassigned. */
 export function isAgentIdle({status, activeCallId}: AgentPresence): boolean {
   return status === 'available' && activeCallId === null;
+}
+
+/** Also false for an idle agent whose heartbeat has expired or who has just chosen another status. */
+export function canRingAgent(
+  presence: AgentPresence,
+  heartbeat: Heartbeat | undefined,
+  now: EpochMs,
+): boolean {
+  return (
+    isAgentIdle(presence) &&
+    presence.requestedStatus === 'available' &&
+    isHeartbeatFresh(heartbeat, now)
+  );
 }

@@ -1,18 +1,16 @@
-import type {CallPolicy, Contact, WorkspaceSettings} from '@domain';
+import type {DocumentReference} from 'firebase-admin/firestore';
 
-import {
-  getCollection,
-  loadDocuments,
-  loadPlan,
-  loadSettings,
-  loadWorkspace,
-  type WorkspaceContext,
-} from '../server';
+import {CURRENT_DOCUMENT_ID, type CallPolicy, type Contact, type WorkspaceSettings} from '@domain';
+
+import {getCollection, getWorkspaceRef, loadDocuments, type WorkspaceContext} from '../server';
+import {SnapshotCache} from './commit/SnapshotCache';
 
 export interface CallSetup {
   settings: WorkspaceSettings;
   policy: CallPolicy;
   contact: Contact | null;
+  /** Holds additionalRefs too. */
+  snapshots: SnapshotCache;
 }
 
 async function findContact(context: WorkspaceContext, phone: string | null) {
@@ -21,17 +19,23 @@ async function findContact(context: WorkspaceContext, phone: string | null) {
   return contact ?? null;
 }
 
-/** Loads, in parallel, what a new call in either direction copies into its document. */
+/** Loads, in one round trip, what a new call in either direction copies into its document. */
 export async function loadCallSetup(
   context: WorkspaceContext,
   customerPhone: string | null,
+  additionalRefs: DocumentReference<unknown>[] = [],
 ): Promise<CallSetup> {
-  const [workspace, settings, {features}, contact] = await Promise.all([
-    loadWorkspace(context),
-    loadSettings(context),
-    loadPlan(context),
+  const workspaceRef = getWorkspaceRef(context);
+  const settingsRef = getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID);
+  const planRef = getCollection(context, 'plan').doc(CURRENT_DOCUMENT_ID);
+  const snapshots = new SnapshotCache(context.firestore);
+  const [contact] = await Promise.all([
     findContact(context, customerPhone),
+    snapshots.preloadSnapshots([workspaceRef, settingsRef, planRef, ...additionalRefs]),
   ]);
+  const workspace = await snapshots.loadRequiredData(workspaceRef);
+  const settings = await snapshots.loadRequiredData(settingsRef);
+  const {features} = await snapshots.loadRequiredData(planRef);
   const {isEnabled, playsNotice} = settings.recording;
   const usesTranscripts = features.includes('monitoring') || features.includes('speechAnalytics');
   const policy = {
@@ -41,5 +45,5 @@ export async function loadCallSetup(
     playsRecordingNotice: playsNotice,
     isTranscribed: isEnabled && usesTranscripts,
   };
-  return {settings, policy, contact};
+  return {settings, policy, contact, snapshots};
 }

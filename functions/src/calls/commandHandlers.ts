@@ -1,8 +1,15 @@
 import {CommandError, type CallEvent, type VoiceSession} from '@domain';
 
-import {getCollection, loadDocument, type MemberContext, type ServerFeature} from '../server';
+import {
+  getCollection,
+  loadDocument,
+  waitForAll,
+  type MemberContext,
+  type ServerFeature,
+} from '../server';
 import {assertParticipantOrSupervisor} from './assertParticipant';
-import {dispatchCallEvent} from './dispatchCallEvent';
+import {commitCallEvent} from './commit/commitCallEvent';
+import {completeCallCommit, dispatchCallEvent} from './dispatchCallEvent';
 import {issueRecordingUrl} from './issueRecordingUrl';
 import {issueVoiceSession} from './issueVoiceSession';
 import {placeAgentCall} from './outbound/placeAgentCall';
@@ -17,8 +24,10 @@ async function joinCall(
   callId: string,
   event: CallEvent,
 ): Promise<VoiceSession> {
-  const {call} = await dispatchCallEvent(context, callId, event);
-  return issueVoiceSession(context, call, context.member.id);
+  const commit = await commitCallEvent(context, callId, event);
+  const voiceSession = issueVoiceSession(context, commit.call, context.member.id);
+  await waitForAll([voiceSession, completeCallCommit(context, commit)]);
+  return voiceSession;
 }
 
 /** The acting user always comes from the verified request, never from its input. */

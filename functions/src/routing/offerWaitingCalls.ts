@@ -1,6 +1,6 @@
 import {GrpcStatus} from 'firebase-admin/firestore';
 
-import {isHeartbeatFresh, type CallMatch} from '@domain';
+import {canRingAgent, type CallMatch} from '@domain';
 
 import {findMatches} from './findMatches';
 import type {CallChange} from '../calls/CallObserver';
@@ -14,7 +14,8 @@ class StaleMatchError extends Error {
   readonly code = GrpcStatus.ABORTED;
 }
 
-async function listUnreachableAgentIds(
+/** Returns the matched agents whose stored status is out of date. */
+async function listStaleAgentIds(
   context: WorkspaceContext,
   snapshots: SnapshotCache,
   matches: CallMatch[],
@@ -22,7 +23,7 @@ async function listUnreachableAgentIds(
   const agentIds: string[] = [];
   for (const {agent} of matches) {
     const heartbeat = await snapshots.loadData(getCollection(context, 'heartbeats').doc(agent.id));
-    if (!isHeartbeatFresh(heartbeat, context.clock.now())) {
+    if (!canRingAgent(agent, heartbeat, context.clock.now())) {
       agentIds.push(agent.id);
     }
   }
@@ -48,9 +49,9 @@ export async function offerWaitingCalls(
   );
 
   // No pair commits in this case, or a later caller would be served before an earlier one.
-  const unreachableAgentIds = await listUnreachableAgentIds(context, snapshots, matches);
-  if (unreachableAgentIds.length > 0) {
-    await waitForAll(unreachableAgentIds.map(userId => syncPresence(context, userId)));
+  const staleAgentIds = await listStaleAgentIds(context, snapshots, matches);
+  if (staleAgentIds.length > 0) {
+    await waitForAll(staleAgentIds.map(userId => syncPresence(context, userId)));
     return offerWaitingCalls(context, onOffered);
   }
 

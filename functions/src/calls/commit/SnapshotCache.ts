@@ -29,4 +29,12 @@ export class SnapshotCache {
   async loadData<Data>(reference: DocumentReference<Data>): Promise<Data | undefined> {
     return (await this.loadSnapshot(reference)).data();
   }
+
+  async loadRequiredData<Data>(reference: DocumentReference<Data>): Promise<Data> {
+    const data = await this.loadData(reference);
+    if (data === undefined) {
+      throw new Error(`Document ${reference.path} does not exist`);
+    }
+    return data;
+  }
 }

@@ -1,9 +1,8 @@
 import {
   applyCallEvent,
+  canRingAgent,
   getIvrVersionId,
   getQueueEntry,
-  isAgentIdle,
-  isHeartbeatFresh,
   MissingLookupError,
   type Call,
   type CallConfig,
@@ -31,9 +30,7 @@ async function loadIdleAgent({context, snapshots}: LookupScope, userId: string) 
     snapshots.loadData(getCollection(context, 'users').doc(userId)),
     snapshots.loadData(getCollection(context, 'heartbeats').doc(userId)),
   ]);
-  return user && isAgentIdle(user) && isHeartbeatFresh(heartbeat, context.clock.now())
-    ? user
-    : null;
+  return user && canRingAgent(user, heartbeat, context.clock.now()) ? user : null;
 }
 
 async function loadIvrVersion({context, snapshots}: LookupScope, versionId: string) {

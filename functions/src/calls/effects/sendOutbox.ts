@@ -20,6 +20,7 @@ const MAX_RETRY_TIMER_AGE_MS = MINUTE_MS;
 /** Returns the event that a permanent failure implies, if any. Rejects on a transient failure. */
 async function sendLegCommand(
   context: WorkspaceContext,
+  call: Call,
   {name, params}: LegCommand,
 ): Promise<LegEvent | null> {
   try {
@@ -35,7 +36,9 @@ async function sendLegCommand(
     if (name === 'dialLeg') {
       return inferLegEnded(params.legId, 'failed', context.clock.now());
     }
-    const isLegMissing = error.code === 'notFound' && name !== 'endLeg';
+    // A dial can fail before the next command. Only its leg.ended event tells busy from failed.
+    const isDialing = call.phase.name === 'dialing' && params.legId === call.customerLeg.id;
+    const isLegMissing = error.code === 'notFound' && name !== 'endLeg' && !isDialing;
     return isLegMissing ? inferLegEnded(params.legId, 'hangup', context.clock.now()) : null;
   }
 }
@@ -74,7 +77,7 @@ export async function sendOutbox(
   try {
     for (const command of commands) {
       const isLegMissing = impliedEvents.some(({legId}) => legId === command.params.legId);
-      const event = isLegMissing ? null : await sendLegCommand(context, command);
+      const event = isLegMissing ? null : await sendLegCommand(context, call, command);
       if (event) {
         impliedEvents.push(event);
       }
