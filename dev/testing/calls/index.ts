@@ -19,5 +19,5 @@ export async function createQueueTestContext(
   const context = await createCallTestContext(options);
   const maya = await context.driver.addAgent(options.agent);
   await context.driver.addQueueWithNumber({memberIds: [maya.id], ...options.queue});
-  return {...context, maya};
+  return {...context, maya: await context.driver.getUser(maya)};
 }
