@@ -34,7 +34,7 @@ export function ScreenHeader({
   const [startWidth, setStartWidth] = useState(MIN_TOUCH_SIZE);
   const [endWidth, setEndWidth] = useState(MIN_TOUCH_SIZE);
   // Both sides take the wider side's width, which centers the title on the screen.
-  const sideStyle = {minWidth: Math.max(startWidth, endWidth)};
+  const sideStyle = title ? {minWidth: Math.max(startWidth, endWidth)} : undefined;
   return (
     <Row gap="xs" style={styles.header}>
       <Row style={sideStyle}>

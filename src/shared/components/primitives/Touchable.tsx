@@ -26,7 +26,9 @@ export function Touchable({feedback = 'opacity', onPress, style, ...props}: Touc
     <Pressable
       role="button"
       {...props}
-      onPress={() => onPress?.()}
+      onPress={() => {
+        onPress?.();
+      }}
       style={({pressed}) => [style, pressed && pressedStyle]}
     />
   );
