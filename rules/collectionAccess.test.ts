@@ -37,6 +37,7 @@ const PRIVATE_COLLECTIONS = [
   'heartbeats',
   'integrationAuthorizations',
   'integrationCredentials',
+  'routingRevisions',
   'wrapUps',
 ];
 const PRIVATE_ROOT_COLLECTIONS = ['numberRoutes'];

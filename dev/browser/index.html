@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <!-- After a stream error, Firestore's browser SDK requests an image from a public host. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:" />
     <title>Dialtide</title>
     <link rel="icon" href="data:," />
     <style>
