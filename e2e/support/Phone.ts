@@ -1,6 +1,6 @@
 import type {JSHandle, Page} from '@playwright/test';
 
-import type {PermissionName, PermissionStatus} from '@core/permissions';
+import type {PermissionName, PermissionState} from '@core/permissions';
 import type {PreviewCommand, PreviewState} from '@dev/browser/standIns/previewProtocol';
 import {measureMeanLevel} from '@dev/carrier/audio/analysis';
 import {SAMPLE_RATE_HZ} from '@dev/carrier/audio/pcm';
@@ -30,7 +30,7 @@ export class Phone {
     return this.runDeviceCommand({type: 'setAirplaneMode', isEnabled});
   }
 
-  setPermission(name: PermissionName, status: PermissionStatus): Promise<void> {
+  setPermission(name: PermissionName, status: PermissionState): Promise<void> {
     return this.runDeviceCommand({type: 'setPermission', name, status});
   }
 
