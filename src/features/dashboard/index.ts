@@ -1,5 +1,8 @@
 import type {AppFeature} from '@core/registry';
 
-export type DashboardRoutes = {};
+export type DashboardRoutes = {
+  QueueDetail: {queueId: string};
+  AgentDetail: {userId: string};
+};
 
 export const dashboardFeature: AppFeature<DashboardRoutes> = {};

@@ -1,0 +1,130 @@
+import {compact, sumBy, uniqBy} from 'es-toolkit';
+
+import type {KpiMeasurement, KpiOutcome} from './kpiCounters';
+import {getKpiLevel, getKpiScopeKey, WORKSPACE_KPI_SCOPE, type KpiScope} from './kpiScope';
+import {getLocalHour, type LocalHour} from './reportRange';
+import type {Call} from '../calls/call';
+import type {CallHandling, CallRing, CallVisit} from '../calls/callVisit';
+import type {EpochMs} from '../common';
+
+/** What one call contributes to one scope. Roll-ups and records both derive from it. */
+export interface KpiFact extends LocalHour {
+  scope: KpiScope;
+  /** The first queue entry within the scope, or the start of a call that has none. */
+  countedAt: EpochMs;
+  queueName: string | null;
+  /** The conversation that represents the call: the one that converted, else the latest. */
+  handling: CallHandling | null;
+  measurement: KpiMeasurement;
+}
+
+function getTimeFields(countedAt: EpochMs, {policy}: Call) {
+  return {countedAt, ...getLocalHour(countedAt, policy.timezone)};
+}
+
+function listVisitScopes({queueId, rings, handling}: CallVisit): KpiScope[] {
+  const agentIds = compact([...rings.map(({agentId}) => agentId), handling?.agentId]);
+  return [null, ...agentIds].flatMap(agentId => [
+    {queueId: null, agentId},
+    {queueId, agentId},
+  ]);
+}
+
+/** Returns the visits within scope, without the rings and conversations of other agents. */
+function selectVisits({visits}: Call, {queueId, agentId}: KpiScope): CallVisit[] {
+  const queueVisits = visits.filter(visit => queueId === null || visit.queueId === queueId);
+  if (agentId === null) {
+    return queueVisits;
+  }
+  return queueVisits
+    .map(visit => ({
+      ...visit,
+      rings: visit.rings.filter(ring => ring.agentId === agentId),
+      handling: visit.handling?.agentId === agentId ? visit.handling : null,
+    }))
+    .filter(({rings, handling}) => rings.length > 0 || handling !== null);
+}
+
+function isRingMissed({result}: CallRing): boolean {
+  return result === 'declined' || result === 'timedOut';
+}
+
+/** Returns null while the outcome is unknown. */
+function getOutcome(call: Call, scope: KpiScope, visits: CallVisit[]): KpiOutcome | null {
+  if (visits.some(({handling}) => handling !== null)) {
+    return 'answered';
+  }
+  if (scope.agentId !== null && visits.some(({rings}) => rings.some(isRingMissed))) {
+    return 'missed';
+  }
+  const outcome = visits.at(-1)?.outcome ?? null;
+  const mayEnterAnotherQueue = getKpiLevel(scope) === 'workspace' && call.phase.name === 'ivr';
+  // "answered" here means that the server withdrew the agent's ring and another agent answered.
+  return mayEnterAnotherQueue || outcome === 'answered' ? null : outcome;
+}
+
+function getScopeFact(call: Call, scope: KpiScope): KpiFact | null {
+  const visits = selectVisits(call, scope);
+  const [firstVisit] = visits;
+  const outcome = getOutcome(call, scope, visits);
+  if (!firstVisit || outcome === null) {
+    return null;
+  }
+  const answeredIndex = visits.findIndex(visit => visit.handling !== null);
+  const waitingVisits = answeredIndex >= 0 ? visits.slice(0, answeredIndex + 1) : visits;
+  const handlings = visits.flatMap(visit => visit.handling ?? []);
+  const endedHandlings = handlings.filter(({endedAt}) => endedAt !== null);
+  const handling = handlings.find(({isConversion}) => isConversion) ?? handlings.at(-1) ?? null;
+  return {
+    scope,
+    ...getTimeFields(firstVisit.enqueuedAt, call),
+    queueName: waitingVisits.at(-1)?.queueName ?? null,
+    handling,
+    measurement: {
+      outcome,
+      direction: call.direction,
+      waitSeconds: sumBy(waitingVisits, ({waitSeconds}) => waitSeconds ?? 0),
+      serviceLevelSeconds: firstVisit.serviceLevelSeconds,
+      talkSeconds:
+        endedHandlings.length > 0 ? sumBy(handlings, ({talkSeconds}) => talkSeconds ?? 0) : null,
+      wrapUpSeconds: sumBy(handlings, ({wrapUpSeconds}) => wrapUpSeconds ?? 0),
+      handlingCount: endedHandlings.length,
+      missedRingCount: visits.flatMap(({rings}) => rings).filter(isRingMissed).length,
+      isConversion: handling?.isConversion ?? false,
+    },
+  };
+}
+
+function getUnofferedOutcome({isAfterHours, endReason, callEvents}: Call): KpiOutcome {
+  if (isAfterHours) {
+    return 'afterHours';
+  }
+  const eventTypes = callEvents.map(({type}) => type);
+  const wasInMenu = eventTypes.includes('menuEntered') && !eventTypes.includes('voicemailStarted');
+  return wasInMenu && endReason === 'customerHangup' ? 'menuHangup' : 'unqueued';
+}
+
+function getUnofferedFact(call: Call): KpiFact {
+  return {
+    scope: WORKSPACE_KPI_SCOPE,
+    ...getTimeFields(call.startedAt, call),
+    queueName: null,
+    handling: null,
+    measurement: {
+      outcome: getUnofferedOutcome(call),
+      waitSeconds: 0,
+      talkSeconds: null,
+      wrapUpSeconds: null,
+      serviceLevelSeconds: 0,
+    },
+  };
+}
+
+/** Returns one fact for each scope in which the call's outcome is known. */
+export function listKpiFacts(call: Call): KpiFact[] {
+  if (call.visits.length === 0) {
+    return call.direction === 'inbound' && call.endedAt !== null ? [getUnofferedFact(call)] : [];
+  }
+  const scopes = uniqBy(call.visits.flatMap(listVisitScopes), getKpiScopeKey);
+  return scopes.flatMap(scope => getScopeFact(call, scope) ?? []);
+}
