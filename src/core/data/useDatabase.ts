@@ -1,4 +1,3 @@
-import {withTimeout} from 'es-toolkit';
 import {useMemo} from 'react';
 
 import {
@@ -10,7 +9,7 @@ import {
   type ReadDocument,
   type WrittenDocument,
 } from '@core/backend';
-import {convertToAppError} from '@core/errors';
+import {convertToAppError, runWithTimeout} from '@core/errors';
 import {useServices} from '@core/services';
 import {useSession} from '@core/session';
 import {assertOnline, diagnosticLogged, useAppDispatch} from '@core/store';
@@ -61,7 +60,7 @@ export function useDatabase(): WorkspaceDatabase {
       try {
         assertOnline(services, `A write to ${name}`);
         const path = getDocumentPath(workspaceId, name, id);
-        await withTimeout(() => commitWrite(path), WRITE_TIMEOUT_MS);
+        await runWithTimeout(() => commitWrite(path), WRITE_TIMEOUT_MS);
       } catch (error) {
         const errorCode = convertToAppError(error).code;
         dispatch(diagnosticLogged({type: 'writeFailed', subject: name, errorCode}));

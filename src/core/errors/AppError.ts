@@ -1,5 +1,3 @@
-import {TimeoutError} from 'es-toolkit';
-
 import {CommandError, type ErrorParams} from '@domain';
 import type {AppErrorCode} from '@shared/i18n';
 
@@ -26,5 +24,5 @@ export function convertToAppError(error: unknown): AppError {
   if (error instanceof ClientError || error instanceof CommandError) {
     return {code: error.code, params: error.params};
   }
-  return {code: error instanceof TimeoutError ? 'timeout' : 'unknown', params: {}};
+  return {code: 'unknown', params: {}};
 }

@@ -1,7 +1,7 @@
-import {withTimeout} from 'es-toolkit';
 import {z} from 'zod';
 
 import {useBackend} from '@core/backend';
+import {runWithTimeout} from '@core/errors';
 import {emailSchema} from '@domain';
 import {useSchemaForm} from '@shared/forms';
 import {hasErrorCode} from '@shared/i18n';
@@ -18,7 +18,7 @@ export function useSignInForm() {
     schema: credentialsSchema,
     defaultValues: {email: '', password: ''},
     onSubmit: ({email, password}) =>
-      withTimeout(() => auth.signInWithPassword(email, password), SIGN_IN_TIMEOUT_MS),
+      runWithTimeout(() => auth.signInWithPassword(email, password), SIGN_IN_TIMEOUT_MS),
   });
   const canRetry = TRANSIENT_ERROR_CODES.some(code => hasErrorCode(form.submitError, code));
   return {...form, canRetry};
