@@ -7,7 +7,7 @@ import {TEST_TIME} from '@dev/builders/workspace';
 import {createAppFixture, type AppFixture, type AppFixtureOptions} from './createAppFixture';
 
 /** Each round lets one level of dependent listeners subscribe and deliver its first snapshot. */
-const EFFECT_ROUND_COUNT = 4;
+const EFFECT_ROUND_COUNT = 8;
 
 /** Runs change, such as a server write or a device event, and waits for the app to react. */
 export async function applyChange(change: () => unknown): Promise<void> {
