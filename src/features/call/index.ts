@@ -9,6 +9,7 @@ export {AudioRouteControl, MuteControl} from './components/AudioControls';
 export {CallControl} from './components/CallControl';
 export {CallingBlockBanner} from './components/CallingBlockBanner';
 export {getCustomerName} from './getCustomerName';
+export {getCustomerTimezone} from './getCustomerTimezone';
 export {useAudioControls} from './hooks/useAudioControls';
 export {useAudioLeg} from './hooks/useAudioLeg';
 export {useStartCall} from './hooks/useStartCall';

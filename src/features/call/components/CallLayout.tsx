@@ -28,6 +28,6 @@ export function CallLayout({
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
   controls: {paddingTop: spacing.sm, paddingHorizontal: spacing.lg},
 });

@@ -1,9 +1,8 @@
-import {DateTime} from 'luxon';
 import {useTranslation} from 'react-i18next';
 
 import {useDocument} from '@core/data';
-import type {Call} from '@domain';
-import {DateTimeField, ListGroup, SwitchRow} from '@shared/components';
+import {DAY_MS, HOUR_MS, type Call} from '@domain';
+import {Column, DateTimeField, ListGroup, SwitchRow} from '@shared/components';
 import {useFormField} from '@shared/forms';
 import {useNow} from '@shared/hooks';
 import {
@@ -14,13 +13,14 @@ import {
   parseWallClock,
 } from '@shared/utils';
 
+import {getCustomerTimezone} from '../getCustomerTimezone';
 import type {WrapUpControl} from '../hooks/useWrapUpForm';
 
 /** Returns "11:00 for Lena in Berlin", or undefined if the customer's time zone is unknown. */
-function useCustomerTime({contactId}: Call, callbackTime: string | null): string | undefined {
+function useCustomerTime(call: Call, callbackTime: string | null): string | undefined {
   const {t} = useTranslation();
-  const {data: contact} = useDocument('contacts', contactId);
-  const timezone = contact?.timezone;
+  const {data: contact} = useDocument('contacts', call.contactId);
+  const timezone = getCustomerTimezone(call.customerPhone, contact);
   if (!timezone || !callbackTime) {
     return undefined;
   }
@@ -38,7 +38,7 @@ export function CallbackFields({call, control}: {call: Call; control: WrapUpCont
   const customerTime = useCustomerTime(call, field.value);
 
   function toggleCallback(isEnabled: boolean) {
-    const defaultTime = DateTime.fromMillis(now).plus({days: 1}).startOf('hour').toMillis();
+    const defaultTime = now - (now % HOUR_MS) + DAY_MS;
     field.onChange(isEnabled ? getWallClock(defaultTime, getDeviceTimezone(), 'datetime') : null);
   }
 
@@ -51,15 +51,14 @@ export function CallbackFields({call, control}: {call: Call; control: WrapUpCont
         onChange={toggleCallback}
       />
       {field.value !== null && (
-        <DateTimeField
+<Column padding="lg"><DateTimeField
           {...field}
           mode="datetime"
-          variant="row"
-          tone="accent"
+isLabelHidden
           label={t('call.wrapUp.callbackTime')}
           hint={customerTime}
           minDate={getWallClock(now, getDeviceTimezone(), 'date')}
-        />
+        /></Column>
       )}
     </ListGroup>
   );

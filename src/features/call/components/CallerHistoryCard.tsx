@@ -4,7 +4,7 @@ import {useSession} from '@core/session';
 import type {Call, LastCallSummary} from '@domain';
 import {Icon, ListGroup, ListRow} from '@shared/components';
 import {useNow} from '@shared/hooks';
-import {formatDurationUnits, formatRelativeTime, joinDetails} from '@shared/utils';
+import {formatDayAndTime, formatDurationUnits, getDeviceTimezone, joinDetails} from '@shared/utils';
 
 import {formatMenuPath} from '../formatMenuPath';
 
@@ -12,12 +12,12 @@ function PreviousCallRow({previousCall}: {previousCall: LastCallSummary}) {
   const {t} = useTranslation();
   const {userId} = useSession();
   const {at, agentId, agentName, queueName, durationSeconds} = previousCall;
-  const time = formatRelativeTime(at, useNow());
+  const time = formatDayAndTime(at, getDeviceTimezone(), useNow());
   return (
     <ListRow
       leading={<Icon name="history" color="textSecondary" />}
-      title={t(`call.previousCall.${agentId === userId ? 'self' : 'other'}`, {agentName, time})}
-      subtitle={joinDetails(queueName, formatDurationUnits(durationSeconds, 1))}
+      title={t(`call.previousCall.${agentId === userId ? 'self' : 'other'}`, {agentName})}
+      subtitle={joinDetails(time, queueName, formatDurationUnits(durationSeconds, 1))}
     />
   );
 }

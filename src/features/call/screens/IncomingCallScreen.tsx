@@ -81,5 +81,5 @@ export function IncomingCallScreen({call}: {call: Call}) {
 }
 
 const styles = StyleSheet.create({
-  caller: {flexGrow: 1, paddingTop: spacing.lg},
+  caller: {flexGrow: 1, paddingTop: spacing.sm},
 });

@@ -14,11 +14,11 @@ export function AgentHomeScreen() {
       trailing={<Avatar name={user.name} size={32} />}
       floatingAction={<FeatureSlot name="floatingAction" />}>
       <Greeting />
-      <PresenceBanners />
       <Card>
         <StatusControl />
         <FeatureSlot name="homeFigures" />
       </Card>
+      <PresenceBanners />
       <FeatureSlot name="homeSection" />
     </Screen>
   );

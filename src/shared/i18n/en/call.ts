@@ -9,8 +9,8 @@ export const call = {
     waited: 'waited',
   },
   previousCall: {
-    self: 'Spoke with you {{time}}',
-    other: 'Spoke with {{agentName}} {{time}}',
+    self: 'Spoke with you',
+    other: 'Spoke with {{agentName}}',
   },
   status: {connecting: 'Connecting…', calling: 'Calling…', ringing: 'Ringing…'},
   controls: {
@@ -33,7 +33,7 @@ export const call = {
   hold: {title: 'On hold', message: 'They hear music and can’t hear you.'},
   reconnecting: {
     title: 'Reconnecting audio…',
-    message: 'They stay on the line for up to 30 seconds.',
+    message: 'They’re held for up to 30 s.',
   },
   note: {
     label: 'Note',
@@ -53,7 +53,7 @@ export const call = {
   outsideHours: {title: 'Call outside their hours?', confirm: 'Call anyway'},
   unanswered: {
     redial: 'Call again',
-    busy: {title: 'Line busy', message: 'They’re on another call. Try again in a few minutes.'},
+    busy: {title: 'Line busy', message: 'Try again in a few minutes.'},
     noAnswer: {title: 'No answer', message: 'It rang, but no one picked up.'},
     answeringMachine: {title: 'Answering machine', message: 'No message was left.'},
     agentLost: {title: 'Audio didn’t connect', message: 'Check your connection and try again.'},

@@ -11,7 +11,7 @@ export const presence = {
   reasons: {
     ringTimeout: {
       title: 'You missed a call, so you’re {{status}}',
-      message: 'Choose Available when you’re ready for the next one.',
+      message: 'Choose Available when you’re ready.',
     },
     heartbeatTimeout: {
       title: 'You were set to Offline',
@@ -37,7 +37,7 @@ export const presence = {
     microphone: {
       requestable: 'Turn on the microphone',
       blocked: 'Microphone is off',
-      message: 'You can’t take or make calls without it.',
+      message: 'You need it to take or make calls.',
     },
     notifications: {
       requestable: 'Turn on notifications',
