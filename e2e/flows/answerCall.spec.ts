@@ -117,7 +117,11 @@ test(
 
     await expect(page.getByRole('heading', {name: '+49 30 23125102'})).toBeVisible();
     expect(await workspace.listDocuments('calls')).toContainEqual(
-      expect.objectContaining({state: 'ended', disposition: 'notInterested', note: 'Renewed elsewhere'}),
+      expect.objectContaining({
+        state: 'ended',
+        disposition: 'notInterested',
+        note: 'Renewed elsewhere',
+      }),
     );
   },
 );

@@ -12,7 +12,9 @@ let path: string;
 
 test.beforeEach(async ({workspace, config}) => {
   const {email} = await workspace.addMember();
-  await Promise.all(['a', 'b', 'c'].map((id, index) => workspace.addQueue({id, priority: index + 1})));
+  await Promise.all(
+    ['a', 'b', 'c'].map((id, index) => workspace.addQueue({id, priority: index + 1})),
+  );
   const backend = createEmulatorBackend(config, inMemoryPersistence);
   await backend.auth.signInWithPassword(email, TEST_PASSWORD);
   database = backend.database;
@@ -40,7 +42,10 @@ test('a query listener follows moved, added and removed documents', async ({work
 });
 
 test('a one-off read starts after its cursor', async () => {
-  const queues = await database.getDocuments(path, {orderBy: [['priority', 'asc']], startAfter: [2]});
+  const queues = await database.getDocuments(path, {
+    orderBy: [['priority', 'asc']],
+    startAfter: [2],
+  });
 
   expect(queues).toMatchObject([{id: 'c'}]);
 });

@@ -5,7 +5,9 @@ test('a denied microphone keeps the agent offline and links to the settings', as
   workspace,
   openPhone,
 }) => {
-  const phone = await openPhone(await workspace.addMember(), {permissions: {microphone: 'blocked'}});
+  const phone = await openPhone(await workspace.addMember(), {
+    permissions: {microphone: 'blocked'},
+  });
   const {page} = phone;
 
   await page.getByRole('radio', {name: 'Available'}).click();

@@ -67,7 +67,9 @@ test('a member picks a workspace, is removed from it and opens the other', async
   await page.getByRole('button', {name: 'Contoso'}).click();
   await expect(page.getByRole('heading', {name: 'Contoso'})).toBeVisible();
 
-  await workspace.firestore.doc(`workspaces/${otherWorkspace.workspaceId}/users/${member.id}`).delete();
+  await workspace.firestore
+    .doc(`workspaces/${otherWorkspace.workspaceId}/users/${member.id}`)
+    .delete();
   await expect(page.getByRole('alert')).toHaveText('You no longer have access to Contoso');
 
   await page.getByRole('button', {name: 'Northwind'}).click();

@@ -111,7 +111,11 @@ test('outbound call', async ({workspace, openPhone, carrier, runCommand}) => {
   const {phone: to} = await workspace.addContact({phone: await workspace.reserveCustomerNumber()});
   const phone = await openPhone(agent);
   await chooseStatus(phone, 'Available');
-  await runCommand(agent, 'placeCall', {callId: workspace.workspaceId, to, isOutsideHoursConfirmed: true});
+  await runCommand(agent, 'placeCall', {
+    callId: workspace.workspaceId,
+    to,
+    isOutsideHoursConfirmed: true,
+  });
   await expect(phone.page.getByText('Ringing…').filter({visible: true})).toBeVisible();
   await captureScreen(phone.page, 'call/outbound-ringing');
 

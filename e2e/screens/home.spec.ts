@@ -13,7 +13,10 @@ test('agent home', async ({workspace, openPhone}) => {
   await chooseStatus(phone, 'Available');
   await captureScreen(page, 'home/available');
 
-  await workspace.updateDocument('heartbeats', agent.id, {deviceId: 'other', deviceName: 'Pixel 9'});
+  await workspace.updateDocument('heartbeats', agent.id, {
+    deviceId: 'other',
+    deviceName: 'Pixel 9',
+  });
   await workspace.updateDocument('users', agent.id, {
     status: 'away',
     requestedStatus: 'away',

@@ -12,7 +12,11 @@ const SCREEN_CLOSE_MS = 100;
 type Activity = AgentPresence['activity'];
 
 /** Renders the app for an available agent, then assigns the call as the server would. */
-export async function renderAppWithCall(activity: Activity, call: Call, options?: AppFixtureOptions) {
+export async function renderAppWithCall(
+  activity: Activity,
+  call: Call,
+  options?: AppFixtureOptions,
+) {
   const heartbeats = {maya: {deviceId: 'device-1', deviceName: 'Work phone', at: TEST_TIME}};
   const app = await renderApp({
     member: {status: 'available', requestedStatus: 'available'},

@@ -3,7 +3,9 @@ import {renderAppHook} from '@dev/testing/app';
 
 import {useCount} from './useCount';
 
-const documents = {queues: [buildQueue({id: 'a', priority: 5}), buildQueue({id: 'b', priority: 1})]};
+const documents = {
+  queues: [buildQueue({id: 'a', priority: 5}), buildQueue({id: 'b', priority: 1})],
+};
 
 function usePriorityQueueCount() {
   return useCount('queues', {where: [['priority', '>', 3]]});

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 
-import type {PermissionName, PermissionStatus} from '@core/permissions';
+import type {PermissionName, PermissionState} from '@core/permissions';
 import {useServices} from '@core/services';
 
 /** The status is null until the system has reported it. */
 export function usePermission(name: PermissionName) {
   const {permissions} = useServices();
-  const [status, setStatus] = useState<PermissionStatus | null>(null);
+  const [status, setStatus] = useState<PermissionState | null>(null);
 
   useEffect(() => {
     const refreshStatus = () => permissions.getStatus(name).then(setStatus);

@@ -60,7 +60,10 @@ describe('status', () => {
     const {backend, services} = await renderAvailableAgent();
 
     await applyChange(() =>
-      backend.updateDocument('users', 'maya', {requestedStatus: 'away', statusReason: 'ringTimeout'}),
+      backend.updateDocument('users', 'maya', {
+        requestedStatus: 'away',
+        statusReason: 'ringTimeout',
+      }),
     );
 
     const title = 'You missed a call, so you’re Away';

@@ -28,6 +28,11 @@ export function CallLayout({
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   controls: {paddingTop: spacing.sm, paddingHorizontal: spacing.lg},
 });

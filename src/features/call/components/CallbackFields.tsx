@@ -51,14 +51,16 @@ export function CallbackFields({call, control}: {call: Call; control: WrapUpCont
         onChange={toggleCallback}
       />
       {field.value !== null && (
-<Column padding="lg"><DateTimeField
-          {...field}
-          mode="datetime"
-isLabelHidden
-          label={t('call.wrapUp.callbackTime')}
-          hint={customerTime}
-          minDate={getWallClock(now, getDeviceTimezone(), 'date')}
-        /></Column>
+        <Column padding="lg">
+          <DateTimeField
+            {...field}
+            mode="datetime"
+            isLabelHidden
+            label={t('call.wrapUp.callbackTime')}
+            hint={customerTime}
+            minDate={getWallClock(now, getDeviceTimezone(), 'date')}
+          />
+        </Column>
       )}
     </ListGroup>
   );

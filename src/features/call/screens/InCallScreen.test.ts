@@ -63,7 +63,10 @@ describe('a connected call', () => {
     expect(backend.getCommandInputs('sendCallDigits')).toMatchObject([{digits: '4'}]);
 
     await advanceTime(1000);
-    expect(backend.getCommandInputs('sendCallDigits')).toMatchObject([{digits: '4'}, {digits: '#'}]);
+    expect(backend.getCommandInputs('sendCallDigits')).toMatchObject([
+      {digits: '4'},
+      {digits: '#'},
+    ]);
   });
 
   it('returns from the bar of a minimized call', async () => {

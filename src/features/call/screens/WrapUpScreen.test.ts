@@ -15,7 +15,9 @@ import {DAY_MS} from '@domain';
 
 const timedOutCall = buildWrapUpCall({
   state: 'ended',
-  visits: [buildCallVisit({handling: buildCallHandling({endedAt: TEST_TIME, disposition: 'none'})})],
+  visits: [
+    buildCallVisit({handling: buildCallHandling({endedAt: TEST_TIME, disposition: 'none'})}),
+  ],
 });
 
 async function saveAsResolved() {
@@ -79,7 +81,10 @@ it('keeps the note when the save is refused', async () => {
 });
 
 it('saves a draft that outlived the timeout, the next ring and a restart', async () => {
-  const {user, backend, commitCall, restartApp} = await renderAppWithCall('wrapUp', buildWrapUpCall());
+  const {user, backend, commitCall, restartApp} = await renderAppWithCall(
+    'wrapUp',
+    buildWrapUpCall(),
+  );
   await user.paste(screen.getByLabelText('Note'), 'Wants a quote');
   await commitCall(null, timedOutCall);
   await commitCall('ringing', buildRingingCall({id: 'call-2'}));
