@@ -54,6 +54,9 @@ service cloud.firestore {
       allow read: if collectionName in ['calls', 'voicemails']
         && (isSupervisor() || isParticipant(resource.data));
 
+      allow read: if collectionName in ['kpiRecords', 'kpiRollups']
+        && (isSupervisor() || isOwner(resource.data.agentId));
+
       allow read: if collectionName in [
         'dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'
       ] && hasAnyRole(['admin']);

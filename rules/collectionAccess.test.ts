@@ -29,6 +29,7 @@ const MEMBER_COLLECTIONS = [
   'users',
 ];
 const PARTICIPANT_COLLECTIONS = ['calls', 'voicemails'];
+const KPI_COLLECTIONS = ['kpiRecords', 'kpiRollups'];
 const SUPERVISOR_COLLECTIONS: string[] = [];
 const ADMIN_COLLECTIONS = ['dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'];
 const PRIVATE_COLLECTIONS = [
@@ -48,7 +49,10 @@ function buildCases(names: string[], readers: Caller[]) {
 
 describe.each([
   ...buildCases(MEMBER_COLLECTIONS, MEMBERS),
-  ...buildCases([...PARTICIPANT_COLLECTIONS, ...SUPERVISOR_COLLECTIONS], ['supervisor', 'admin']),
+  ...buildCases(
+    [...PARTICIPANT_COLLECTIONS, ...KPI_COLLECTIONS, ...SUPERVISOR_COLLECTIONS],
+    ['supervisor', 'admin'],
+  ),
   ...buildCases(ADMIN_COLLECTIONS, ['admin']),
   ...buildCases(PRIVATE_COLLECTIONS, []),
   ...PRIVATE_ROOT_COLLECTIONS.map(collectionPath => ({collectionPath, readers: []})),
