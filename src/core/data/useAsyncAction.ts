@@ -36,7 +36,7 @@ export function useAsyncAction<Args extends unknown[], Output>(
     latestAction.current = action;
   });
 
-  const executeAction = useCallback(
+  const runGuardedAction = useCallback(
     async (...args: Args): Promise<ActionResult<Output>> => {
       if (isRunning.current) {
         return {isSuccess: false, error: null};
@@ -62,5 +62,5 @@ export function useAsyncAction<Args extends unknown[], Output>(
   );
   const clearError = useCallback(() => setError(null), []);
 
-  return {execute: executeAction, isPending, error, clearError};
+  return {execute: runGuardedAction, isPending, error, clearError};
 }

@@ -1,2 +1,1 @@
 export * from './Permissions';
-export type {PermissionState as PermissionStatus} from './Permissions';

@@ -42,7 +42,9 @@ export function useAudioLeg(
   });
 
   useEffect(() => {
-    if (needsReconnect) {
+    if (needsReconnect && audio.failureCount === 0) {
+      reconnectAudio();
+    } else if (needsReconnect) {
       const delayMs = Math.min(audio.failureCount * SECOND_MS, MAX_RECONNECT_DELAY_MS);
       const timeout = setTimeout(() => reconnectAudio(), delayMs);
       return () => clearTimeout(timeout);
