@@ -1,1 +1,30 @@
-export const voicemail = {} as const;
+export const voicemail = {
+  title: 'Voicemail',
+  openWithCount: 'Voicemail, {{count, number}} new',
+  newCount_one: '{{count, number}} new voicemail',
+  newCount_other: '{{count, number}} new voicemails',
+  newCountAtLimit: '{{count, number}}+ new voicemails',
+  latest: 'Latest from {{name}}, {{time}}',
+  filters: {new: 'New', handled: 'Handled'},
+  sources: {self: 'Your line', user: 'Direct line', afterHours: 'After hours'},
+  transcript: 'Transcript',
+  noTranscript: 'No transcript. Play the message to hear it.',
+  callBack: 'Call back',
+  withheld: 'The caller withheld their number. Listen for one in the message.',
+  markHandled: 'Mark as handled',
+  markNew: 'Mark as new',
+  markedHandled: 'Voicemail marked as handled',
+  markedNew: 'Voicemail moved back to New',
+  handledBy: 'Handled by {{name}}',
+  notification: 'Voicemail from {{name}}',
+  empty: {
+    new: {
+      title: 'No new voicemail',
+      message: 'Messages from callers who couldn’t get through wait here until they’re handled.',
+    },
+    handled: {
+      title: 'Nothing handled yet',
+      message: 'Mark a voicemail as handled and it moves here for the whole team.',
+    },
+  },
+} as const;

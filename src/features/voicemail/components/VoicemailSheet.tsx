@@ -1,0 +1,139 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCommand, useDocument, useSendCommand} from '@core/data';
+import {useRecordingPlayer} from '@core/playback';
+import {useSession} from '@core/session';
+import {usePhoneNumbers} from '@core/workspace';
+import {canPlaceCalls, type Voicemail} from '@domain';
+import {CallingBlockBanner, useStartCall} from '@features/call';
+import {
+  Avatar,
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  CardSkeleton,
+  ErrorBanner,
+  PlayerControls,
+  QueryView,
+  Sheet,
+  Text,
+  useToast,
+} from '@shared/components';
+import {useNow} from '@shared/hooks';
+import {formatDayAndTime, getDeviceTimezone, joinDetails} from '@shared/utils';
+
+import {formatCallerName, formatVoicemailSource} from '../services/formatVoicemail';
+
+function VoicemailPlayer({voicemail: {id, recording}}: {voicemail: Voicemail}) {
+  const sendCommand = useSendCommand();
+  const {controls, error} = useRecordingPlayer(recording, () =>
+    sendCommand('getVoicemailUrl', {voicemailId: id}),
+  );
+  return (
+    <>
+      <PlayerControls {...controls} />
+      <ErrorBanner error={error} onRetry={controls.onTogglePlay} />
+    </>
+  );
+}
+
+function VoicemailDetails({voicemail}: {voicemail: Voicemail}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {recording, transcriptText, handledBy, contactPhone} = voicemail;
+  return (
+    <>
+      <VoicemailPlayer key={recording.id} voicemail={voicemail} />
+      <Card variant="inset" gap="xs">
+        <Text variant="label" color="textSecondary">
+          {t('voicemail.transcript')}
+        </Text>
+        <Text selectable color={transcriptText ? 'text' : 'textSecondary'}>
+          {transcriptText ?? t('voicemail.noTranscript')}
+        </Text>
+      </Card>
+      {handledBy && (
+        <Banner
+          tone="success"
+          title={t('voicemail.handledBy', {name: handledBy.name})}
+          message={formatDayAndTime(handledBy.at, getDeviceTimezone(), now)}
+        />
+      )}
+      {contactPhone ? <CallingBlockBanner /> : <Banner message={t('voicemail.withheld')} />}
+    </>
+  );
+}
+
+function VoicemailActions({voicemail, onDone}: {voicemail: Voicemail; onDone: () => void}) {
+  const {t} = useTranslation();
+  const {showSuccess} = useToast();
+  const {placeCall, isPending, callingBlock} = useStartCall();
+  const setHandled = useCommand('setVoicemailHandled');
+  const {id: voicemailId, isHandled, contactPhone, numberId} = voicemail;
+  // A number that has since been released leaves the choice of caller ID to the server.
+  const calledNumber = usePhoneNumbers()
+    .data?.filter(canPlaceCalls)
+    .find(({id}) => id === numberId);
+
+  async function toggleHandled() {
+    if ((await setHandled.execute({voicemailId, isHandled: !isHandled})).isSuccess) {
+      onDone();
+      showSuccess(t(isHandled ? 'voicemail.markedNew' : 'voicemail.markedHandled'));
+    }
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="outline"
+        label={t(isHandled ? 'voicemail.markNew' : 'voicemail.markHandled')}
+        isLoading={setHandled.isPending}
+        onPress={toggleHandled}
+      />
+      {contactPhone !== null && (
+        <Button
+          icon="phone"
+          label={t('voicemail.callBack')}
+          isLoading={isPending}
+          isDisabled={callingBlock !== null && !isPending}
+          onPress={() => placeCall(contactPhone, calledNumber?.id)}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+interface VoicemailSheetProps {
+  /** The sheet is open while this is set. */
+  voicemailId: string | undefined;
+  onClose: () => void;
+}
+
+export function VoicemailSheet({voicemailId, onClose}: VoicemailSheetProps) {
+  const {t} = useTranslation();
+  const {userId} = useSession();
+  const now = useNow();
+  const query = useDocument('voicemails', voicemailId);
+  const {data: voicemail} = query;
+  const loadedProps = voicemail && {
+    leading: <Avatar name={voicemail.contactName} />,
+    title: formatCallerName(voicemail),
+    subtitle: joinDetails(
+      formatDayAndTime(voicemail.receivedAt, getDeviceTimezone(), now),
+      formatVoicemailSource(voicemail, userId),
+    ),
+    footer: <VoicemailActions voicemail={voicemail} onDone={onClose} />,
+  };
+  return (
+    <Sheet
+      isOpen={voicemailId !== undefined}
+      onClose={onClose}
+      title={t('voicemail.title')}
+      {...loadedProps}>
+      <QueryView query={query} skeleton={<CardSkeleton />} isCompact>
+        {data => <VoicemailDetails voicemail={data} />}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {RouteProps} from '@core/registry';
+import {
+  EmptyView,
+  groupByDay,
+  GroupedList,
+  QueryView,
+  Screen,
+  SegmentedControl,
+} from '@shared/components';
+import {useNow} from '@shared/hooks';
+import {getDeviceTimezone} from '@shared/utils';
+
+import {VoicemailRow} from '../components/VoicemailRow';
+import {VoicemailSheet} from '../components/VoicemailSheet';
+import {useVoicemails} from '../hooks/useVoicemails';
+
+const FILTERS = ['new', 'handled'] as const;
+
+export function VoicemailsScreen({route, navigation}: RouteProps<'Voicemails'>) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('new');
+  const query = useVoicemails({isHandled: filter === 'handled'});
+
+  const toolbar = (
+    <SegmentedControl
+      label={t('voicemail.title')}
+      options={FILTERS.map(value => ({value, label: t(`voicemail.filters.${value}`)}))}
+      value={filter}
+      onChange={setFilter}
+    />
+  );
+  const emptyView = (
+    <EmptyView
+      illustration="voicemail"
+      title={t(`voicemail.empty.${filter}.title`)}
+      message={t(`voicemail.empty.${filter}.message`)}
+    />
+  );
+
+  return (
+    <Screen title={t('voicemail.title')} layout="fixed" toolbar={toolbar}>
+      <QueryView query={query} empty={emptyView}>
+        {voicemails => (
+          <GroupedList
+            sections={groupByDay(
+              voicemails,
+              ({receivedAt}) => receivedAt,
+              getDeviceTimezone(),
+              now,
+            )}
+            getKey={({id}) => id}
+            renderItem={voicemail => (
+              <VoicemailRow
+                voicemail={voicemail}
+                onPress={() => navigation.setParams({voicemailId: voicemail.id})}
+              />
+            )}
+            onEndReached={query.loadMore}
+            isLoadingMore={query.isLoadingMore}
+          />
+        )}
+      </QueryView>
+      <VoicemailSheet
+        voicemailId={route.params?.voicemailId}
+        onClose={() => navigation.setParams({voicemailId: undefined})}
+      />
+    </Screen>
+  );
+}
