@@ -1,4 +1,6 @@
-import type {TelephonyParams} from '@domain';
+import {compact} from 'es-toolkit';
+
+import type {LegRecording, TelephonyParams, TelephonyResult} from '@domain';
 
 import type {Leg} from './Leg';
 import type {LegRegistry} from './LegRegistry';
@@ -6,6 +8,8 @@ import type {Recording, RecordingStore} from '../audio/RecordingStore';
 
 /** Starts, pauses and reports call recordings and voicemail. */
 export class LegRecorder {
+  private readonly readyRecordingsByLegId = new Map<string, LegRecording[]>();
+
   constructor(
     private readonly legs: LegRegistry,
     private readonly store: RecordingStore,
@@ -30,6 +34,12 @@ export class LegRecorder {
     }
   }
 
+  listRecordings(leg: Leg): TelephonyResult<'listRecordings'> {
+    const recordings = this.readyRecordingsByLegId.get(leg.legId) ?? [];
+    const startedCount = compact([leg.callRecording, leg.voicemail]).length;
+    return {recordings, isComplete: leg.state === 'ended' && recordings.length === startedCount};
+  }
+
   private reportRecording(
     leg: Leg,
     kind: 'call' | 'voicemail',
@@ -37,9 +47,11 @@ export class LegRecorder {
     transcriptText: string | null,
   ): void {
     const {recordingId, startedAt} = recording;
-    const details = {commandId, kind, recordingId, startedAt, transcriptText};
-    this.store.finishRecording(recording, result =>
-      this.legs.emitEvent(leg, {type: 'recording.ready', ...details, ...result}),
-    );
+    this.store.finishRecording(recording, result => {
+      const readyRecording = {kind, recordingId, startedAt, transcriptText, ...result};
+      const {recordings} = this.listRecordings(leg);
+      this.readyRecordingsByLegId.set(leg.legId, [...recordings, readyRecording]);
+      this.legs.emitEvent(leg, {type: 'recording.ready', commandId, ...readyRecording});
+    });
   }
 }

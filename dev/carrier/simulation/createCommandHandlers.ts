@@ -40,6 +40,7 @@ export function createCommandHandlers(simulation: Simulation): CommandHandlers {
     setTranscription: params => legs.updateLeg(bindLeg(params), {isTranscribing: params.isEnabled}),
     createVoiceSession: params => voiceSessions.createSession(params),
     getRecordingUrl: ({recordingId}) => recordings.createDownloadUrl(recordingId),
+    listRecordings: ({legId}) => recorder.listRecordings(legs.getLeg(legId)),
     listActiveLegs: () =>
       legs
         .listLegs()

@@ -103,11 +103,14 @@ export interface Call {
   holdSpans: TimeSpan[];
   monitorLog: MonitorSpan[];
 
-  recordingState: 'off' | 'recording' | 'paused' | 'processing' | 'ready';
-  /** The recorded intervals. The gaps between them are pauses. */
+  /** A call that is transcribed but not recorded is "transcribing" or "paused", and ends "off". */
+  recordingState: 'off' | 'recording' | 'transcribing' | 'paused' | 'processing' | 'ready';
+  /** The recorded or transcribed intervals. The gaps between them are pauses. */
   recordingSpans: TimeSpan[];
   recording: Recording | null;
   hasRecording: boolean;
+  /** True from the end of the call until the carrier has reported its recording and voicemail. */
+  awaitsRecording: boolean;
   /** Once set, a Voicemail exists under the call's id. */
   voicemail: {recording: Recording; transcriptText: string | null} | null;
 

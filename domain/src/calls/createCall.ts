@@ -51,6 +51,7 @@ export function createCall({contact, ...fields}: NewCall): Call {
     recordingSpans: [],
     recording: null,
     hasRecording: false,
+    awaitsRecording: false,
     voicemail: null,
     callbackId: fields.callbackId ?? null,
     dialer: fields.dialer ?? null,

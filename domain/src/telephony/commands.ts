@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {epochMsSchema} from '../common';
 import {countrySchema} from '../phone';
+import {legRecordingSchema} from './events';
 
 const mutationSchema = z.object({
   /** Idempotency key: the carrier runs each commandId once and echoes it in resulting events. */
@@ -63,6 +64,7 @@ export const telephonyCommandSchemas = {
    */
   createVoiceSession: legCommandSchema,
   getRecordingUrl: z.object({recordingId: z.string()}),
+  listRecordings: z.object({legId: z.string().min(1)}),
   listActiveLegs: z.object({}),
   searchNumbers: z.object({
     country: countrySchema,
@@ -126,6 +128,8 @@ export type AvailableNumber = z.infer<typeof availableNumberSchema>;
 export const telephonyResultSchemas = {
   createVoiceSession: voiceSessionSchema,
   getRecordingUrl: z.object({url: z.string(), expiresAt: epochMsSchema}),
+  /** isComplete is true once the leg has ended and none of its recordings is still processing. */
+  listRecordings: z.object({recordings: z.array(legRecordingSchema), isComplete: z.boolean()}),
   listActiveLegs: z.array(activeLegSchema),
   searchNumbers: z.array(availableNumberSchema),
   /** A pending purchase is settled by a number.status event. */

@@ -14,6 +14,18 @@ const eventSchema = z.object({
 
 const legEventSchema = eventSchema.extend({legId: idSchema});
 
+export const legRecordingSchema = z.object({
+  kind: z.enum(['call', 'voicemail']),
+  recordingId: z.string(),
+  startedAt: epochMsSchema,
+  durationMs: z.int().nonnegative(),
+  /** Peak amplitudes (0-1) of equal time slices. */
+  waveform: z.array(z.number()),
+  /** Voicemail only. */
+  transcriptText: z.string().nullable(),
+});
+export type LegRecording = z.infer<typeof legRecordingSchema>;
+
 /** Webhooks deliver events in batches, unordered, possibly twice and possibly never. */
 export const telephonyEventSchema = z.discriminatedUnion('type', [
   legEventSchema.extend({
@@ -42,17 +54,7 @@ export const telephonyEventSchema = z.discriminatedUnion('type', [
     startedAt: epochMsSchema,
     durationMs: z.int().nonnegative(),
   }),
-  legEventSchema.extend({
-    type: z.literal('recording.ready'),
-    kind: z.enum(['call', 'voicemail']),
-    recordingId: z.string(),
-    startedAt: epochMsSchema,
-    durationMs: z.int().nonnegative(),
-    /** Peak amplitudes (0-1) of equal time slices. */
-    waveform: z.array(z.number()),
-    /** Voicemail only. */
-    transcriptText: z.string().nullable(),
-  }),
+  legEventSchema.extend({type: z.literal('recording.ready'), ...legRecordingSchema.shape}),
   eventSchema.extend({
     type: z.literal('number.status'),
     e164: z.string(),

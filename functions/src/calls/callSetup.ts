@@ -37,13 +37,12 @@ export async function loadCallSetup(
   const settings = await snapshots.loadRequiredData(settingsRef);
   const {features} = await snapshots.loadRequiredData(planRef);
   const {isEnabled, playsNotice} = settings.recording;
-  const usesTranscripts = features.includes('monitoring') || features.includes('speechAnalytics');
   const policy = {
     businessName: workspace.name,
     timezone: workspace.timezone,
     isRecorded: isEnabled,
     playsRecordingNotice: playsNotice,
-    isTranscribed: isEnabled && usesTranscripts,
+    isTranscribed: features.includes('monitoring') || features.includes('speechAnalytics'),
   };
   return {settings, policy, contact, snapshots};
 }

@@ -18,6 +18,7 @@ export abstract class BaseTelephony implements Telephony {
   setTranscription = this.bindCommand('setTranscription');
   createVoiceSession = this.bindCommand('createVoiceSession');
   getRecordingUrl = this.bindCommand('getRecordingUrl');
+  listRecordings = this.bindCommand('listRecordings');
   listActiveLegs = this.bindCommand('listActiveLegs');
   searchNumbers = this.bindCommand('searchNumbers');
   purchaseNumber = this.bindCommand('purchaseNumber');

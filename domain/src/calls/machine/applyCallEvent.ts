@@ -18,6 +18,7 @@ import {handleLegEvent} from './legEvents';
 import {changeMonitorMode, startMonitoring, stopMonitoring} from './monitoring';
 import {acceptOffer, declineOffer, offerToMatchedAgent} from './offers';
 import {startOutboundCall} from './outbound';
+import {storeListedRecordings} from './recording';
 import {removeMember} from './removeMember';
 import type {CallTransition, Draft} from './transition';
 import {saveWrapUp} from './wrapUps';
@@ -61,6 +62,8 @@ function handleEvent(draft: Draft, event: CallEvent): void {
       return connectLead(draft, event);
     case 'leadAbandoned':
       return abandonLead(draft);
+    case 'recordingsListed':
+      return storeListedRecordings(draft, event);
     case 'deadlineReached':
       return expireDeadlines(draft);
     default:

@@ -1,7 +1,7 @@
 import type {EpochMs} from '../../common';
 import type {PhoneNumber} from '../../numbers/phoneNumber';
 import type {User} from '../../team/user';
-import type {TelephonyEventOf} from '../../telephony';
+import type {TelephonyEventOf, TelephonyResult} from '../../telephony';
 import type {Disposition} from '../../workspace/workspace';
 import type {MonitorMode, StandingLeg} from '../callLeg';
 import type {TransferTarget} from '../contract';
@@ -49,6 +49,7 @@ type ServerEvent =
   | {type: 'agentMatched'; userId: string}
   | {type: 'leadMatched'; userId: string; standingLeg: StandingLeg; saleProbability: number | null}
   | {type: 'leadAbandoned'}
+  | ({type: 'recordingsListed'} & TelephonyResult<'listRecordings'>)
   | {type: 'deadlineReached'};
 
 export type CallEvent = CallStartEvent | LegEvent | MemberEvent | ServerEvent;

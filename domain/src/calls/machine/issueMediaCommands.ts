@@ -35,17 +35,17 @@ function isCustomerHeld(call: Call): boolean {
 
 function isConversationTranscribed(call: Call): boolean {
   const isTalking = call.phase.name === 'connected' && !isCustomerHeld(call);
-  return isTalking && call.policy.isTranscribed && call.recordingState === 'recording';
+  return isTalking && call.policy.isTranscribed && call.recordingSpans.some(isSpanOpen);
 }
 
 /** A dialed leg joins the conference while it rings, so that the agent hears the ringback tone. */
 function getCustomerMedia(call: Call): LegMedia {
-  const {recordingState} = call;
+  const {recordingState, policy} = call;
+  const isRecordingOpen = recordingState === 'recording' || recordingState === 'paused';
   return {
     role: getAgentLeg(call)?.state === 'connected' ? {mode: 'participant'} : null,
     isHeld: isCustomerHeld(call),
-    recordingState:
-      recordingState === 'recording' || recordingState === 'paused' ? recordingState : null,
+    recordingState: policy.isRecorded && isRecordingOpen ? recordingState : null,
     isTranscribed: isConversationTranscribed(call),
     standingReference: null,
   };

@@ -6,6 +6,7 @@ export const DECLINE_CALLBACK_DIGIT = '2';
 /** What callers hear, apart from the menus and messages that admins write. */
 export const PROMPT_TEXTS = {
   recordingNotice: 'This call may be recorded.',
+  transcriptionNotice: 'This call may be transcribed and monitored.',
   unassignedNumber: 'Sorry, this number is not taking calls. Goodbye.',
   voicemail: 'Sorry, no one can take your call. Please leave a message after the tone.',
   afterHoursVoicemail: 'We are closed right now. Please leave a message after the tone.',

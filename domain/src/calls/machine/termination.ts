@@ -21,13 +21,13 @@ export function endCall(draft: Draft, reason: CallEndReason): void {
   }
   closeVisit(draft, 'abandoned');
   endConversation(draft);
-  finishRecording(draft);
   getLiveAppLegs(call).forEach(leg => endAppLeg(draft, leg));
   call.phase = {name: 'ended'};
   call.customerLeg.state = 'ended';
   call.awaitedPrompt = null;
   call.endedAt = now;
   call.endReason = reason;
+  finishRecording(draft);
   appendLogEntry(draft, {type: 'ended', reason});
 }
 

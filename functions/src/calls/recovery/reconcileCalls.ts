@@ -11,6 +11,7 @@ import {
 } from '@domain';
 
 import {endOrphanLeg, loadActiveLegs} from './activeLegs';
+import {recoverRecordings} from './recoverRecordings';
 import {callTimerHandlers} from './timerHandlers';
 import {routeWaitingCalls} from '../../routing';
 import {
@@ -93,6 +94,7 @@ export async function reconcileCalls(context: ServerContext): Promise<void> {
     reconcileLegs,
     expireOverdueDeadlines,
     routeAllWorkspaces,
+    recoverRecordings,
   ];
   for (const runStep of steps) {
     // One failed step, for example during a carrier outage, must not skip the later ones.
