@@ -46,21 +46,29 @@ export function getTargetProblem(
   return isUnpublished ? 'targetUnpublished' : null;
 }
 
+function matchesReference(target: IvrTarget | null | undefined, reference: TargetReference) {
+  return target?.type === reference.type && target.id === reference.id;
+}
+
+/** Returns the numbers that send callers to reference, while open or while closed. */
+export function listNumbersByTarget(numbers: PhoneNumber[], reference: TargetReference): PhoneNumber[] {
+  return numbers.filter(({assignedTo, businessHours}) =>
+    [assignedTo, businessHours?.closedTarget].some(target => matchesReference(target, reference)),
+  );
+}
+
 /**
  * Returns the names of the numbers, menus and queues that send callers to reference, apart from
  * reference itself. A menu counts with both its draft and its published version.
  */
 export function listTargetUsages(reference: TargetReference, config: RoutingConfig): string[] {
-  const isReference = (target: IvrTarget | null | undefined) =>
-    target?.type === reference.type && target.id === reference.id;
+  const isReference = (target: IvrTarget) => matchesReference(target, reference);
   const listMenuTargets = ({id, draft}: IvrMenu) => {
     const versions = config.publishedVersions.filter(({menuId}) => menuId === id);
     return [draft, ...versions.map(({tree}) => tree)].flatMap(listIvrTargets);
   };
 
-  const numbers = config.numbers.filter(({assignedTo, businessHours}) =>
-    [assignedTo, businessHours?.closedTarget].some(isReference),
-  );
+  const numbers = listNumbersByTarget(config.numbers, reference);
   const menus = config.menus.filter(
     menu => !isReference({type: 'ivr', id: menu.id}) && listMenuTargets(menu).some(isReference),
   );

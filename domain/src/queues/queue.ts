@@ -3,12 +3,14 @@ import {z} from 'zod';
 import {idSchema, nameSchema, type EpochMs} from '../common';
 import {routeTargetSchema, skillSchema} from '../routing/routeTarget';
 
+export const MAX_QUEUE_PRIORITY = 5;
+
 export const queueSettingsSchema = z.object({
   name: nameSchema,
   memberIds: z.array(idSchema).max(500),
   requiredSkills: z.array(skillSchema).max(10),
   /** Callers in a queue with a higher priority are served first. */
-  priority: z.int().min(1).max(5),
+  priority: z.int().min(1).max(MAX_QUEUE_PRIORITY),
   maxWaitSeconds: z.int().min(10).max(1800),
   callbackEnabled: z.boolean(),
   overflowTarget: routeTargetSchema,

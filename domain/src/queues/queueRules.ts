@@ -35,3 +35,14 @@ export function getQueueProblem(
   const overflowsToItself = overflowTarget.type === 'queue' && overflowTarget.id === id;
   return overflowsToItself ? 'queueOverflowsToItself' : null;
 }
+
+/** Returns why no member could ever answer the queue's callers, or null. */
+export function getStaffingProblem(
+  queue: Pick<Queue, 'memberIds' | 'requiredSkills'>,
+  users: User[],
+): 'noMembers' | 'noSkilledMember' | null {
+  if (queue.memberIds.length === 0) {
+    return 'noMembers';
+  }
+  return listQualifiedMembers(queue, users).length === 0 ? 'noSkilledMember' : null;
+}

@@ -1,5 +1,24 @@
 import type {AppFeature} from '@core/registry';
 
-export type OnboardingRoutes = {};
+import {SetupHome} from './components/SetupHome';
+import {SetupReminderBar} from './components/SetupReminderBar';
+import {SetupChecklistScreen} from './screens/SetupChecklistScreen';
 
-export const onboardingFeature: AppFeature<OnboardingRoutes> = {};
+export type OnboardingRoutes = {SetupChecklist: undefined};
+
+export const onboardingFeature: AppFeature<OnboardingRoutes> = {
+  screens: {
+    SetupChecklist: {
+      component: SetupChecklistScreen,
+      access: 'admin',
+      settingsRow: {
+        section: 'workspace',
+        labelKey: 'onboarding.title',
+        icon: 'format-list-checks',
+        tone: 'success',
+      },
+    },
+  },
+  slots: {globalBanner: SetupReminderBar},
+  homeOverride: SetupHome,
+};

@@ -1,1 +1,27 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  title: 'Set-up checklist',
+  headlines: {
+    start: 'Let’s get your\nphones ringing',
+    connected: 'Your line is ready\nfor calls',
+    complete: 'You’re all set',
+  },
+  progress: '{{doneCount}} of {{stepCount}} steps done',
+  shortProgress: '{{doneCount}} of {{stepCount}}',
+  steps: {
+    workspace: {title: 'Create your workspace', hint: 'Its name and time zone'},
+    number: {title: 'Buy a number', hint: 'Local numbers in 160+ countries'},
+    queue: {title: 'Set up a queue', hint: 'Choose who answers'},
+    team: {title: 'Invite your team', hint: 'Agents and supervisors'},
+    contacts: {title: 'Import contacts', hint: 'From a CSV file or your CRM'},
+  },
+  doneLabel: '{{title}}, done, {{summary}}',
+  teamSize: '{{size, number}} people',
+  invited: 'Invitation sent',
+  contactsAdded: 'Your contacts are in',
+  start: 'Start',
+  unassignedNumber: 'Your number doesn’t ring anyone yet.',
+  assignNumber: 'Connect it',
+  skip: 'Skip for now',
+  hide: 'Hide this from Home',
+  reminder: 'Finish setting up',
+} as const;

@@ -1,0 +1,61 @@
+import {isEqual} from 'es-toolkit';
+
+import {
+  ALWAYS_OPEN_HOURS,
+  groupWeekdayRanges,
+  MINUTES_PER_DAY,
+  type BusinessHours,
+  type DailyInterval,
+  type RouteTarget,
+  type TargetDirectory,
+  type WeekdayRange,
+  type WeeklyInterval,
+} from '@domain';
+import {describeTarget} from '@features/routeTargets';
+import {i18n} from '@shared/i18n';
+import {formatMinuteOfDay, formatWeekday, joinDetails} from '@shared/utils';
+
+export const FULL_DAY_INTERVAL: DailyInterval = {startMinute: 0, endMinute: MINUTES_PER_DAY};
+
+export function isAlwaysOpen(schedule: WeeklyInterval[]): boolean {
+  return isEqual(schedule, ALWAYS_OPEN_HOURS.intervals);
+}
+
+export function formatInterval(interval: DailyInterval): string {
+  if (isEqual(interval, FULL_DAY_INTERVAL)) {
+    return i18n.t('businessHours.allDay');
+  }
+  return i18n.t('businessHours.range', {
+    start: formatMinuteOfDay(interval.startMinute),
+    end: formatMinuteOfDay(interval.endMinute),
+  });
+}
+
+function formatWeekdayRange({firstWeekday, lastWeekday, intervals}: WeekdayRange): string {
+  const [start, end] = [formatWeekday(firstWeekday), formatWeekday(lastWeekday)];
+  const days = start === end ? start : i18n.t('businessHours.range', {start, end});
+  return `${days} ${intervals.map(formatInterval).join(', ')}`;
+}
+
+function formatClosedTarget(target: RouteTarget, directory: TargetDirectory): string {
+  return 'id' in target
+    ? i18n.t('businessHours.then.named', {name: describeTarget(target, directory).title})
+    : i18n.t(`businessHours.then.${target.type}`);
+}
+
+/** "Mon–Fri 08:00–18:00 · then voicemail" */
+export function formatBusinessHours(
+  hours: BusinessHours | null,
+  directory: TargetDirectory,
+): string {
+  if (hours?.isClosedNow) {
+    return i18n.t('businessHours.closedUntilReopened');
+  }
+  if (!hours || isAlwaysOpen(hours.intervals)) {
+    return i18n.t('businessHours.alwaysOpen');
+  }
+  const ranges = groupWeekdayRanges(hours.intervals).map(formatWeekdayRange);
+  return ranges.length > 0
+    ? joinDetails(...ranges, formatClosedTarget(hours.closedTarget, directory))
+    : i18n.t('businessHours.alwaysClosed');
+}

@@ -1,0 +1,117 @@
+import {sortBy} from 'es-toolkit';
+
+import {
+  DEFAULT_IVR_TARGET,
+  findIvrNode,
+  IVR_DIGITS,
+  listChildBranches,
+  type IvrBranch,
+  type IvrIssue,
+  type IvrNode,
+  type IvrOption,
+  type IvrTarget,
+} from '@domain';
+import {describeTarget, TARGET_STYLES, type TargetDescription} from '@features/routeTargets';
+import {i18n} from '@shared/i18n';
+import {joinDetails} from '@shared/utils';
+
+import type {EditorModel} from './EditorModel';
+
+export interface OptionEntry {
+  option: IvrOption;
+  optionIndex: number;
+  /** Set if the option leads to a nested node. */
+  child: IvrBranch | undefined;
+  description: TargetDescription;
+}
+
+function describeChildNode({name, options}: IvrNode): TargetDescription {
+  const optionCount = i18n.t('ivr.optionCount', {count: options.length});
+  const subtitle = joinDetails(i18n.t('numbers.targets.types.ivr'), optionCount);
+  return {...TARGET_STYLES.ivr, title: name, subtitle};
+}
+
+function describeIvrTarget(
+  {tree, directory}: EditorModel,
+  node: IvrNode,
+  target: IvrTarget | null,
+): TargetDescription {
+  if (target && target.type !== 'node') {
+    return describeTarget(target, directory);
+  }
+  const linkedNode = target && findIvrNode(tree, target.id);
+  if (!linkedNode) {
+    return {
+      icon: 'help-circle-outline',
+      tone: 'danger',
+      title: i18n.t('ivr.editor.noTarget'),
+      subtitle: i18n.t('numbers.targets.placeholder'),
+    };
+  }
+  const isRepeat = linkedNode.id === node.id;
+  return {
+    icon: isRepeat ? 'repeat' : 'arrow-u-left-top',
+    tone: 'neutral',
+    title: isRepeat ? i18n.t('ivr.option.repeat') : linkedNode.name,
+    subtitle: i18n.t(isRepeat ? 'ivr.option.repeatDetail' : 'ivr.option.backDetail'),
+  };
+}
+
+/** Returns the node's options in keypad order. */
+export function listOptionEntries(model: EditorModel, node: IvrNode): OptionEntry[] {
+  const children = listChildBranches(model.branches, node.id);
+  const entries = node.options.map((option, optionIndex) => {
+    const child = children.find(branch => branch.optionIndex === optionIndex);
+    const description = child
+      ? describeChildNode(child.node)
+      : describeIvrTarget(model, node, option.target);
+    return {option, optionIndex, child, description};
+  });
+  return sortBy(entries, [({option}) => IVR_DIGITS.indexOf(option.digit)]);
+}
+
+export function describeTimeout(model: EditorModel, node: IvrNode): TargetDescription {
+  const target = node.timeoutTarget ?? DEFAULT_IVR_TARGET;
+  const description = describeIvrTarget(model, node, target);
+  const nextStep =
+    'id' in target
+      ? i18n.t('businessHours.then.named', {name: description.title})
+      : i18n.t(`businessHours.then.${target.type}`);
+  return {
+    ...description,
+    title: i18n.t('ivr.timeout.title'),
+    subtitle: i18n.t('ivr.timeout.summary', {nextStep}),
+  };
+}
+
+export function listIssueTexts(
+  issues: IvrIssue[],
+  nodeId: string,
+  field: IvrIssue['field'],
+): string[] {
+  return issues
+    .filter(issue => issue.nodeId === nodeId && issue.field === field)
+    .map(({code}) => i18n.t(`ivr.issues.${code}`));
+}
+
+/** Returns a prompt that reads out the node's options, with a greeting if the node is the root. */
+export function suggestPrompt(
+  model: EditorModel,
+  {node, ancestors}: IvrBranch,
+  workspaceName: string,
+): string {
+  const sentences = listOptionEntries(model, node).map(({option: {digit, target}, description}) => {
+    const key = digit === '*' || digit === '#' ? i18n.t(`ivr.prompt.keyNames.${digit}`) : digit;
+    if (target?.type === 'voicemail' || target?.type === 'message') {
+      return i18n.t(`ivr.prompt.sentences.${target.type}`, {key});
+    }
+    if (target?.type === 'node' && target.id === node.id) {
+      return i18n.t('ivr.prompt.sentences.repeat', {key});
+    }
+    const skill = target?.type === 'queue' && target.skill;
+    const name = skill ? `${skill} ${description.title}` : description.title;
+    return i18n.t('ivr.prompt.sentences.named', {name, key});
+  });
+  const greetings = ancestors.length === 0 ? [i18n.t('ivr.prompt.greeting', {workspaceName})] : [];
+  return [...greetings, ...sentences].join(' ');
+}

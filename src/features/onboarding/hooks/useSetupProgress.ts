@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+
+import {combineResults, useCollection, type QueryResult} from '@core/data';
+import type {RouteLink} from '@core/registry';
+import {usePhoneNumbers, useQueues, useUsers, useWorkspace} from '@core/workspace';
+import {formatPhone, listHeldNumbers} from '@domain';
+import {formatList, formatTimezone, joinDetails} from '@shared/utils';
+
+export interface SetupStep {
+  name: 'workspace' | 'number' | 'queue' | 'team' | 'contacts';
+  /** What has been set up. Empty until the step is done. */
+  summary: string;
+  link?: RouteLink;
+}
+
+export interface SetupProgress {
+  steps: SetupStep[];
+  doneCount: number;
+  /** True once some number leads somewhere. */
+  isLineConnected: boolean;
+  firstNumberId: string | undefined;
+}
+
+/** Derives each step from the workspace's data, so it is done wherever the admin did it. */
+export function useSetupProgress(): QueryResult<SetupProgress> {
+  const {t} = useTranslation();
+  const workspace = useWorkspace();
+  const result = combineResults({
+    numbers: usePhoneNumbers(),
+    queues: useQueues(),
+    users: useUsers(),
+    invitations: useCollection('invitations', {limit: 1}),
+    contacts: useCollection('contacts', {limit: 1}),
+  });
+  if (!result.data) {
+    return {...result, data: undefined};
+  }
+
+  const {queues, users, invitations, contacts} = result.data;
+  const numbers = listHeldNumbers(result.data.numbers);
+  const invitationSummary = invitations.length > 0 ? t('onboarding.invited') : '';
+  const steps: SetupStep[] = [
+    {name: 'workspace', summary: joinDetails(workspace.name, formatTimezone(workspace.timezone))},
+    {
+      name: 'number',
+      summary: formatList(numbers.map(({e164}) => formatPhone(e164)), 1),
+      link: {name: numbers.length > 0 ? 'Numbers' : 'BuyNumber'},
+    },
+    {
+      name: 'queue',
+      summary: formatList(queues.map(({name}) => name)),
+      link: queues.length > 0 ? {name: 'Queues'} : {name: 'QueueEditor', params: {}},
+    },
+    {
+      name: 'team',
+      summary: users.length > 1 ? t('onboarding.teamSize', {size: users.length}) : invitationSummary,
+      link: {name: 'InviteMember'},
+    },
+    {
+      name: 'contacts',
+      summary: contacts.length > 0 ? t('onboarding.contactsAdded') : '',
+      link: {name: 'ContactImport'},
+    },
+  ];
+  const data = {
+    steps,
+    doneCount: steps.filter(({summary}) => summary).length,
+    isLineConnected: numbers.some(({assignedTo}) => assignedTo),
+    firstNumberId: numbers[0]?.id,
+  };
+  return {...result, data};
+}
