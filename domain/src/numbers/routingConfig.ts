@@ -51,7 +51,10 @@ function matchesReference(target: IvrTarget | null | undefined, reference: Targe
 }
 
 /** Returns the numbers that send callers to reference, while open or while closed. */
-export function listNumbersByTarget(numbers: PhoneNumber[], reference: TargetReference): PhoneNumber[] {
+export function listNumbersByTarget(
+  numbers: PhoneNumber[],
+  reference: TargetReference,
+): PhoneNumber[] {
   return numbers.filter(({assignedTo, businessHours}) =>
     [assignedTo, businessHours?.closedTarget].some(target => matchesReference(target, reference)),
   );

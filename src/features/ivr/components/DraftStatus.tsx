@@ -29,7 +29,11 @@ export function DraftFooter({menu, draft, onSimulate}: DraftFooterProps) {
   if (draft.hasConflict) {
     return (
       <>
-        <Banner tone="warning" title={t('ivr.conflict.title')} message={t('ivr.conflict.message')} />
+        <Banner
+          tone="warning"
+          title={t('ivr.conflict.title')}
+          message={t('ivr.conflict.message')}
+        />
         <ButtonRow>
           <Button
             variant="outline"

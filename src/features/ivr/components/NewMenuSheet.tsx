@@ -9,7 +9,13 @@ import {FormSheet} from '@shared/forms/FormSheet';
 
 const newMenuSchema = ivrNodeSchema.pick({name: true});
 
-export function NewMenuSheet({isFirstMenu, onClosed}: {isFirstMenu: boolean; onClosed: () => void}) {
+export function NewMenuSheet({
+  isFirstMenu,
+  onClosed,
+}: {
+  isFirstMenu: boolean;
+  onClosed: () => void;
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const sendCommand = useSendCommand();

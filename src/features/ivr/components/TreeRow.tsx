@@ -89,7 +89,13 @@ export function TreeRow({
 const useStyles = createStyles(({colors}) => ({
   connector: {width: CONNECTOR_WIDTH, alignItems: 'center', justifyContent: 'center'},
   parentConnector: {marginRight: -spacing.xs},
-  line: {position: 'absolute', top: -spacing.xs, bottom: 0, width: 2, backgroundColor: colors.disabled},
+  line: {
+    position: 'absolute',
+    top: -spacing.xs,
+    bottom: 0,
+    width: 2,
+    backgroundColor: colors.disabled,
+  },
   lastLine: {bottom: '50%'},
   key: {
     width: KEY_SIZE,

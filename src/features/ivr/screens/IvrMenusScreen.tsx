@@ -3,7 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {combineResults} from '@core/data';
 import {usePhoneNumbers} from '@core/workspace';
-import {findIvrNode, formatPhone, listNumbersByTarget, type IvrMenu, type PhoneNumber} from '@domain';
+import {
+  findIvrNode,
+  formatPhone,
+  listNumbersByTarget,
+  type IvrMenu,
+  type PhoneNumber,
+} from '@domain';
 import {TARGET_STYLES, useTargetDirectory} from '@features/routeTargets';
 import {
   EmptyView,
@@ -23,7 +29,9 @@ function IvrMenuRow({menu, numbers}: {menu: IvrMenu; numbers: PhoneNumber[]}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const count = findIvrNode(menu.draft, menu.draft.rootNodeId)?.options.length ?? 0;
-  const phones = listNumbersByTarget(numbers, {type: 'ivr', id: menu.id}).map(({e164}) => formatPhone(e164));
+  const phones = listNumbersByTarget(numbers, {type: 'ivr', id: menu.id}).map(({e164}) =>
+    formatPhone(e164),
+  );
   return (
     <ListRow
       {...TARGET_STYLES.ivr}

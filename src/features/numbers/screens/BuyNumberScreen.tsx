@@ -5,7 +5,15 @@ import {useCommandQuery} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import {usePhoneNumbers, usePlan, useWorkspaceSettings} from '@core/workspace';
 import {formatPhone, listHeldNumbers} from '@domain';
-import {Caption, EmptyView, GroupedList, ListRow, QueryView, Screen, Text} from '@shared/components';
+import {
+  Caption,
+  EmptyView,
+  GroupedList,
+  ListRow,
+  QueryView,
+  Screen,
+  Text,
+} from '@shared/components';
 import {useDebouncedValue} from '@shared/hooks';
 import {joinDetails} from '@shared/utils';
 

@@ -47,7 +47,13 @@ function NumberDetails({number, directory}: {number: PhoneNumber; directory: Tar
       <NumberHeader number={number} />
       {state !== 'active' && <StatusBanner status={state} />}
       {canPlaceCalls(number) && !assignedTo && <StatusBanner status="unassigned" />}
-      {state === 'failed' && <Button label={t('numbers.detail.reorder', {price: formatMonthlyCost(number)})} isLoading={purchase.isPending} onPress={() => purchase.execute({offer: number})} />}
+      {state === 'failed' && (
+        <Button
+          label={t('numbers.detail.reorder', {price: formatMonthlyCost(number)})}
+          isLoading={purchase.isPending}
+          onPress={() => purchase.execute({offer: number})}
+        />
+      )}
       {state !== 'failed' && capabilities.voice && (
         <IncomingCallSettings number={number} directory={directory} />
       )}
@@ -72,7 +78,8 @@ export function NumberDetailScreen({route}: RouteProps<'NumberDetail'>) {
   const query = combineResults({numbers: usePhoneNumbers(), directory: useTargetDirectory()});
   // Ordering a failed number again replaces its document, so the screen follows the e164.
   const e164 = useRef<string>(undefined);
-  e164.current = query.data?.numbers.find(({id}) => id === route.params.numberId)?.e164 ?? e164.current;
+  e164.current =
+    query.data?.numbers.find(({id}) => id === route.params.numberId)?.e164 ?? e164.current;
 
   return (
     <Screen title={t('numbers.detail.title')}>

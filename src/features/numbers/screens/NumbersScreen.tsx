@@ -32,7 +32,10 @@ function UsageCard({numbers}: {numbers: PhoneNumber[]}) {
           value={t('numbers.usage', {used: heldNumbers.length, limit})}
           label={t('numbers.usageLabel')}
         />
-        <Stat value={formatMonthlyCost(...heldNumbers) || NO_DATA} label={t('numbers.totalLabel')} />
+        <Stat
+          value={formatMonthlyCost(...heldNumbers) || NO_DATA}
+          label={t('numbers.totalLabel')}
+        />
       </StatRow>
     </Card>
   );

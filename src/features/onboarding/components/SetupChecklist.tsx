@@ -35,7 +35,8 @@ function StepRow({step, index, isNext}: {step: SetupStep; index: number; isNext:
       subtitle={summary || t(`onboarding.steps.${name}.hint`)}
       aria-label={summary ? t('onboarding.doneLabel', {title, summary}) : undefined}
       action={
-        isNext && openStep && <Button size="small" label={t('onboarding.start')} onPress={openStep} />
+        isNext &&
+        openStep && <Button size="small" label={t('onboarding.start')} onPress={openStep} />
       }
       onPress={openStep}
     />

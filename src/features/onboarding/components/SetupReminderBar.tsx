@@ -18,7 +18,10 @@ function RemainingStepsBar() {
       tone="primary"
       icon="format-list-checks"
       message={t('onboarding.reminder')}
-      detail={t('onboarding.shortProgress', {doneCount: data.doneCount, stepCount: data.steps.length})}
+      detail={t('onboarding.shortProgress', {
+        doneCount: data.doneCount,
+        stepCount: data.steps.length,
+      })}
       onPress={() => navigation.navigate('SetupChecklist')}
     />
   );

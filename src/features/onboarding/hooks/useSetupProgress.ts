@@ -43,7 +43,10 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
     {name: 'workspace', summary: joinDetails(workspace.name, formatTimezone(workspace.timezone))},
     {
       name: 'number',
-      summary: formatList(numbers.map(({e164}) => formatPhone(e164)), 1),
+      summary: formatList(
+        numbers.map(({e164}) => formatPhone(e164)),
+        1,
+      ),
       link: {name: numbers.length > 0 ? 'Numbers' : 'BuyNumber'},
     },
     {
@@ -53,7 +56,8 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
     },
     {
       name: 'team',
-      summary: users.length > 1 ? t('onboarding.teamSize', {size: users.length}) : invitationSummary,
+      summary:
+        users.length > 1 ? t('onboarding.teamSize', {size: users.length}) : invitationSummary,
       link: {name: 'InviteMember'},
     },
     {

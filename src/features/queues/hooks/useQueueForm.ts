@@ -45,7 +45,9 @@ export function useQueueForm({queue, numbers, directory}: QueueFormOptions) {
   const sendCommand = useSendCommand();
   const [queueId] = useState(() => queue?.id ?? database.createDocumentId());
   const [unassignedNumbers] = useState(() =>
-    listHeldNumbers(numbers).filter(({assignedTo, capabilities}) => capabilities.voice && !assignedTo),
+    listHeldNumbers(numbers).filter(
+      ({assignedTo, capabilities}) => capabilities.voice && !assignedTo,
+    ),
   );
   const unassignedNumberIds = unassignedNumbers.map(({id}) => id);
   const [initialValues] = useState<QueueFormValues>(() =>

@@ -68,7 +68,9 @@ export function QueuesScreen({navigation}: RouteProps<'Queues'>) {
     <Screen
       title={t('queues.title')}
       layout="fixed"
-      floatingAction={query.data?.queues.length ? <FloatingActionButton {...createAction} /> : null}>
+      floatingAction={
+        query.data?.queues.length ? <FloatingActionButton {...createAction} /> : null
+      }>
       <QueryView query={query} isEmpty={({queues}) => queues.length === 0} empty={empty}>
         {({queues, users}) => (
           <GroupedList

@@ -77,7 +77,9 @@ export function TargetChoices({
   const documentChoices = listDocumentChoices(type, directory);
   const choices = [
     ...(type === 'ivr' ? nodeChoices.map(choice => ({...choice, type: 'node' as const})) : []),
-    ...documentChoices.filter(({value: id}) => id !== excludedId).map(choice => ({...choice, type})),
+    ...documentChoices
+      .filter(({value: id}) => id !== excludedId)
+      .map(choice => ({...choice, type})),
   ];
   const selectedIndex = choices.findIndex(
     choice => choice.type === value.type && choice.value === value.id,
@@ -114,7 +116,12 @@ export function TargetChoices({
   if (choices.length > MAX_INLINE_CHOICE_COUNT) {
     const options = choices.map((choice, index) => ({...choice, value: index}));
     return (
-      <OptionPicker {...fieldProps} options={options} value={selectedIndex} onChange={selectChoice} />
+      <OptionPicker
+        {...fieldProps}
+        options={options}
+        value={selectedIndex}
+        onChange={selectChoice}
+      />
     );
   }
   return (

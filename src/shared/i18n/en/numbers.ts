@@ -76,7 +76,13 @@ export const numbers = {
   },
   targets: {
     typeLabel: 'Send callers to',
-    types: {queue: 'Queue', ivr: 'Menu', user: 'Person', voicemail: 'Voicemail', message: 'Message'},
+    types: {
+      queue: 'Queue',
+      ivr: 'Menu',
+      user: 'Person',
+      voicemail: 'Voicemail',
+      message: 'Message',
+    },
     placeholder: 'Choose a queue, menu or person',
     agentCount_zero: 'No agents',
     agentCount_one: '{{count}} agent',
@@ -94,7 +100,8 @@ export const numbers = {
       user: 'There’s no one to choose yet.',
     },
     userHint: 'If they’re unavailable or don’t answer, the caller can leave them a voicemail.',
-    voicemailHint: 'Callers leave a message after the tone. You get the recording and a transcript.',
+    voicemailHint:
+      'Callers leave a message after the tone. You get the recording and a transcript.',
     messageLabel: 'What callers hear',
     messagePlaceholder: 'We’re open Monday to Friday, from 9 to 5.',
     messageHint: 'The call ends after the message.',
@@ -102,6 +109,7 @@ export const numbers = {
     deleteRefusedTitle: '{{name}} wasn’t deleted',
     deleted: '{{name}} deleted',
     skillLabel: 'Skill these callers need',
-    skillWarning: 'No one who takes calls in {{name}} has {{skill}}, so these callers would wait unanswered.',
+    skillWarning:
+      'No one who takes calls in {{name}} has {{skill}}, so these callers would wait unanswered.',
   },
 } as const;
