@@ -27,7 +27,9 @@ it('does not count a link to an ancestor as a level', () => {
     target: {type: 'node', id: 'node0'},
   });
 
-  expect(listIvrBranches(linkedTree).map(({ancestors}) => ancestors.length)).toEqual([0, 1, 2, 3, 4]);
+  expect(listIvrBranches(linkedTree).map(({ancestors}) => ancestors.length)).toEqual([
+    0, 1, 2, 3, 4,
+  ]);
 });
 
 it('removes the nodes below a removed option', () => {

@@ -13,7 +13,9 @@ it.each([
   [['maya', 'tom'], 'noSkilledMember'],
   [['ben'], null],
 ])('checks that one of members %j has every required skill', (memberIds, expected) => {
-  expect(getStaffingProblem({memberIds, requiredSkills: ['German', 'French']}, USERS)).toBe(expected);
+  expect(getStaffingProblem({memberIds, requiredSkills: ['German', 'French']}, USERS)).toBe(
+    expected,
+  );
 });
 
 it('lists each skill once, ignoring letter case', () => {

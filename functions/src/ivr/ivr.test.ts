@@ -82,7 +82,10 @@ it('refuses to publish a revision that someone has since changed', async () => {
 it('accepts one of two concurrent saves', async () => {
   const {saveRootNode} = await createMenuContext();
 
-  const results = await Promise.allSettled([saveRootNode({prompt: 'A'}), saveRootNode({prompt: 'B'})]);
+  const results = await Promise.allSettled([
+    saveRootNode({prompt: 'A'}),
+    saveRootNode({prompt: 'B'}),
+  ]);
 
   expect(results.filter(({status}) => status === 'rejected')).toMatchObject([
     {reason: {code: 'ivrMenuChanged'}},
@@ -102,7 +105,10 @@ it('creates one version for two concurrent publish requests', async () => {
 
   await Promise.all([publishRevision(2), publishRevision(2)]);
 
-  expect(await workspace.listDocuments('ivrVersions')).toMatchObject([{revision: 1}, {revision: 2}]);
+  expect(await workspace.listDocuments('ivrVersions')).toMatchObject([
+    {revision: 1},
+    {revision: 2},
+  ]);
 });
 
 it('restores the published tree and name when the draft is discarded', async () => {
@@ -111,7 +117,12 @@ it('restores the published tree and name when the draft is discarded', async () 
 
   const menu = await runAdminCommand('discardIvrDraft', {menuId: 'main', revision: 2});
 
-  expect(menu).toMatchObject({name: 'Main menu', draft: buildIvrTree(), revision: 3, publishedRevision: 3});
+  expect(menu).toMatchObject({
+    name: 'Main menu',
+    draft: buildIvrTree(),
+    revision: 3,
+    publishedRevision: 3,
+  });
 });
 
 it.each([

@@ -5,7 +5,11 @@ import {ALWAYS_OPEN_HOURS} from '@domain';
 
 import {getNumberRouteRef, loadSettings} from '../server';
 
-const LONDON_SEARCH = {country: 'GB', areaCode: '020', capabilities: {voice: true, sms: false}} as const;
+const LONDON_SEARCH = {
+  country: 'GB',
+  areaCode: '020',
+  capabilities: {voice: true, sms: false},
+} as const;
 
 it('omits a reserved number from the search results', async () => {
   const {runAdminCommand, workspace} = await createAdminTestContext();

@@ -39,7 +39,9 @@ it.each<[Partial<QueueSettings>, string]>([
   const {runAdminCommand, workspace} = await createAdminTestContext();
   await workspace.addQueue();
 
-  await expect(runAdminCommand('createQueue', buildCreateInput(overrides))).rejects.toMatchObject({code});
+  await expect(runAdminCommand('createQueue', buildCreateInput(overrides))).rejects.toMatchObject({
+    code,
+  });
 });
 
 it('applies both of two concurrent edits', async () => {

@@ -29,16 +29,14 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
     numbers: usePhoneNumbers(),
     queues: useQueues(),
     users: useUsers(),
-    invitations: useCollection('invitations', {limit: 1}),
     contacts: useCollection('contacts', {limit: 1}),
   });
   if (!result.data) {
     return {...result, data: undefined};
   }
 
-  const {queues, users, invitations, contacts} = result.data;
+  const {queues, users, contacts} = result.data;
   const numbers = listHeldNumbers(result.data.numbers);
-  const invitationSummary = invitations.length > 0 ? t('onboarding.invited') : '';
   const steps: SetupStep[] = [
     {name: 'workspace', summary: joinDetails(workspace.name, formatTimezone(workspace.timezone))},
     {
@@ -56,14 +54,11 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
     },
     {
       name: 'team',
-      summary:
-        users.length > 1 ? t('onboarding.teamSize', {size: users.length}) : invitationSummary,
-      link: {name: 'InviteMember'},
+      summary: users.length > 1 ? t('onboarding.teamSize', {size: users.length}) : '',
     },
     {
       name: 'contacts',
       summary: contacts.length > 0 ? t('onboarding.contactsAdded') : '',
-      link: {name: 'ContactImport'},
     },
   ];
   const data = {
