@@ -43,16 +43,24 @@ service cloud.firestore {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
+    function isList(value, maxSize) {
+      return value is list && value.size() <= maxSize;
+    }
+
     allow get: if isMember();
 
     match /{collectionName}/{documentId} {
       allow read: if collectionName in [
-        'callbacks', 'contacts', 'crmLookups', 'integrations', 'numbers', 'phoneConsents', 'plan',
-        'queueEntries', 'queues', 'settings', 'users'
+        'callbacks', 'contacts', 'crmLookups', 'integrations', 'messageThreads', 'messages',
+        'numbers', 'phoneConsents', 'plan', 'queueEntries', 'queues', 'settings', 'users'
       ] && isMember();
 
       allow read: if collectionName in ['calls', 'voicemails']
         && (isSupervisor() || isParticipant(resource.data));
+
+      allow read: if collectionName in [
+        'campaigns'
+      ] && isSupervisor();
 
       allow read: if collectionName in ['kpiRecords', 'kpiRollups']
         && (isSupervisor() || isOwner(resource.data.agentId));
@@ -89,6 +97,44 @@ service cloud.firestore {
         && isText(request.resource.data.note, 0, 1000)
         && (request.resource.data.callbackAt == null || request.resource.data.callbackAt is int)
         && request.resource.data.savedAt == request.time;
+    }
+
+    match /campaigns/{campaignId} {
+      function isOwnDraft(campaign) {
+        return hasAnyRole(['admin'])
+          && campaign.ownerId == request.auth.uid
+          && campaign.state == 'draft';
+      }
+
+      function isAudienceFilter(filter) {
+        return filter.keys().toSet()
+            == ['tags', 'leadListId', 'countries', 'dispositionIds', 'lastContacted'].toSet()
+          && isList(filter.tags, 30)
+          && isList(filter.countries, 250)
+          && isList(filter.dispositionIds, 250)
+          && (filter.leadListId == null || isText(filter.leadListId, 1, 200))
+          && (filter.lastContacted == null || (
+            filter.lastContacted.keys().hasOnly(['comparison', 'dayCount'])
+            && filter.lastContacted.comparison in ['within', 'notWithin']
+            && filter.lastContacted.dayCount is int));
+      }
+
+      allow create, update: if (resource == null || isOwnDraft(resource.data))
+        && isOwnDraft(request.resource.data)
+        && hasExactFields([
+          'id', 'state', 'ownerId', 'updatedAt', 'name', 'senderNumberId', 'audienceFilter', 'body',
+          'localTime', 'timezone', 'expiryHours'
+        ])
+        && request.resource.data.id == campaignId
+        && request.resource.data.updatedAt is int
+        && isText(request.resource.data.name, 0, 80)
+        && isText(request.resource.data.senderNumberId, 0, 200)
+        && isAudienceFilter(request.resource.data.audienceFilter)
+        && isText(request.resource.data.body, 0, 5000)
+        && isText(request.resource.data.localTime, 0, 16)
+        && isText(request.resource.data.timezone, 1, 64)
+        && request.resource.data.expiryHours is int;
+      allow delete: if isOwnDraft(resource.data);
     }
   }
 }

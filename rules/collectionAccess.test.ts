@@ -20,6 +20,8 @@ const MEMBER_COLLECTIONS = [
   'contacts',
   'crmLookups',
   'integrations',
+  'messageThreads',
+  'messages',
   'numbers',
   'phoneConsents',
   'plan',
@@ -30,7 +32,7 @@ const MEMBER_COLLECTIONS = [
 ];
 const PARTICIPANT_COLLECTIONS = ['calls', 'voicemails'];
 const KPI_COLLECTIONS = ['kpiRecords', 'kpiRollups'];
-const SUPERVISOR_COLLECTIONS: string[] = [];
+const SUPERVISOR_COLLECTIONS = ['campaigns'];
 const ADMIN_COLLECTIONS = ['dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'];
 const PRIVATE_COLLECTIONS = [
   'commandOutboxes',
@@ -39,6 +41,7 @@ const PRIVATE_COLLECTIONS = [
   'integrationAuthorizations',
   'integrationCredentials',
   'routingRevisions',
+  'senderSchedules',
   'wrapUps',
 ];
 const PRIVATE_ROOT_COLLECTIONS = ['numberRoutes'];

@@ -1,4 +1,5 @@
 import {omit} from 'es-toolkit';
+import type {WriteBatch} from 'firebase-admin/firestore';
 
 import type {PhoneConsent} from '@domain';
 
@@ -11,13 +12,13 @@ export async function loadPhoneConsent(
   return (await getCollection(scope, 'phoneConsents').doc(phone).get()).data() ?? {};
 }
 
-/** Merges change into the number's consent and into the mirror on its contact, in one commit. */
-export async function updatePhoneConsent(
+/** Merges change into the number's consent and into the mirror on its contact. */
+export async function addPhoneConsentWrites(
   scope: WorkspaceScope,
+  batch: WriteBatch,
   phone: string,
   change: PhoneConsent,
 ): Promise<void> {
-  const batch = scope.firestore.batch();
   batch.set(getCollection(scope, 'phoneConsents').doc(phone), change, {merge: true});
 
   const contactChange = omit(change, ['isCampaignSuspended']);
@@ -25,5 +26,14 @@ export async function updatePhoneConsent(
     const contacts = await getCollection(scope, 'contacts').where('phone', '==', phone).get();
     contacts.forEach(({ref}) => batch.update(ref, contactChange));
   }
+}
+
+export async function updatePhoneConsent(
+  scope: WorkspaceScope,
+  phone: string,
+  change: PhoneConsent,
+): Promise<void> {
+  const batch = scope.firestore.batch();
+  await addPhoneConsentWrites(scope, batch, phone, change);
   await batch.commit();
 }
