@@ -9,7 +9,8 @@ const CHROMIUM_ARGS = [
   '--disable-quic',
   '--disable-gpu',
   '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
+  // The omnibox pop-ups would start an extra renderer process for every phone.
+  '--disable-features=WebRtcHideLocalIpsWithMdns,WebUIOmniboxPopup,WebUIOmniboxAimPopup',
   '--use-fake-device-for-media-stream',
   '--use-fake-ui-for-media-stream',
   '--autoplay-policy=no-user-gesture-required',
