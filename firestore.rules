@@ -51,8 +51,9 @@ service cloud.firestore {
 
     match /{collectionName}/{documentId} {
       allow read: if collectionName in [
-        'callbacks', 'contacts', 'crmLookups', 'integrations', 'messageThreads', 'messages',
-        'numbers', 'phoneConsents', 'plan', 'queueEntries', 'queues', 'settings', 'users'
+        'callbacks', 'contactTags', 'contacts', 'crmLookups', 'integrations', 'messageThreads',
+        'messages', 'numbers', 'phoneConsents', 'plan', 'queueEntries', 'queues', 'settings',
+        'users'
       ] && isMember();
 
       allow read: if collectionName in ['calls', 'voicemails']

@@ -17,6 +17,7 @@ const {writeDocuments, listAllowedCallers} = setUpRulesEnvironment('demo-rules-a
 
 const MEMBER_COLLECTIONS = [
   'callbacks',
+  'contactTags',
   'contacts',
   'crmLookups',
   'integrations',
@@ -36,6 +37,7 @@ const SUPERVISOR_COLLECTIONS = ['campaigns'];
 const ADMIN_COLLECTIONS = ['dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'];
 const PRIVATE_COLLECTIONS = [
   'commandOutboxes',
+  'contactPhones',
   'crmCallLogs',
   'heartbeats',
   'integrationAuthorizations',

@@ -1,4 +1,4 @@
-import {omit} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import type {WriteBatch} from 'firebase-admin/firestore';
 
 import type {PhoneConsent} from '@domain';
@@ -21,7 +21,7 @@ export async function addPhoneConsentWrites(
 ): Promise<void> {
   batch.set(getCollection(scope, 'phoneConsents').doc(phone), change, {merge: true});
 
-  const contactChange = omit(change, ['isCampaignSuspended']);
+  const contactChange = pick(change, ['optOutSms', 'doNotCall']);
   if (Object.keys(contactChange).length > 0) {
     const contacts = await getCollection(scope, 'contacts').where('phone', '==', phone).get();
     contacts.forEach(({ref}) => batch.update(ref, contactChange));
