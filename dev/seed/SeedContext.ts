@@ -18,6 +18,8 @@ export interface SeedContext extends WorkspaceContext {
   now: EpochMs;
   /** The creation time of the workspace and its configuration. It precedes all history. */
   createdAt: EpochMs;
+  /** The number of days before today that have history. */
+  historyDayCount: number;
   users: User[];
   queues: Queue[];
   numbers: PhoneNumber[];

@@ -15,6 +15,7 @@ import {NORTHWIND_WORKSPACE_ID} from './testLogins';
 import {WorkspaceFixture} from '../builders/WorkspaceFixture';
 
 const RANDOM_SEED = 20_270_112;
+const DEFAULT_HISTORY_DAY_COUNT = 35;
 const WORKSPACE_AGE_MS = 90 * DAY_MS;
 
 /** Each step may use what the steps before it have added to the context. */
@@ -31,10 +32,12 @@ const SEED_STEPS: SeedStep[] = [
 export interface SeedOptions {
   dependencies: ServerDependencies;
   carrier: SeedCarrier;
+  historyDayCount?: number;
 }
 
 /** Fills empty emulators with Northwind, the empty workspace and the test logins. */
-export async function seedDevData({dependencies, carrier}: SeedOptions): Promise<void> {
+export async function seedDevData(options: SeedOptions): Promise<void> {
+  const {dependencies, carrier, historyDayCount = DEFAULT_HISTORY_DAY_COUNT} = options;
   const now = dependencies.clock.now();
   const context: SeedContext = {
     ...createServer(dependencies).context,
@@ -44,6 +47,7 @@ export async function seedDevData({dependencies, carrier}: SeedOptions): Promise
     random: new Random(RANDOM_SEED),
     now,
     createdAt: now - WORKSPACE_AGE_MS,
+    historyDayCount,
     users: [],
     queues: [],
     numbers: [],

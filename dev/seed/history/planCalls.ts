@@ -10,9 +10,8 @@ import {DIRECT_NUMBER, MAIN_NUMBER, NORTHWIND_TIMEZONE, RETURNS_NUMBER} from '..
 import type {Random, WeightedItems} from '../Random';
 import type {SeedContext} from '../SeedContext';
 
-const HISTORY_DAY_COUNT = 35;
-const PEAK_DAY_INBOUND_COUNT = 52;
-const PEAK_DAY_OUTBOUND_COUNT = 12;
+const PEAK_DAY_INBOUND_COUNT = 46;
+const PEAK_DAY_OUTBOUND_COUNT = 9;
 const RECENT_CALL_COUNT = 10;
 
 /** Volume relative to the peak, from Monday. */
@@ -84,10 +83,10 @@ function planRecentCalls(context: SeedContext, today: DateTime): CallPlan[] {
   );
 }
 
-/** Returns the plans of HISTORY_DAY_COUNT days and today, unsorted. */
+/** Returns the plans of historyDayCount days and today, unsorted. */
 export function planCalls(context: SeedContext): CallPlan[] {
   const today = DateTime.fromMillis(context.now, {zone: NORTHWIND_TIMEZONE}).startOf('day');
-  return range(HISTORY_DAY_COUNT + 1)
+  return range(context.historyDayCount + 1)
     .flatMap(days => planDay(context, today.minus({days})))
     .concat(planRecentCalls(context, today))
     .filter(({startedAt}) => startedAt < context.now);
