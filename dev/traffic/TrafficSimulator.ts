@@ -1,3 +1,5 @@
+import {setMaxListeners} from 'node:events';
+
 import {delay, noop} from 'es-toolkit';
 
 import type {EpochMs} from '@domain';
@@ -73,6 +75,8 @@ export class TrafficSimulator {
   }
 
   private async runParticipants(signal: AbortSignal): Promise<void> {
+    // Each sleeping agent and customer holds one abort listener.
+    setMaxListeners(Infinity, signal);
     const context: TrafficContext = {
       ...this.options,
       signal,

@@ -29,6 +29,14 @@ export function ConnectedCall({call}: {call: LiveCall}) {
         label="What you hear"
         bubbles={heardAudio.map(audio => buildBubble(call, audio))}
       />
+      <div className="row">
+        <h3 className="grow" aria-live="polite">
+          {call.description}
+        </h3>
+        <Button variant="danger" icon="phone-hangup" onClick={() => carrier.hangUp(legId)}>
+          Hang up
+        </Button>
+      </div>
       {isGathering && (
         <div className="keypad" role="group" aria-label="Keypad">
           {KEYPAD_DIGITS.map(digit => (
@@ -38,14 +46,6 @@ export function ConnectedCall({call}: {call: LiveCall}) {
           ))}
         </div>
       )}
-      <div className="row">
-        <h3 className="grow" aria-live="polite">
-          {call.description}
-        </h3>
-        <Button variant="danger" icon="phone-hangup" onClick={() => carrier.hangUp(legId)}>
-          Hang up
-        </Button>
-      </div>
     </>
   );
 }

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {formatPhone} from '@domain';
 
 import {ConnectedCall} from './ConnectedCall';
-import {NumberPicker} from './NumberPicker';
+import {NumberPicker, selectE164} from './NumberPicker';
 import type {LiveCall, OwnedNumber} from '../../consoleApi';
 import {isRingingCustomer} from '../callSelectors';
 import {carrier} from '../clients';
@@ -18,8 +18,8 @@ interface CustomerCallProps {
 }
 
 export function CustomerCall({phone, numbers, call}: CustomerCallProps) {
-  const [selectedE164, setSelectedE164] = useState<string | null>(null);
-  const to = (numbers.find(({e164}) => e164 === selectedE164) ?? numbers[0])?.e164;
+  const [selectedE164, setSelectedE164] = useState<string>();
+  const to = selectE164(numbers, selectedE164);
 
   if (call && isRingingCustomer(call)) {
     const {legId, from} = call.customer.leg;

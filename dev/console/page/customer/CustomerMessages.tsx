@@ -3,7 +3,7 @@ import {useCallback, useState} from 'react';
 import type {TextRecord} from '@dev/carrier/CarrierControlClient';
 import {formatPhone, SECOND_MS} from '@domain';
 
-import {NumberPicker} from './NumberPicker';
+import {NumberPicker, selectE164} from './NumberPicker';
 import type {OwnedNumber} from '../../consoleApi';
 import {carrier} from '../clients';
 import {BubbleList, type Bubble} from '../components/BubbleList';
@@ -30,9 +30,8 @@ export function CustomerMessages({phone, numbers}: {phone: string; numbers: Owne
   const messages = (usePolling(loadMessages, SECOND_MS) ?? []).filter(
     ({state}) => state !== 'failed',
   );
-  const [selectedE164, setSelectedE164] = useState<string | null>(null);
-  const preferredE164 = selectedE164 ?? messages.map(getWorkspacePhone).at(-1);
-  const to = (numbers.find(({e164}) => e164 === preferredE164) ?? numbers[0])?.e164;
+  const [selectedE164, setSelectedE164] = useState<string>();
+  const to = selectE164(numbers, selectedE164 ?? messages.map(getWorkspacePhone).at(-1));
 
   if (!to) {
     return <p className="empty">No workspace has a number to text.</p>;

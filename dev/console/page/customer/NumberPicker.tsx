@@ -11,6 +11,11 @@ interface NumberPickerProps {
   onChange(e164: string): void;
 }
 
+/** Returns preferredE164 if numbers contains it, else the first number. */
+export function selectE164(numbers: OwnedNumber[], preferredE164?: string): string | undefined {
+  return (numbers.find(({e164}) => e164 === preferredE164) ?? numbers[0])?.e164;
+}
+
 export function NumberPicker({label, numbers, value, onChange}: NumberPickerProps) {
   const numbersByWorkspace = groupBy(numbers, ({workspaceName}) => workspaceName);
   return (

@@ -10,7 +10,7 @@ const loadTrafficStatus = () => callConsoleApi('getTrafficStatus');
 
 function describeStatus(status: TrafficStatus | undefined): string {
   if (!status?.stopsAt) {
-    return `Callers and agents keep Northwind busy for ${MAX_RUN_DURATION_MS / MINUTE_MS} minutes.`;
+    return `Keeps Northwind busy for ${MAX_RUN_DURATION_MS / MINUTE_MS} minutes.`;
   }
   if (status.state === 'stopping') {
     return 'Ending the last calls…';

@@ -9,6 +9,7 @@
     width: 36px;
     height: 36px;
     border-radius: 10px;
+    background: var(--colors-primary-fill);
   }
   span {
     color: var(--colors-text-secondary);

@@ -30,7 +30,6 @@
     height: 100%;
     border: 0;
     border-radius: 24px;
-    background: var(--colors-background);
   }
 }
 
