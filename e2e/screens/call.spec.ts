@@ -40,6 +40,8 @@ test('direct call from a contact with a long name', async ({workspace, openPhone
   await workspace.addContact({phone: CUSTOMER_PHONE, firstName: 'Maximiliane', lastName});
   const phone = await openPhone(agent);
   await chooseStatus(phone, 'Available');
+  // A direct call goes to voicemail until the server has applied requestedStatus.
+  await expect.poll(() => workspace.listDocuments('users')).toMatchObject([{status: 'available'}]);
   await carrier.placeCall({from: CUSTOMER_PHONE, to: e164});
   await expect(phone.page.getByRole('heading', {name: lastName})).toBeVisible();
   await captureScreen(phone.page, 'call/incoming-direct');
