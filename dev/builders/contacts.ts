@@ -1,26 +1,16 @@
-import {getPhoneCountry, type Contact} from '@domain';
+import {applyContactChanges, buildBlankContact, type Contact} from '@domain';
 
 import {TEST_TIME, TEST_WORKSPACE_ID} from './workspace';
 
 export function buildContact(overrides: Partial<Contact> = {}): Contact {
-  const phone = overrides.phone ?? '+491713920012';
-  return {
+  const blankContact = buildBlankContact({
     id: 'lena',
     workspaceId: TEST_WORKSPACE_ID,
-    firstName: 'Lena',
-    lastName: 'Weber',
-    phone,
-    country: getPhoneCountry(phone),
-    email: null,
-    company: null,
-    tags: [],
-    timezone: null,
-    crmRef: null,
-    optOutSms: false,
-    doNotCall: false,
-    lastCall: null,
-    lastContactedAt: null,
+    phone: '+491713920012',
     createdAt: TEST_TIME,
+  });
+  return {
+    ...applyContactChanges(blankContact, {firstName: 'Lena', lastName: 'Weber', ...overrides}),
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import type {EpochMs} from '../common';
-import type {CountryCode} from '../phone';
+import {formatPhone, type CountryCode} from '../phone';
 
 /** Readable by every member, so it holds no note. */
 export interface LastCallSummary {
@@ -32,9 +32,35 @@ export interface Contact {
   /** The last connected call or one-to-one text. */
   lastContactedAt: EpochMs | null;
   createdAt: EpochMs;
+  /** sortName and searchPrefixes come from deriveContactFields. */
+  sortName: string;
+  searchPrefixes: string[];
+}
+
+/** Stored under the E.164 number. Its creation fails if another contact has that number. */
+export interface ContactPhone {
+  contactId: string;
+}
+
+export interface ContactTag {
+  id: string;
+  name: string;
+  contactCount: number;
+}
+
+/** A tag may contain "/" or equal "..", which a document id may not. */
+export function getContactTagId(tag: string): string {
+  return `tag-${encodeURIComponent(tag)}`;
 }
 
 /** Returns null for a contact without a name. */
 export function getContactName(contact: Pick<Contact, 'firstName' | 'lastName'>): string | null {
   return `${contact.firstName} ${contact.lastName}`.trim() || null;
+}
+
+/** Returns the contact's name, else their formatted number. */
+export function getContactLabel(
+  contact: Pick<Contact, 'firstName' | 'lastName' | 'phone'>,
+): string {
+  return getContactName(contact) ?? formatPhone(contact.phone);
 }

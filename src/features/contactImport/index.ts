@@ -1,5 +1,5 @@
 import type {AppFeature} from '@core/registry';
 
-export type ContactImportRoutes = {};
+export type ContactImportRoutes = {ContactImport: undefined};
 
 export const contactImportFeature: AppFeature<ContactImportRoutes> = {};

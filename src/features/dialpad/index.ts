@@ -1,5 +1,5 @@
 import type {AppFeature} from '@core/registry';
 
-export type DialpadRoutes = {};
+export type DialpadRoutes = {Dialpad: {phone?: string} | undefined};
 
 export const dialpadFeature: AppFeature<DialpadRoutes> = {};
