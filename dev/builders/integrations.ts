@@ -40,6 +40,7 @@ export function buildCrmRecord(overrides: Partial<CrmRecord> = {}): CrmRecord {
       },
     ],
     tickets: [],
+    isActivityMissing: false,
     notes: [
       {
         text: 'Wants annual pricing before the board meets.',

@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 
 import {CrmError} from '@functions/integrations/engine/CrmError';
 import type {
@@ -29,7 +29,7 @@ const UNAUTHORIZED_RESPONSE = buildJsonResponse({error: 'invalid_token'}, 401);
  */
 export class FakeCrm implements CrmTransport {
   private readonly accounts = new Map<string, FakeCrmAccount>();
-  private hangController = new AbortController();
+  private readonly events = new EventEmitter().setMaxListeners(0);
 
   /** Creates the account or changes it. Returns the live account object. */
   updateAccount(key: string, change: Partial<FakeCrmAccount> = {}): FakeCrmAccount {
@@ -47,8 +47,12 @@ export class FakeCrm implements CrmTransport {
 
   /** Ends the hanging requests as if their timeout had elapsed. */
   timeOutRequests(): void {
-    this.hangController.abort();
-    this.hangController = new AbortController();
+    this.events.emit('timeout');
+  }
+
+  /** Resolves when the next request starts to hang. */
+  async waitForHangingRequest(): Promise<void> {
+    await once(this.events, 'hang');
   }
 
   resolvePageUrl(url: string): string {
@@ -87,7 +91,8 @@ export class FakeCrm implements CrmTransport {
   ): Promise<CrmResponse | null> {
     switch (fault) {
       case 'hang':
-        await once(AbortSignal.any([signal, this.hangController.signal]), 'abort');
+        this.events.emit('hang');
+        await Promise.race([once(signal, 'abort'), once(this.events, 'timeout')]);
         throw new CrmError('crmTimeout', 'FakeCrm did not respond: fault=hang');
       case 'rateLimit':
         return {status: 429, retryAfter: String(FAKE_RETRY_AFTER_SECONDS), body: ''};
@@ -110,7 +115,10 @@ export class FakeCrm implements CrmTransport {
     if (!handleRoute) {
       return buildJsonResponse({error: 'not_found'}, 404);
     }
-    if (isWrite && account.fault === 'readOnly') {
+    const isDenied = isWrite
+      ? account.fault === 'denyWrites'
+      : account.fault === 'denyDeals' && routeKey.includes('/deals');
+    if (isDenied) {
       return buildJsonResponse({error: 'forbidden'}, 403);
     }
     const id = Number(ID_SEGMENT_PATTERN.exec(url.pathname)?.[0]);

@@ -9,8 +9,9 @@ export interface FakeCrmContact extends Partial<CrmActivity> {
   company?: string | null;
 }
 
-/** "loseResponse" applies each write and then drops the connection. "readOnly" refuses writes. */
-export type FakeCrmFault = 'hang' | 'rateLimit' | 'revokeToken' | 'loseResponse' | 'readOnly';
+/** "loseResponse" applies each write and then drops the connection. */
+export type FakeCrmFault =
+  'hang' | 'rateLimit' | 'revokeToken' | 'loseResponse' | 'denyWrites' | 'denyDeals';
 
 /** The id of a contact or of a logged call is its array index plus one. */
 export interface FakeCrmAccount {

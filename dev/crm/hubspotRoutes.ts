@@ -8,6 +8,12 @@ import {
   type StoredContact,
 } from './fakeCrmAccount';
 
+export const FAKE_HUBSPOT_ACCOUNT = {
+  portalId: '4242',
+  uiDomain: 'app.hubspot.com',
+  companyCurrency: 'EUR',
+};
+
 interface CallBody {
   properties: {hs_call_title: string; hs_call_body: string};
   associations: [{to: {id: string}}];
@@ -35,11 +41,7 @@ function getCallText({properties}: CallBody) {
 
 /** Stages and owners use their names as ids. */
 export const HUBSPOT_READ_ROUTES: FakeRoutes = {
-  'GET /account-info/v3/details': () => ({
-    portalId: 4242,
-    uiDomain: 'app.hubspot.com',
-    companyCurrency: 'EUR',
-  }),
+  'GET /account-info/v3/details': () => FAKE_HUBSPOT_ACCOUNT,
   'GET /crm/v3/objects/contacts': ({account, query}) => {
     const {contacts, nextCursor} = getContactPage(account, query.get('after'));
     return {

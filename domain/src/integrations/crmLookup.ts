@@ -39,6 +39,8 @@ export interface CrmRecord extends CrmActivity {
   email: string | null;
   /** The record's page in the CRM. */
   url: string | null;
+  /** True if the contact was found but its deals, tickets and notes failed to load. */
+  isActivityMissing: boolean;
 }
 
 /** One system's latest result for one phone number. The CRM card listens to these. */

@@ -4,7 +4,7 @@ import type {CrmField, CrmSystemInfo} from './crmSystemInfo';
 import {getCrmSystemInfo, type CrmSystem} from './crmSystems';
 
 /** The web view intercepts this address and never loads it, so no server receives the code. */
-export const CRM_REDIRECT_URL = 'https://localhost/dialtide/crm';
+export const CRM_REDIRECT_URL = 'https://localhost/dialtide';
 
 const MAX_VALUE_LENGTH = 4000;
 const SCHEME_PATTERN = /^[a-z]+:\/\//i;

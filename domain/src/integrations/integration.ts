@@ -12,7 +12,7 @@ export type CrmFailureCode =
   | 'crmRedirected'
   | 'crmUnexpectedResponse';
 
-export type CrmOperation = 'lookup' | 'contactSync' | 'callLog';
+export type CrmOperation = 'lookup' | 'activity' | 'contactSync' | 'callLog';
 
 export interface IntegrationError {
   code: CrmFailureCode;

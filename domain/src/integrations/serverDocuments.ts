@@ -30,6 +30,8 @@ export interface IntegrationAuthorization {
 }
 
 export interface CrmCallLogDelivery {
+  /** contactId and entryId are valid only for this connection's account. */
+  connectionId: string;
   contactId: string;
   /** Null from just before the create request until its outcome is known. */
   entryId: string | null;

@@ -42,16 +42,15 @@ export function NoteLine({note, isPreview}: {note: CrmNote; isPreview?: boolean}
     note.authorName,
     formatDay(note.createdAt, useWorkspace().timezone, useNow()),
   );
-  if (isPreview) {
-    return (
-      <Caption numberOfLines={3}>
-        {t('integrations.card.quote', {text: note.text.replace(/\s+/g, ' ')})} {byline}
-      </Caption>
-    );
-  }
   return (
     <Column gap="xxs">
-      <Text selectable>{note.text}</Text>
+      {isPreview ? (
+        <Text variant="caption" numberOfLines={2}>
+          {t('integrations.card.quote', {text: note.text.replace(/\s+/g, ' ')})}
+        </Text>
+      ) : (
+        <Text selectable>{note.text}</Text>
+      )}
       <Caption>{byline}</Caption>
     </Column>
   );

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {Rect} from 'react-native-svg';
 
 import {useHasPaidFeature} from '@core/workspace';
 import {
@@ -9,7 +8,7 @@ import {
   type CrmLookup,
   type Integration,
 } from '@domain';
-import {Caption, Card, Column, Icon, LinkButton, Row, Skeleton, Text} from '@shared/components';
+import {Caption, Card, Column, Icon, LinkButton, Row, Spinner, Text} from '@shared/components';
 import {formatList} from '@shared/utils';
 
 import {CrmRecordCard, type CrmCardOptions} from './CrmRecordCard';
@@ -49,10 +48,12 @@ function LookupCards({phone, integrations, variant, contactName}: LookupCardsPro
       )}
       {hasState('pending') && !hasState('found') && (
         <Card variant={variant}>
-          <Skeleton height={40}>
-            <Rect y={2} width="50%" height={14} rx={7} />
-            <Rect y={27} width="75%" height={11} rx={5} />
-          </Skeleton>
+          <Row>
+            <Spinner />
+            <Caption>
+              {t('integrations.card.pending', {names: formatSystemNames('pending')})}
+            </Caption>
+          </Row>
         </Card>
       )}
       {hasState('unavailable') && (

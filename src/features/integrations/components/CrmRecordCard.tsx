@@ -1,10 +1,10 @@
+import {compact} from 'es-toolkit';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getCrmSystemInfo, type CrmRecord, type CrmSystem} from '@domain';
 import {Caption, Card, Column, Divider, Icon, Row, Text} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
-import {joinDetails} from '@shared/utils';
 
 import {DealLine, NoteLine, TicketLine} from './ActivityLines';
 import {CrmRecordSheet} from './CrmRecordSheet';
@@ -35,7 +35,11 @@ export function CrmRecordCard({system, phone, record, variant, contactName}: Crm
     tickets: [ticket],
     notes: [note],
   } = record;
-  const title = joinDetails(name !== contactName && name, company) || name;
+  const [title = name, subtitle] = compact([
+    name !== contactName && name,
+    company,
+    !deal && !ticket && email,
+  ]);
   return (
     <>
       <Card variant={variant} gap="sm" onPress={sheet.open}>
@@ -44,11 +48,16 @@ export function CrmRecordCard({system, phone, record, variant, contactName}: Crm
             <Text variant="title" numberOfLines={2}>
               {title ?? t('integrations.card.unnamed')}
             </Text>
-            {email && !deal && !ticket ? <Caption numberOfLines={1}>{email}</Caption> : null}
+            {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
           </Column>
           <Caption>{systemName}</Caption>
           <Icon name="chevron-right" size={18} color="textSecondary" />
         </Row>
+        {record.isActivityMissing && (
+          <Text variant="caption" color="warning">
+            {t('integrations.card.activityMissing')}
+          </Text>
+        )}
         {deal && <DealLine deal={deal} />}
         {ticket && <TicketLine ticket={ticket} />}
         {note && (

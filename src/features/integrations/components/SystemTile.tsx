@@ -7,7 +7,7 @@ const CATEGORY_TONES: Record<CrmCategory, Tone> = {
   support: 'success',
   commerce: 'warning',
   billing: 'accent',
-  marketing: 'danger',
+  marketing: 'warning',
   operations: 'neutral',
 };
 

@@ -5,7 +5,7 @@ import {CRM_LOOKUP_TIMEOUT_MS, type CrmLookup, type Integration} from '@domain';
 import {useNow} from '@shared/hooks';
 
 /** A lookup that is pending for longer has lost its worker. */
-const MAX_PENDING_MS = 2 * CRM_LOOKUP_TIMEOUT_MS;
+const MAX_PENDING_MS = 3 * CRM_LOOKUP_TIMEOUT_MS;
 
 export type LookupResult = Pick<CrmLookup, 'system' | 'state' | 'record'>;
 
