@@ -51,13 +51,21 @@ export function getCallbackId(kind: Callback['kind'], scopeId: string, phone: st
   return `${kind}:${scopeId}:${phone}`;
 }
 
+function isCallbackReserved({ownerId, dueAt}: Callback, now: EpochMs): boolean {
+  return ownerId !== null && dueAt !== null && now < dueAt + CALLBACK_OWNER_GRACE_MS;
+}
+
+function isInCallbackQueue({queueId}: Callback, user: Pick<User, 'queueIds'>): boolean {
+  return queueId === null || user.queueIds.includes(queueId);
+}
+
 /** Returns why the user cannot claim the callback, or null. A claim may precede dueAt. */
 export function getCallbackClaimBlock(
   callback: Callback,
   user: Pick<User, 'id' | 'role' | 'queueIds'>,
   now: EpochMs,
 ): CallbackClaimBlock | null {
-  const {state, waitingCallId, ownerId, dueAt, queueId} = callback;
+  const {state, waitingCallId, ownerId} = callback;
   if (state !== 'pending') {
     return 'callbackTaken';
   }
@@ -67,11 +75,30 @@ export function getCallbackClaimBlock(
   if (ownerId === user.id) {
     return null;
   }
-  if (ownerId !== null && dueAt !== null && now < dueAt + CALLBACK_OWNER_GRACE_MS) {
+  if (isCallbackReserved(callback, now)) {
     return 'callbackReserved';
   }
-  const isInQueue = queueId === null || user.queueIds.includes(queueId);
+  const isInQueue = isInCallbackQueue(callback, user);
   return isInQueue || hasRole(user.role, 'supervisor') ? null : 'callbackOutsideQueue';
+}
+
+/** True if the user's role or ownership allows rescheduling and cancelling the callback. */
+export function canManageCallback(callback: Callback, user: Pick<User, 'id' | 'role'>): boolean {
+  return callback.ownerId === user.id || hasRole(user.role, 'supervisor');
+}
+
+/** True for the user's own callbacks, and for those of their queues that no one else has reserved. */
+export function isCallbackAssignedTo(
+  callback: Callback,
+  user: Pick<User, 'id' | 'queueIds'>,
+  now: EpochMs,
+): boolean {
+  const isOwn = callback.ownerId === user.id || callback.claimedBy === user.id;
+  return isOwn || (isInCallbackQueue(callback, user) && !isCallbackReserved(callback, now));
+}
+
+export function isCallbackDue({dueAt}: Callback, now: EpochMs): boolean {
+  return dueAt === null || dueAt <= now;
 }
 
 export function sortCallbacks(callbacks: Callback[]): Callback[] {

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {defineCommand} from '../api/defineCommand';
 import {outboundCallInputSchema} from '../calls/contract';
-import {idSchema} from '../common';
+import {epochMsSchema, idSchema} from '../common';
 import {telephonyResultSchemas} from '../telephony';
 import type {Callback, CallbackClaimBlock} from './callback';
 
@@ -15,9 +15,14 @@ export const callbackCommands = {
   }),
   /** Deletes a pending callback. Allowed for its owner and for supervisors. */
   cancelCallback: defineCommand({access: 'agent', input: z.object({callbackId: idSchema})}),
+  /** Sets the dueAt of a pending callback. Allowed for its owner and for supervisors. */
+  rescheduleCallback: defineCommand({
+    access: 'agent',
+    input: z.object({callbackId: idSchema, dueAt: epochMsSchema}),
+  }),
 };
 
-export type CallbackErrorCode = CallbackClaimBlock;
+export type CallbackErrorCode = CallbackClaimBlock | 'callbackInPast';
 
 export interface CallbackCollections {
   callbacks: Callback;

@@ -2,6 +2,7 @@ import {sortBy} from 'es-toolkit';
 
 import {sortQueueEntries, type QueueEntry} from './queueEntry';
 import {isAgentIdle} from '../presence/presence';
+import type {Queue} from '../queues/queue';
 import type {User} from '../team/user';
 
 export interface CallMatch {
@@ -26,9 +27,25 @@ export function isAgentEligible(agent: User, entry: QueueEntry): boolean {
   );
 }
 
+function sortByIdleTime(agents: User[]): User[] {
+  return sortBy(agents, ['idleSince', 'id']);
+}
+
+/** Returns the idle members who have the queue's skills, in the order in which it rings them. */
+export function listIdleMembers(queue: Queue, users: User[]): User[] {
+  return sortByIdleTime(
+    users.filter(
+      user =>
+        isAgentIdle(user) &&
+        user.queueIds.includes(queue.id) &&
+        hasSkills(user, queue.requiredSkills),
+    ),
+  );
+}
+
 /** Gives each waiting entry, in serving order, the longest-idle eligible agent that remains. */
 export function matchCallsToAgents(entries: QueueEntry[], agents: User[]): CallMatch[] {
-  const remainingAgents = sortBy(agents, ['idleSince', 'id']);
+  const remainingAgents = sortByIdleTime(agents);
   return sortQueueEntries(entries)
     .filter(({state}) => state === 'waiting')
     .flatMap(entry => {

@@ -25,6 +25,14 @@ export interface QueueEntry {
   ringingAgentName: string | null;
 }
 
+/** Firestore's limit for "in" and "array-contains-any". */
+const MAX_FILTER_VALUE_COUNT = 30;
+
+/** True if one query filter can hold queueIds. Otherwise the query must cover all queues. */
+export function isQueueFilterable(queueIds: string[]): boolean {
+  return queueIds.length > 0 && queueIds.length <= MAX_FILTER_VALUE_COUNT;
+}
+
 /** Returns null unless the call is in a queue. */
 export function getQueueEntry(call: Call): QueueEntry | null {
   const {phase, offer} = call;

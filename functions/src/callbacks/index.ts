@@ -1,5 +1,7 @@
 import type {ServerFeature} from '../server';
-import {cancelCallback} from './cancelCallback';
 import {claimCallback} from './claimCallback';
+import {cancelCallback, rescheduleCallback} from './manageCallback';
 
-export const callbackFeature: ServerFeature = {commandHandlers: {cancelCallback, claimCallback}};
+export const callbackFeature: ServerFeature = {
+  commandHandlers: {cancelCallback, claimCallback, rescheduleCallback},
+};

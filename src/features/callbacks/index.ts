@@ -1,5 +1,19 @@
 import type {AppFeature} from '@core/registry';
 
-export type CallbacksRoutes = {};
+import {CallbackReminders} from './components/CallbackReminders';
+import {CallbacksSection} from './components/CallbacksSection';
+import {CallbackHistoryScreen} from './screens/CallbackHistoryScreen';
 
-export const callbacksFeature: AppFeature<CallbacksRoutes> = {};
+export {CallbackRow, NoCallbacksRow} from './components/CallbackRow';
+export {CallbackSheet} from './components/CallbackSheet';
+export {useCallbackNow, useOpenCallbacks} from './hooks/useOpenCallbacks';
+export {CallbacksSection};
+
+export type CallbacksRoutes = {
+  CallbackHistory: undefined;
+};
+
+export const callbacksFeature: AppFeature<CallbacksRoutes> = {
+  screens: {CallbackHistory: {component: CallbackHistoryScreen, access: 'agent'}},
+  slots: {background: CallbackReminders, homeSection: CallbacksSection},
+};

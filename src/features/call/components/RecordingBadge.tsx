@@ -4,27 +4,33 @@ import {useCommand} from '@core/data';
 import type {Call} from '@domain';
 import {Badge, IconButton} from '@shared/components';
 
-const BADGE_STYLES = {
-  recording: {tone: 'danger', actionIcon: 'pause-circle-outline'},
-  paused: {tone: 'warning', actionIcon: 'record-circle-outline'},
-} as const;
+function getBadgeState({recordingState, policy}: Call) {
+  if (recordingState === 'paused') {
+    return policy.isRecorded ? 'paused' : 'transcriptPaused';
+  }
+  return recordingState === 'recording' || recordingState === 'transcribing'
+    ? recordingState
+    : null;
+}
 
-export function RecordingBadge({call: {id, recordingState}}: {call: Call}) {
+export function RecordingBadge({call}: {call: Call}) {
   const {t} = useTranslation();
   const {execute, isPending} = useCommand('setRecordingPaused');
-  if (recordingState !== 'recording' && recordingState !== 'paused') {
+  const state = getBadgeState(call);
+  if (!state) {
     return null;
   }
-  const {tone, actionIcon} = BADGE_STYLES[recordingState];
+  const isPaused = call.recordingState === 'paused';
+  const tone = isPaused ? 'warning' : 'danger';
   return (
     <>
-      <Badge tone={tone} dotTone={tone} label={t(`call.recording.${recordingState}.label`)} />
+      <Badge tone={tone} dotTone={tone} label={t(`call.recording.${state}.label`)} />
       <IconButton
-        icon={actionIcon}
-        label={t(`call.recording.${recordingState}.action`)}
+        icon={isPaused ? 'record-circle-outline' : 'pause-circle-outline'}
+        label={t(`call.recording.${state}.action`)}
         size={28}
         isLoading={isPending}
-        onPress={() => execute({callId: id, isPaused: recordingState === 'recording'})}
+        onPress={() => execute({callId: call.id, isPaused: !isPaused})}
       />
     </>
   );

@@ -24,6 +24,26 @@ it('stays muted across a reconnect', async () => {
   expect(services.voice.isMuted).toBe(true);
 });
 
+it('stays muted across a restart', async () => {
+  const {user, services, restartApp} = await renderAppWithCall('onCall', buildActiveCall());
+  await user.press(screen.getByRole('switch', {name: 'Mute'}));
+
+  await restartApp();
+
+  expect(services.voice.isMuted).toBe(true);
+  expect(screen.getByRole('switch', {name: 'Mute'})).toBeChecked();
+});
+
+it('answers the next call unmuted', async () => {
+  const {user, services, commitCall} = await renderAppWithCall('onCall', buildActiveCall());
+  await user.press(screen.getByRole('switch', {name: 'Mute'}));
+  await commitCall('ringing', buildRingingCall({id: 'call-2'}));
+
+  await user.press(screen.getByRole('button', {name: 'Answer'}));
+
+  expect(services.voice.isMuted).toBe(false);
+});
+
 it('retries a failed reconnect', async () => {
   const {voice} = (await renderAppWithCall('onCall', buildActiveCall())).services;
   voice.connectError = new VoiceError('connectionFailed', 'ICE failed');

@@ -1,7 +1,7 @@
 import {nanoid} from '@reduxjs/toolkit';
 
 import {ClientError} from '@core/errors';
-import {diagnosticLogged, type AppThunk} from '@core/store';
+import {diagnosticLogged, valuesRemembered, type AppThunk} from '@core/store';
 import {VoiceError} from '@core/voice';
 import type {VoiceSession} from '@domain';
 
@@ -9,10 +9,14 @@ import {audioSlice, selectAudio, type AudioLegKind} from '../audioSlice';
 
 const {actions} = audioSlice;
 
+/** Remembered, so that a leg which reconnects after a restart does not open the microphone. */
+const IS_MUTED_KEY = 'call.isMuted';
+
 function openVoiceConnection(session: VoiceSession): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services: {callAudio, voice}}) => {
-    const {hasAudioSession, isMuted} = selectAudio(getState());
-    if (!hasAudioSession) {
+    const isMuted = getState().rememberedValues[IS_MUTED_KEY] === true;
+    dispatch(actions.muteChanged(isMuted));
+    if (!selectAudio(getState()).hasAudioSession) {
       dispatch(actions.audioSessionStarted());
       callAudio.startSession();
       if (getState().preferences.defaultAudioRoute === 'speaker') {
@@ -67,6 +71,7 @@ export function disconnectAudio(legKind: AudioLegKind): AppThunk {
 export function setMuted(isMuted: boolean): AppThunk {
   return (dispatch, _getState, {services}) => {
     services.voice.setMuted(isMuted);
+    dispatch(valuesRemembered({[IS_MUTED_KEY]: isMuted}));
     dispatch(actions.muteChanged(isMuted));
   };
 }

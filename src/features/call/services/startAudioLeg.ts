@@ -4,7 +4,7 @@ import type {AppThunk} from '@core/store';
 import type {VoiceSession} from '@domain';
 
 import {selectAudio, type AudioLegKind} from '../audioSlice';
-import {connectAudio} from './audioConnection';
+import {connectAudio, setMuted} from './audioConnection';
 
 /** Opens a new leg on the user's request, prompting for the microphone first. */
 export function startAudioLeg(
@@ -17,6 +17,7 @@ export function startAudioLeg(
     if (attemptId !== null) {
       throw new ClientError('alreadyInCall', `Connection attempt ${attemptId} is in progress`);
     }
+    dispatch(setMuted(false));
     await dispatch(connectAudio(legKind, requestSession));
   };
 }

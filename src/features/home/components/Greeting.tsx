@@ -7,6 +7,8 @@ import {Headline} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatList} from '@shared/utils';
 
+import {useLongestIdleQueues} from '../hooks/useLongestIdleQueues';
+
 function getDayPeriod(hour: number) {
   if (hour < 5 || hour >= 18) {
     return 'evening';
@@ -19,6 +21,7 @@ function useStatusSummary(): string {
   const isOnline = useIsOnline();
   const user = useCurrentUser();
   const {data: queues = []} = useQueues();
+  const nextQueueNames = useLongestIdleQueues().map(({name}) => name);
   const status = getDisplayedStatus(user);
   const queueNames = queues.filter(({id}) => user.queueIds.includes(id)).map(({name}) => name);
 
@@ -30,6 +33,9 @@ function useStatusSummary(): string {
   }
   if (status === 'available' && user.queueIds.length === 0) {
     return t('home.summary.noQueues');
+  }
+  if (status === 'available' && nextQueueNames.length > 0) {
+    return t('home.summary.longestIdle', {queueNames: formatList(nextQueueNames)});
   }
   if (status === 'available' && queueNames.length > 0) {
     return t('home.summary.queues', {queueNames: formatList(queueNames)});

@@ -5,7 +5,7 @@ import {useRecordingPlayer} from '@core/playback';
 import {useSession} from '@core/session';
 import {usePhoneNumbers} from '@core/workspace';
 import {canPlaceCalls, type Voicemail} from '@domain';
-import {CallingBlockBanner, useStartCall} from '@features/call';
+import {CallingBlockBanner, OpenContactButton, useStartCall} from '@features/call';
 import {
   Avatar,
   Banner,
@@ -123,6 +123,7 @@ export function VoicemailSheet({voicemailId, onClose}: VoicemailSheetProps) {
       formatDayAndTime(voicemail.receivedAt, getDeviceTimezone(), now),
       formatVoicemailSource(voicemail, userId),
     ),
+    trailing: <OpenContactButton contactId={voicemail.contactId} />,
     footer: <VoicemailActions voicemail={voicemail} onDone={onClose} />,
   };
   return (

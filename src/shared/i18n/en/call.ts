@@ -8,6 +8,7 @@ export const call = {
     transfer: 'Transfer',
     waited: 'waited',
   },
+  openContact: 'View contact',
   previousCall: {
     self: 'Spoke with you',
     other: 'Spoke with {{agentName}}',
@@ -29,6 +30,8 @@ export const call = {
   recording: {
     recording: {label: 'Recording', action: 'Pause recording'},
     paused: {label: 'Recording paused', action: 'Resume recording'},
+    transcribing: {label: 'Transcribing', action: 'Pause transcript'},
+    transcriptPaused: {label: 'Transcript paused', action: 'Resume transcript'},
   },
   hold: {title: 'On hold', message: 'They hear music and can’t hear you.'},
   reconnecting: {

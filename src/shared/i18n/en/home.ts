@@ -7,6 +7,7 @@ export const home = {
   summary: {
     available: 'You’re taking calls.',
     queues: 'You’re taking calls for {{queueNames}}.',
+    longestIdle: 'You’re next in line for {{queueNames}}.',
     noQueues: 'You’re not in a queue, so only direct calls ring.',
     busy: 'Calls won’t ring while you’re Busy.',
     away: 'Calls won’t ring while you’re Away.',

@@ -5,4 +5,5 @@ export const callbackErrors: Record<CallbackErrorCode, string> = {
   callbackCallerWaiting: 'This caller is still on the line, waiting in the queue.',
   callbackReserved: 'This callback belongs to the teammate who scheduled it.',
   callbackOutsideQueue: 'Only members of its queue can take this callback.',
+  callbackInPast: 'Pick a time in the future.',
 };

@@ -1,0 +1,114 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useHasRole} from '@core/session';
+import type {Callback, QueueEntry} from '@domain';
+import {CallbackRow, CallbackSheet, NoCallbacksRow} from '@features/callbacks';
+import {
+  EmptyView,
+  GroupedList,
+  ListRow,
+  ListSkeleton,
+  OptionSheet,
+  QueryView,
+  type ListSection,
+} from '@shared/components';
+import {useDisclosure} from '@shared/hooks';
+
+import {QueueEntryRow} from '../components/QueueEntryRow';
+import {useQueueBoard} from '../hooks/useQueueBoard';
+
+function NoQueuesView() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useHasRole('admin');
+  const createAction = {
+    label: t('queueBoard.noQueues.action'),
+    onPress: () => navigation.navigate('QueueEditor', {}),
+  };
+  return (
+    <EmptyView
+      illustration="queue"
+      title={t('queueBoard.noQueues.title')}
+      message={t(`queueBoard.noQueues.${isAdmin ? 'admin' : 'member'}`)}
+      action={isAdmin ? createAction : undefined}
+    />
+  );
+}
+
+function NoCallersRow() {
+  const {t} = useTranslation();
+  return (
+    <ListRow
+      icon="check"
+      tone="success"
+      title={t('queueBoard.noCallers.title')}
+      subtitle={t('queueBoard.noCallers.message')}
+    />
+  );
+}
+
+export function QueuePane() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {board, filters, filter, selectFilter} = useQueueBoard();
+  const filterSheet = useDisclosure();
+  const [selectedCallbackId, setSelectedCallbackId] = useState<string | null>(null);
+  const {queues = [], entries = [], callbacks = []} = board.data ?? {};
+
+  const filterAction = {
+    label: filter.label,
+    'aria-label': t('queueBoard.filter.label', {value: filter.label}),
+    icon: 'filter-variant',
+    onPress: filterSheet.open,
+  } as const;
+  const sections: ListSection<QueueEntry | Callback>[] = [
+    {
+      title: t('queueBoard.waiting'),
+      count: entries.length || undefined,
+      action: filterAction,
+      items: entries,
+      placeholder: <NoCallersRow />,
+    },
+    {
+      title: t('callbacks.title'),
+      count: callbacks.length || undefined,
+      action: {
+        label: t('callbacks.history.link'),
+        onPress: () => navigation.navigate('CallbackHistory'),
+      },
+      items: callbacks,
+      placeholder: <NoCallbacksRow />,
+    },
+  ];
+
+  function renderRow(item: QueueEntry | Callback) {
+    return 'kind' in item ? (
+      <CallbackRow key={item.id} callback={item} onPress={() => setSelectedCallbackId(item.id)} />
+    ) : (
+      <QueueEntryRow entry={item} queue={queues.find(({id}) => id === item.queueId)} />
+    );
+  }
+
+  return (
+    <>
+      <QueryView
+        query={board}
+        skeleton={<ListSkeleton leading="avatar" />}
+        isEmpty={() => queues.length + entries.length + callbacks.length === 0}
+        empty={<NoQueuesView />}>
+        {() => <GroupedList sections={sections} getKey={({id}) => id} renderItem={renderRow} />}
+      </QueryView>
+      <OptionSheet
+        isOpen={filterSheet.isOpen}
+        onClose={filterSheet.close}
+        title={t('queueBoard.filter.title')}
+        options={filters}
+        value={filter.value}
+        onChange={selectFilter}
+      />
+      <CallbackSheet callbackId={selectedCallbackId} onClose={() => setSelectedCallbackId(null)} />
+    </>
+  );
+}
