@@ -1,3 +1,5 @@
+import {DEV_PROJECT_ID} from '@dev/devConfig';
+import {recordIndexUsage} from '@dev/indexes/indexUsage';
 import {startBundledPreview} from '@dev/stack/metro';
 import {reservePortBlock} from '@dev/stack/ports';
 import {exitWithError} from '@dev/stack/shutdown';
@@ -9,7 +11,7 @@ export default async function startTestStack(): Promise<() => Promise<void>> {
   const stack = await startStack({config, appServers: [startBundledPreview]}).catch(exitWithError);
 
   return async () => {
-    await stack.stop();
+    await recordIndexUsage(DEV_PROJECT_ID).finally(() => stack.stop());
     if (stack.externalRequestUrls.length > 0) {
       throw new Error(`Functions requested external URLs: ${stack.externalRequestUrls.join(', ')}`);
     }
