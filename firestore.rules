@@ -56,18 +56,19 @@ service cloud.firestore {
         'users'
       ] && isMember();
 
-      allow read: if collectionName in ['calls', 'voicemails']
-        && (isSupervisor() || isParticipant(resource.data));
+      allow read: if collectionName in [
+        'alerts', 'calls', 'transcripts', 'voicemails'
+      ] && (isSupervisor() || isParticipant(resource.data));
 
       allow read: if collectionName in [
-        'campaigns'
+        'campaigns', 'transcriptChunks'
       ] && isSupervisor();
 
-      allow read: if collectionName in ['kpiRecords', 'kpiRollups']
+      allow read: if collectionName in ['kpiRecords', 'kpiRollups', 'qualityRecords']
         && (isSupervisor() || isOwner(resource.data.agentId));
 
       allow read: if collectionName in [
-        'dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'
+        'dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions', 'keywordRules'
       ] && hasAnyRole(['admin']);
     }
 
@@ -136,6 +137,30 @@ service cloud.firestore {
         && isText(request.resource.data.timezone, 1, 64)
         && request.resource.data.expiryHours is int;
       allow delete: if isOwnDraft(resource.data);
+    }
+
+    match /reviewComments/{commentId} {
+      function isAuthor(comment) {
+        return isSupervisor() && comment.authorId == request.auth.uid;
+      }
+
+      function isNewComment(comment) {
+        return hasExactFields([
+            'id', 'callId', 'authorId', 'authorName', 'text', 'positionMs', 'createdAt'
+          ])
+          && comment.id == commentId
+          && getDocument('calls', comment.callId).id == comment.callId
+          && comment.authorName == getDocument('users', request.auth.uid).name
+          && (comment.positionMs == null || (comment.positionMs is int && comment.positionMs >= 0))
+          && comment.createdAt == request.time;
+      }
+
+      allow read: if isSupervisor() || isParticipant(getDocument('calls', resource.data.callId));
+      allow create, update: if (resource == null || isAuthor(resource.data))
+        && isAuthor(request.resource.data)
+        && isText(request.resource.data.text, 1, 1000)
+        && ((resource != null && changesOnly(['text'])) || isNewComment(request.resource.data));
+      allow delete: if isAuthor(resource.data);
     }
   }
 }

@@ -31,10 +31,16 @@ const MEMBER_COLLECTIONS = [
   'settings',
   'users',
 ];
-const PARTICIPANT_COLLECTIONS = ['calls', 'voicemails'];
-const KPI_COLLECTIONS = ['kpiRecords', 'kpiRollups'];
-const SUPERVISOR_COLLECTIONS = ['campaigns'];
-const ADMIN_COLLECTIONS = ['dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions'];
+const PARTICIPANT_COLLECTIONS = ['alerts', 'calls', 'transcripts', 'voicemails'];
+const KPI_COLLECTIONS = ['kpiRecords', 'kpiRollups', 'qualityRecords'];
+const SUPERVISOR_COLLECTIONS = ['campaigns', 'transcriptChunks'];
+const ADMIN_COLLECTIONS = [
+  'dailyUsage',
+  'ivrDailyCounts',
+  'ivrMenus',
+  'ivrVersions',
+  'keywordRules',
+];
 const PRIVATE_COLLECTIONS = [
   'commandOutboxes',
   'contactPhones',
@@ -42,6 +48,8 @@ const PRIVATE_COLLECTIONS = [
   'heartbeats',
   'integrationAuthorizations',
   'integrationCredentials',
+  'keywordRuleVersions',
+  'pendingAnalyses',
   'routingRevisions',
   'senderSchedules',
   'wrapUps',

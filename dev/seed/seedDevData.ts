@@ -10,6 +10,7 @@ import {seedAccounts} from './steps/seedAccounts';
 import {seedCallHistory} from './steps/seedCallHistory';
 import {seedContacts} from './steps/seedContacts';
 import {seedInboundRouting} from './steps/seedInboundRouting';
+import {seedIntegrations} from './steps/seedIntegrations';
 import {seedWorkspace} from './steps/seedWorkspace';
 import {NORTHWIND_WORKSPACE_ID} from './testLogins';
 import {WorkspaceFixture} from '../builders/WorkspaceFixture';
@@ -27,6 +28,7 @@ const SEED_STEPS: SeedStep[] = [
   seedCallHistory,
   markOldVoicemailsHandled,
   resetEmptyWorkspace,
+  seedIntegrations,
 ];
 
 export interface SeedOptions {

@@ -10,7 +10,8 @@ export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RoutePar
 
 export type TabRoutes = {
   Home: undefined;
-  Calls: {segment?: string} | undefined;
+  /** callId opens that call's sheet in the live segment. */
+  Calls: {segment?: string; callId?: string} | undefined;
   Messages: {segment?: string} | undefined;
   Insights: undefined;
   Settings: undefined;
