@@ -15,19 +15,27 @@ const THIRD_PARTY_MESSAGE_PATTERNS = [
   /style\.(resizeMode|tintColor) is deprecated/,
   /TouchableWithoutFeedback is deprecated/,
   /\[Reanimated\] Reduced motion setting is enabled/,
+  // Animated passes collapsable to the SVG gradient inside react-content-loader.
+  /non-boolean attribute.*collapsable/s,
+  // react-native-web measures in a timeout, so it can call onLayout of an unmounted FlashList row.
+  /index out of bounds, not enough layouts/,
 ];
 
 /** Appends each uncaught error, console error and console warning in context to problems. */
 export function collectPageProblems(context: BrowserContext, problems: string[]): void {
+  function addProblem(text: string): void {
+    if (!THIRD_PARTY_MESSAGE_PATTERNS.some(pattern => pattern.test(text))) {
+      problems.push(text);
+    }
+  }
+
   context.on('weberror', webError => {
     const {stack, message} = webError.error();
-    problems.push(`Uncaught ${stack || message}`);
+    addProblem(`Uncaught ${stack || message}`);
   });
   context.on('console', message => {
-    const text = message.text();
-    const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !THIRD_PARTY_MESSAGE_PATTERNS.some(pattern => pattern.test(text))) {
-      problems.push(`console.${message.type()}: ${text}`);
+    if (['error', 'warning'].includes(message.type())) {
+      addProblem(message.text());
     }
   });
 }
