@@ -26,3 +26,7 @@ export function matchesSearch(text: string, query: string): boolean {
   const queryWords = deburr(query).toLowerCase().split(/\s+/);
   return queryWords.every(word => normalizedText.includes(word));
 }
+
+export function getFirstName(name: string | null): string {
+  return name?.split(' ')[0] ?? '';
+}

@@ -29,3 +29,11 @@ export function parseMinuteOfDay(time: string): number {
   const {hour, minute} = DateTime.fromISO(time, {zone: 'utc'});
   return hour * 60 + minute;
 }
+
+/** "Mon 11 Jan" or "5 Jan – 11 Jan". */
+export function formatDateRange(range: {startDate: string; endDate: string}): string {
+  const {startDate, endDate} = range;
+  return startDate === endDate
+    ? formatWallClock(startDate, 'date')
+    : `${formatWallClock(startDate, 'shortDate')} – ${formatWallClock(endDate, 'shortDate')}`;
+}
