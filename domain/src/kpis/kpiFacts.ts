@@ -99,8 +99,7 @@ function getUnofferedOutcome({isAfterHours, endReason, callEvents}: Call): KpiOu
   if (isAfterHours) {
     return 'afterHours';
   }
-  const eventTypes = callEvents.map(({type}) => type);
-  const wasInMenu = eventTypes.includes('menuEntered') && !eventTypes.includes('voicemailStarted');
+  const wasInMenu = callEvents.some(({type}) => type === 'menuEntered');
   return wasInMenu && endReason === 'customerHangup' ? 'menuHangup' : 'unqueued';
 }
 

@@ -1,8 +1,9 @@
-import {groupBy, mapValues, pickBy, sortBy} from 'es-toolkit';
+import {groupBy, mapValues, pickBy, sortBy, sumBy} from 'es-toolkit';
 
 import {getKpiCounters, sumCountMaps, type KpiCounters} from './kpiCounters';
 import {listKpiFacts, type KpiFact} from './kpiFacts';
-import {getKpiScopeKey, type KpiLevel, type KpiScope} from './kpiScope';
+import {KPI_SHARD_COUNT} from './kpis.config';
+import {getKpiLevel, getKpiScopeKey, type KpiLevel, type KpiScope} from './kpiScope';
 import type {Call} from '../calls/call';
 
 /** The counters of one scope on one local day. Counters that are 0 may be absent. */
@@ -21,7 +22,7 @@ export interface KpiRollup extends KpiDay {
   level: KpiLevel;
 }
 
-export function getKpiDayKey(day: KpiDay): string {
+function getKpiDayKey(day: KpiDay): string {
   return `${day.date}|${getKpiScopeKey(day)}`;
 }
 
@@ -71,10 +72,23 @@ export function recountKpiDays(calls: Call[]): KpiDay[] {
   return mergeKpiDays(calls.flatMap(listKpiFacts).map(fact => convertFactToDay(fact)));
 }
 
-/** Returns what a change of the call adds to each day. An increment may be negative. */
-export function getKpiIncrements(previous: Call | null, next: Call): KpiDay[] {
+/**
+ * A call always uses the same shard, so that a correction never leaves a shard negative. An agent
+ * takes one call at a time, so their days need no shards.
+ */
+function getShardIndex({agentId}: KpiScope, callId: string): number {
+  const hash = sumBy([...callId], character => character.charCodeAt(0));
+  return agentId === null ? hash % KPI_SHARD_COUNT : 0;
+}
+
+/** Returns what a change of the call adds to each roll-up. An increment may be negative. */
+export function getKpiIncrements(previous: Call | null, next: Call): KpiRollup[] {
   return mergeKpiDays([
     ...listKpiFacts(next).map(fact => convertFactToDay(fact)),
     ...(previous ? listKpiFacts(previous) : []).map(fact => convertFactToDay(fact, -1)),
-  ]);
+  ]).map(day => ({
+    ...day,
+    id: `${getKpiDayKey(day)}|${getShardIndex(day, next.id)}`,
+    level: getKpiLevel(day),
+  }));
 }

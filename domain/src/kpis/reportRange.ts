@@ -3,7 +3,7 @@ import {DateTime} from 'luxon';
 import {z} from 'zod';
 
 import {MAX_REPORT_DAY_COUNT} from './kpis.config';
-import {getLocalDate, type EpochMs} from '../common';
+import {getLocalDate, MINUTE_MS, type EpochMs} from '../common';
 
 /** Inclusive yyyy-MM-dd dates in the workspace time zone. */
 export interface ReportRange {
@@ -29,7 +29,9 @@ export const REPORT_PRESETS = [
 export type ReportPreset = (typeof REPORT_PRESETS)[number];
 
 export function getLocalHour(at: EpochMs, timezone: string): LocalHour {
-  return {date: getLocalDate(at, timezone), hour: DateTime.fromMillis(at, {zone: timezone}).hour};
+  const {hour, offset} = DateTime.fromMillis(at, {zone: timezone});
+  // Reuses the offset, because each lookup of a named zone is a slow Intl call.
+  return {date: getLocalDate(at + offset * MINUTE_MS, 'utc'), hour};
 }
 
 /** Calendar arithmetic runs in UTC, where every day has 24 hours. */
