@@ -2,7 +2,7 @@ import type {ServerFeature} from '../server';
 import {createIvrMenu, deleteIvrMenu, saveIvrDraft} from './drafts';
 import {discardIvrDraft, publishIvrMenu} from './publishing';
 
-export {createIvrMenu, publishIvrMenu, saveIvrDraft};
+export {createIvrMenu, saveIvrDraft};
 
 export const ivrFeature: ServerFeature = {
   commandHandlers: {createIvrMenu, saveIvrDraft, publishIvrMenu, discardIvrDraft, deleteIvrMenu},

@@ -6,12 +6,11 @@ import {
   MINUTES_PER_DAY,
   type BusinessHours,
   type DailyInterval,
-  type RouteTarget,
   type TargetDirectory,
   type WeekdayRange,
   type WeeklyInterval,
 } from '@domain';
-import {describeTarget} from '@features/routeTargets';
+import {describeTarget, formatFallbackTarget} from '@features/routeTargets';
 import {i18n} from '@shared/i18n';
 import {formatMinuteOfDay, formatWeekday, joinDetails} from '@shared/utils';
 
@@ -37,12 +36,6 @@ function formatWeekdayRange({firstWeekday, lastWeekday, intervals}: WeekdayRange
   return `${days} ${intervals.map(formatInterval).join(', ')}`;
 }
 
-function formatClosedTarget(target: RouteTarget, directory: TargetDirectory): string {
-  return 'id' in target
-    ? i18n.t('businessHours.then.named', {name: describeTarget(target, directory).title})
-    : i18n.t(`businessHours.then.${target.type}`);
-}
-
 /** "Mon–Fri 08:00–18:00 · then voicemail" */
 export function formatBusinessHours(
   hours: BusinessHours | null,
@@ -55,7 +48,8 @@ export function formatBusinessHours(
     return i18n.t('businessHours.alwaysOpen');
   }
   const ranges = groupWeekdayRanges(hours.intervals).map(formatWeekdayRange);
+  const closedDescription = describeTarget(hours.closedTarget, directory);
   return ranges.length > 0
-    ? joinDetails(...ranges, formatClosedTarget(hours.closedTarget, directory))
+    ? joinDetails(...ranges, formatFallbackTarget(hours.closedTarget, closedDescription))
     : i18n.t('businessHours.alwaysClosed');
 }

@@ -11,7 +11,7 @@ import {
   type IvrOption,
   type IvrTarget,
 } from '@domain';
-import {describeTarget, TARGET_STYLES, type TargetDescription} from '@features/routeTargets';
+import {describeTarget, formatFallbackTarget, TARGET_STYLES, type TargetDescription} from '@features/routeTargets';
 import {i18n} from '@shared/i18n';
 import {joinDetails} from '@shared/utils';
 
@@ -44,6 +44,7 @@ function describeIvrTarget(
     return {
       icon: 'help-circle-outline',
       tone: 'danger',
+      isMissing: true,
       title: i18n.t('ivr.editor.noTarget'),
       subtitle: i18n.t('numbers.targets.placeholder'),
     };
@@ -73,10 +74,7 @@ export function listOptionEntries(model: EditorModel, node: IvrNode): OptionEntr
 export function describeTimeout(model: EditorModel, node: IvrNode): TargetDescription {
   const target = node.timeoutTarget ?? DEFAULT_IVR_TARGET;
   const description = describeIvrTarget(model, node, target);
-  const nextStep =
-    'id' in target
-      ? i18n.t('businessHours.then.named', {name: description.title})
-      : i18n.t(`businessHours.then.${target.type}`);
+  const nextStep = formatFallbackTarget(target, description);
   return {
     ...description,
     title: i18n.t('ivr.timeout.title'),
@@ -100,7 +98,8 @@ export function suggestPrompt(
   {node, ancestors}: IvrBranch,
   workspaceName: string,
 ): string {
-  const sentences = listOptionEntries(model, node).map(({option: {digit, target}, description}) => {
+  const entries = listOptionEntries(model, node).filter(({description}) => !description.isMissing);
+  const sentences = entries.map(({option: {digit, target}, description}) => {
     const key = digit === '*' || digit === '#' ? i18n.t(`ivr.prompt.keyNames.${digit}`) : digit;
     if (target?.type === 'voicemail' || target?.type === 'message') {
       return i18n.t(`ivr.prompt.sentences.${target.type}`, {key});

@@ -1,4 +1,4 @@
-import {listQualifiedMembers, type Queue, type RouteTarget, type TargetDirectory} from '@domain';
+import {listQualifiedMembers, type IvrTarget, type Queue, type RouteTarget, type TargetDirectory} from '@domain';
 import type {IconName} from '@shared/components';
 import {i18n} from '@shared/i18n';
 import type {Tone} from '@shared/theme';
@@ -22,6 +22,7 @@ interface TargetTexts {
 export interface TargetDescription extends TargetTexts {
   icon: IconName;
   tone: Tone;
+  isMissing?: boolean;
 }
 
 function getQueueTexts(queue: Queue, {users}: TargetDirectory, skill?: string | null): TargetTexts {
@@ -72,7 +73,15 @@ export function describeTarget(target: RouteTarget, directory: TargetDirectory):
       subtitle: i18n.t(`numbers.targets.types.${target.type}`),
       icon: 'alert-circle-outline',
       tone: 'danger',
+      isMissing: true,
     };
   }
   return {...texts, ...TARGET_STYLES[target.type]};
+}
+
+/** Words a fallback target: "then voicemail". */
+export function formatFallbackTarget(target: IvrTarget, {title}: TargetDescription): string {
+  return 'id' in target
+    ? i18n.t('numbers.targets.fallback.named', {name: title})
+    : i18n.t(`numbers.targets.fallback.${target.type}`);
 }

@@ -1,3 +1,4 @@
 export * from './FormFields';
+export * from './FormSheet';
 export * from './useFormField';
 export * from './useSchemaForm';

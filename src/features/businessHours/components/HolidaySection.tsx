@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {holidaySchema, type Holiday} from '@domain';
 import {Banner, IconButton, ListGroup, ListRow, Section} from '@shared/components';
-import {FormDateTimeField, FormTextField} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {FormDateTimeField, FormSheet, FormTextField} from '@shared/forms';
 import {useDisclosure} from '@shared/hooks';
 import {formatWallClock} from '@shared/utils';
 

@@ -11,8 +11,7 @@ import {
   type WeeklyInterval,
 } from '@domain';
 import {Chip, ChipRow, Field, type InputProps} from '@shared/components';
-import {bindInput, FormSegmentedControl} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {bindInput, FormSegmentedControl, FormSheet} from '@shared/forms';
 import {formatWeekday} from '@shared/utils';
 
 import {FULL_DAY_INTERVAL} from '../formatBusinessHours';

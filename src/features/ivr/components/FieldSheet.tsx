@@ -12,8 +12,7 @@ import {
 } from '@domain';
 import {FormTargetFields} from '@features/routeTargets';
 import {LinkButton} from '@shared/components';
-import {FormTextField} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {FormSheet, FormTextField} from '@shared/forms';
 
 import {suggestPrompt} from '../describeNode';
 import type {EditedField} from '../EditorModel';

@@ -18,8 +18,7 @@ import {
 } from '@domain';
 import {FormTargetFields, UNCHOSEN_TARGET, type NodeChoice} from '@features/routeTargets';
 import {Field, useConfirm} from '@shared/components';
-import {FormTextField} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {FormSheet, FormTextField} from '@shared/forms';
 import {getErrorMessage} from '@shared/i18n';
 
 import type {EditorModel} from '../EditorModel';

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useDatabase, useSendCommand} from '@core/data';
 import {ivrNodeSchema} from '@domain';
-import {FormTextField} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {FormSheet, FormTextField} from '@shared/forms';
 
 const newMenuSchema = ivrNodeSchema.pick({name: true});
 

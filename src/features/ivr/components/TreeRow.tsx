@@ -57,8 +57,8 @@ export function TreeRow({
       <View aria-hidden style={styles.connector}>
         <View style={[styles.line, isLast && styles.lastLine]} />
         <View style={styles.key}>
-          {digit === null ? (
-            <Icon name="timer-sand" size={16} color="surface" />
+          {digit === null || digit === '*' ? (
+            <Icon name={digit ? 'asterisk' : 'timer-sand'} size={15} color="surface" />
           ) : (
             <Text variant="title" color="surface" allowFontScaling={false}>
               {digit}

@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type ScrollView} from 'react-native';
 
 import {combineResults, useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
@@ -34,6 +34,7 @@ function IvrEditor({menu, numbers, directory}: IvrEditorProps) {
   const simulation = useDisclosure();
   const [editedField, setEditedField] = useState<EditedField | null>(null);
   const {branches, branch, openNode} = useBranchNavigation(draft);
+  const scrollRef = useRef<ScrollView>(null);
   const isRoot = branch.ancestors.length === 0;
   const ancestorPath = branch.ancestors.map(({name}) => name).join(' › ');
   const model: EditorModel = {
@@ -48,8 +49,13 @@ function IvrEditor({menu, numbers, directory}: IvrEditorProps) {
     editTree: tree => draft.autosaver.editTree(tree),
   };
 
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0, animated: false});
+  }, [branch.node.id]);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       title={branch.node.name}
       subtitle={draft.isSaving ? t('ivr.editor.saving') : ancestorPath}
       trailing={<PublicationBadge isPublished={draft.isPublished} />}

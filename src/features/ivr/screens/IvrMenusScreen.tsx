@@ -20,7 +20,7 @@ import {
   Screen,
 } from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
-import {formatList, joinDetails} from '@shared/utils';
+import {formatList} from '@shared/utils';
 
 import {PublicationBadge} from '../components/DraftStatus';
 import {NewMenuSheet} from '../components/NewMenuSheet';
@@ -36,7 +36,7 @@ function IvrMenuRow({menu, numbers}: {menu: IvrMenu; numbers: PhoneNumber[]}) {
     <ListRow
       {...TARGET_STYLES.ivr}
       title={menu.name}
-      subtitle={joinDetails(t('ivr.optionCount', {count}), formatList(phones, 1))}
+      subtitle={`${t('ivr.optionCount', {count})}\n${formatList(phones, 1) || t('ivr.numbers.none')}`}
       trailing={<PublicationBadge isPublished={menu.publishedRevision === menu.revision} />}
       onPress={() => navigation.navigate('IvrEditor', {menuId: menu.id})}
     />

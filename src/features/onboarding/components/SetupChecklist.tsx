@@ -14,7 +14,7 @@ import {
 
 import type {SetupProgress, SetupStep} from '../hooks/useSetupProgress';
 
-const STEP_TILE_SIZE = 32;
+const STEP_TILE_SIZE = 34;
 
 function StepRow({step, index, isNext}: {step: SetupStep; index: number; isNext: boolean}) {
   const {t} = useTranslation();

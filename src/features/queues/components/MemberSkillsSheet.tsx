@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSendCommand} from '@core/data';
 import {listSkills, memberSkillsSchema, type User} from '@domain';
 import {Avatar} from '@shared/components';
-import {FormTagInput} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {FormSheet, FormTagInput} from '@shared/forms';
 
 interface MemberSkillsSheetProps {
   user: User;

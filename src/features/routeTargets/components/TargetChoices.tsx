@@ -5,6 +5,7 @@ import type {IvrTarget, TargetDirectory, TargetReference} from '@domain';
 import {
   Avatar,
   Banner,
+  Caption,
   Field,
   ListGroup,
   OptionPicker,
@@ -125,7 +126,9 @@ export function TargetChoices({
     );
   }
   return (
-    <Field {...fieldProps}>
+    // The error precedes the list, whose end may be outside the sheet's viewport.
+    <Field {...fieldProps} error={undefined}>
+      {error ? <Caption role="alert" color="danger">{error}</Caption> : null}
       <ListGroup variant="outlined">
         {choices.map((choice, index) => (
           <OptionRow

@@ -4,8 +4,7 @@ import {z} from 'zod';
 
 import {routeTargetSchema, type RouteTarget, type TargetDirectory} from '@domain';
 import {ListRow, Text} from '@shared/components';
-import {bindInput} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {bindInput, FormSheet} from '@shared/forms';
 import {useDisclosure} from '@shared/hooks';
 import {joinDetails} from '@shared/utils';
 

@@ -9,7 +9,6 @@ export const businessHours = {
   alwaysClosed: 'Closed all week',
   closedUntilReopened: 'Closed until you reopen',
   range: '{{start}}–{{end}}',
-  then: {voicemail: 'then voicemail', message: 'then a message', named: 'then {{name}}'},
   closedNow: 'Closed now',
   closedNowHint: 'Overrides your hours until you switch it off',
   closedTarget: 'When closed',

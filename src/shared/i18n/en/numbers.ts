@@ -90,6 +90,7 @@ export const numbers = {
     menuDetail: 'Phone menu',
     userDetail: 'Direct call',
     voicemailDetail: 'Callers leave a message',
+    fallback: {voicemail: 'then voicemail', message: 'then a message', named: 'then {{name}}'},
     quotation: '“{{text}}”',
     missing: 'No longer here',
     unpublished: 'Not published yet',
