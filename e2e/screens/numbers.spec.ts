@@ -55,7 +55,12 @@ test('owned numbers', async ({workspace, openPhone}) => {
   const queue = await workspace.addQueue({name: 'International Enterprise Customer Success'});
   await workspace.addNumber({assignedTo: {type: 'queue', id: queue.id}});
   await workspace.addNumber({id: 'unassigned'});
-  await workspace.addNumber({id: 'pending', state: 'pending', assignedTo: {type: 'voicemail'}, createdAt: Date.now()});
+  await workspace.addNumber({
+    id: 'pending',
+    state: 'pending',
+    assignedTo: {type: 'voicemail'},
+    createdAt: Date.now(),
+  });
   await workspace.addNumber({id: 'refused', state: 'failed'});
   await workspace.updateDocument('settings', 'current', {defaultNumberId: 'london'});
   const phone = await openPhone(await addAdmin(workspace));

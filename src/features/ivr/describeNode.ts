@@ -11,7 +11,12 @@ import {
   type IvrOption,
   type IvrTarget,
 } from '@domain';
-import {describeTarget, formatFallbackTarget, TARGET_STYLES, type TargetDescription} from '@features/routeTargets';
+import {
+  describeTarget,
+  formatFallbackTarget,
+  TARGET_STYLES,
+  type TargetDescription,
+} from '@features/routeTargets';
 import {i18n} from '@shared/i18n';
 import {joinDetails} from '@shared/utils';
 

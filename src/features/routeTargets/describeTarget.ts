@@ -1,4 +1,10 @@
-import {listQualifiedMembers, type IvrTarget, type Queue, type RouteTarget, type TargetDirectory} from '@domain';
+import {
+  listQualifiedMembers,
+  type IvrTarget,
+  type Queue,
+  type RouteTarget,
+  type TargetDirectory,
+} from '@domain';
 import type {IconName} from '@shared/components';
 import {i18n} from '@shared/i18n';
 import type {Tone} from '@shared/theme';

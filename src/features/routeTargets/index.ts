@@ -1,5 +1,10 @@
 export {FormTargetFields, UNCHOSEN_TARGET, type NodeChoice} from './components/TargetFields';
 export {FormTargetPicker, TargetPicker} from './components/TargetPicker';
-export {describeTarget, formatFallbackTarget, TARGET_STYLES, type TargetDescription} from './describeTarget';
+export {
+  describeTarget,
+  formatFallbackTarget,
+  TARGET_STYLES,
+  type TargetDescription,
+} from './describeTarget';
 export {useTargetDirectory} from './hooks/useTargetDirectory';
 export {useDeleteTarget} from './hooks/useDeleteTarget';

@@ -34,7 +34,9 @@ async function renderEditor(overrides: Partial<IvrMenu> = {}) {
 it("shows an option's share of the last 7 days", async () => {
   await renderEditor();
 
-  expect(await screen.findByRole('button', {name: /^Key 1, Support.*75% of callers/})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: /^Key 1, Support.*75% of callers/}),
+  ).toBeOnTheScreen();
 });
 
 it('shows no share for an option that callers have not been offered', async () => {
@@ -61,7 +63,9 @@ it('saves an edit made offline when the connection returns', async () => {
 
 it("loads another admin's change only on request", async () => {
   const {pressButton, backend} = await renderEditor();
-  await applyChange(() => backend.updateDocument('ivrMenus', 'main', {draft: OTHER_DRAFT, revision: 2}));
+  await applyChange(() =>
+    backend.updateDocument('ivrMenus', 'main', {draft: OTHER_DRAFT, revision: 2}),
+  );
   expect(screen.queryByText('“We have moved.”')).toBeNull();
 
   await pressButton('Load theirs');
@@ -71,7 +75,9 @@ it("loads another admin's change only on request", async () => {
 
 it("saves the shown tree over another admin's revision", async () => {
   const {pressButton, backend} = await renderEditor();
-  await applyChange(() => backend.updateDocument('ivrMenus', 'main', {draft: OTHER_DRAFT, revision: 2}));
+  await applyChange(() =>
+    backend.updateDocument('ivrMenus', 'main', {draft: OTHER_DRAFT, revision: 2}),
+  );
 
   await pressButton('Keep mine');
 

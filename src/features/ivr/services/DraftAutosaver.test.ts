@@ -10,7 +10,8 @@ function createAutosaver() {
     autosaver,
     sendDraft,
     editPrompt: (prompt: string) => autosaver.editTree(buildIvrTree(buildIvrNode({prompt}))),
-    listRequests: () => sendDraft.mock.calls.map(([{draft, revision}]) => [draft.nodes[0].prompt, revision]),
+    listRequests: () =>
+      sendDraft.mock.calls.map(([{draft, revision}]) => [draft.nodes[0].prompt, revision]),
   };
 }
 
@@ -20,7 +21,10 @@ it('merges the edits made during a save into the next request', async () => {
   ['A', 'B', 'C'].forEach(editPrompt);
 
   expect(await autosaver.saveChanges()).toBe(3);
-  expect(listRequests()).toEqual([['A', 1], ['C', 2]]);
+  expect(listRequests()).toEqual([
+    ['A', 1],
+    ['C', 2],
+  ]);
 });
 
 it('repeats an unconfirmed save before a later edit', async () => {
@@ -32,5 +36,9 @@ it('repeats an unconfirmed save before a later edit', async () => {
   editPrompt('B');
   await autosaver.saveChanges();
 
-  expect(listRequests()).toEqual([['A', 1], ['A', 1], ['B', 2]]);
+  expect(listRequests()).toEqual([
+    ['A', 1],
+    ['A', 1],
+    ['B', 2],
+  ]);
 });

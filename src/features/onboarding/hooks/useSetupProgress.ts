@@ -59,6 +59,7 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
     {
       name: 'contacts',
       summary: contacts.length > 0 ? t('onboarding.contactsAdded') : '',
+      link: {name: 'ContactImport'},
     },
   ];
   const data = {

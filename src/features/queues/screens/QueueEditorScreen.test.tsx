@@ -39,5 +39,7 @@ it('shows a duplicate name beside its field', async () => {
   await user.paste(screen.getByLabelText('Name'), 'support');
   await user.press(screen.getByRole('button', {name: 'Create queue'}));
 
-  expect(screen.getByRole('alert', {name: 'Another queue already has this name.'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('alert', {name: 'Another queue already has this name.'}),
+  ).toBeOnTheScreen();
 });

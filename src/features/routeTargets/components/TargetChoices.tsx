@@ -128,7 +128,11 @@ export function TargetChoices({
   return (
     // The error precedes the list, whose end may be outside the sheet's viewport.
     <Field {...fieldProps} error={undefined}>
-      {error ? <Caption role="alert" color="danger">{error}</Caption> : null}
+      {error ? (
+        <Caption role="alert" color="danger">
+          {error}
+        </Caption>
+      ) : null}
       <ListGroup variant="outlined">
         {choices.map((choice, index) => (
           <OptionRow
