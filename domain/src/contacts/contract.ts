@@ -30,6 +30,12 @@ export const contactCommands = {
       isEnabled: z.boolean(),
     }),
   }),
+  /** timezone is null unless the number belongs to exactly one time zone. */
+  getPhoneTimezone: defineCommand({
+    access: 'agent',
+    input: z.object({phone: e164Schema}),
+    output: z.custom<{timezone: string | null}>(),
+  }),
   importContacts: defineCommand({
     access: 'admin',
     workload: 'bulk',

@@ -5,4 +5,5 @@ export * from './contactImport.config';
 export * from './contactRestrictions';
 export * from './contactRow';
 export * from './contactSearch';
+export * from './csv';
 export * from './upsertCounts';

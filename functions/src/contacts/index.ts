@@ -1,5 +1,6 @@
 import type {ServerFeature} from '../server';
 import {createContact, deleteContact, updateContact} from './editContact';
+import {getPhoneTimezone} from './getPhoneTimezone';
 import {setPhoneRestriction} from './setPhoneRestriction';
 import {upsertContacts} from './upsertContacts';
 
@@ -11,6 +12,7 @@ export const contactFeature: ServerFeature = {
     updateContact,
     deleteContact,
     setPhoneRestriction,
+    getPhoneTimezone,
     importContacts: (context, {rows}) => upsertContacts(context, rows),
   },
 };
