@@ -1,9 +1,15 @@
 import type {AppFeature} from '@core/registry';
 
+import {ContactsButton} from './components/ContactsButton';
+import {ContactDetailScreen} from './screens/ContactDetailScreen';
+import {ContactEditorScreen} from './screens/ContactEditorScreen';
+import {ContactsScreen} from './screens/ContactsScreen';
+
 export {ContactListRow} from './components/ContactListRow';
 export {ContactPicker, MultiContactPicker} from './components/ContactPicker';
 export {useContactByPhone} from './hooks/useContactByPhone';
 export {useContactTags} from './hooks/useContactTags';
+export {useLocalTimeText} from './hooks/useLocalTimeText';
 
 export type ContactsRoutes = {
   Contacts: {tag?: string} | undefined;
@@ -12,4 +18,11 @@ export type ContactsRoutes = {
   ContactEditor: {contactId?: string; phone?: string};
 };
 
-export const contactsFeature: AppFeature<ContactsRoutes> = {};
+export const contactsFeature: AppFeature<ContactsRoutes> = {
+  screens: {
+    Contacts: {component: ContactsScreen, access: 'agent'},
+    ContactDetail: {component: ContactDetailScreen, access: 'agent'},
+    ContactEditor: {component: ContactEditorScreen, access: 'agent', presentation: 'modal'},
+  },
+  slots: {callsHeaderAction: ContactsButton},
+};

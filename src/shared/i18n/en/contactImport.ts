@@ -1,1 +1,92 @@
-export const contactImport = {} as const;
+export const contactImport = {
+  title: 'Import contacts',
+  intro: {
+    title: 'Bring your customer list',
+    message:
+      'Pick a CSV file from Google, Outlook, HubSpot, Salesforce or any spreadsheet. You’ll check it before anything is saved.',
+    pick: 'Choose a file',
+    limits: 'Up to {{rowCount, number}} rows and {{sizeMb}} MB',
+  },
+  changeFile: 'Change',
+  rowCount_one: '{{count, number}} row',
+  rowCount_other: '{{count, number}} rows',
+  start_one: 'Import {{count, number}} row',
+  start_other: 'Import {{count, number}} rows',
+  columns: {
+    title: 'Columns',
+    showAll: 'Show all fields',
+    none: 'Don’t import',
+    unnamed: 'Column {{number}}',
+    phoneHint: 'Pick one or more. Each contact gets their mobile if they have one.',
+  },
+  fields: {
+    phones: 'Phone number',
+    firstName: 'First name',
+    lastName: 'Last name',
+    fullName: 'Full name',
+    email: 'Email',
+    company: 'Company',
+    timezone: 'Time zone',
+    tags: 'Tags',
+    optOutSms: 'Opted out of texts',
+    optInSms: 'Agreed to texts',
+    doNotCall: 'Do not call',
+  },
+  country: {label: 'Default country', hint: 'For numbers without a country code.'},
+  tag: {
+    label: 'Tag (optional)',
+    placeholder: 'For example: spring leads',
+    hint: 'Lets you pick this list for a campaign or the dialer.',
+  },
+  preview: {
+    title: 'Preview',
+    hint: 'Contacts you already have are updated. Empty cells erase nothing, and opt-outs are never cleared.',
+  },
+  progress: {
+    checking: 'Checking the numbers',
+    uploading_one: 'Saving {{count, number}} contact',
+    uploading_other: 'Saving {{count, number}} contacts',
+    hint: 'Keep Dialtide open until it’s done. You can still answer calls.',
+    pause: 'Pause',
+    paused: 'Import paused',
+    pausedHint: 'What’s saved so far is safe. Resume to import the rest.',
+    resume: 'Resume',
+  },
+  leave: {
+    title: 'Stop this import?',
+    message:
+      'Contacts saved so far are kept. Import the same file again to finish, without duplicates.',
+    confirm: 'Stop import',
+  },
+  result: {
+    title: 'Import finished',
+    emptyTitle: 'Nothing was imported',
+    added: 'Added',
+    updated: 'Updated',
+    rejected: 'Rejected',
+    unchanged: '{{count, number}} already up to date',
+    duplicates_one: '{{count, number}} duplicate merged',
+    duplicates_other: '{{count, number}} duplicates merged',
+    optOuts_one: '{{count, number}} opt-out kept',
+    optOuts_other: '{{count, number}} opt-outs kept',
+    rejectedRows: 'Rejected rows',
+    ignoredValues: 'Values left out',
+    export: 'Export',
+    viewContacts: 'View these contacts',
+    tagged: 'Tagged “{{tag}}”',
+    returnToSetup: 'Check columns and country',
+  },
+  row: 'Row {{number, number}}',
+  issues: {
+    missingPhone: 'It has no phone number.',
+    invalidPhone: '“{{value}}” isn’t a valid phone number. Check its digits and country code.',
+    scientificNotation:
+      'A spreadsheet turned the number into {{value}}. Format the column as text and enter it again.',
+    extraCells:
+      'It has more cells than the header. Put quotation marks around any value with a comma.',
+    invalidEmail: '“{{value}}” isn’t an email address. The contact was imported without it.',
+    invalidTimezone:
+      '“{{value}}” isn’t a time zone like Europe/London. The contact was imported without it.',
+  },
+  report: {fileName: 'rows-to-fix.csv', row: 'Row', problem: 'Problem'},
+} as const;

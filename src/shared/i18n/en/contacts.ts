@@ -3,6 +3,7 @@ export const contacts = {
   search: 'Search name or number',
   searchMore: 'Search more contacts',
   add: 'Add contact',
+  unnamed: 'No name',
   import: 'Import contacts',
   count_one: '{{count, number}} contact',
   count_other: '{{count, number}} contacts',
@@ -19,7 +20,7 @@ export const contacts = {
   editor: {
     createTitle: 'New contact',
     editTitle: 'Edit contact',
-    phoneHint: 'Outside {{country}}, start with + and the country code.',
+    phoneHint: 'Without a + and country code, we assume {{country}}.',
     phoneChangeHint: 'The opt-out, do-not-call setting, calls and texts stay with the old number.',
     tagPlaceholder: 'Add a tag',
     automaticTimezone: 'From their number',
@@ -67,12 +68,7 @@ export const contacts = {
       unanswered: 'Not answered',
       voicemail: 'Voicemail',
     },
-    textKinds: {
-      inbound: 'Received',
-      outbound: 'Sent',
-      pending: 'Not sent yet',
-      failed: 'Not delivered',
-    },
+    notDelivered: 'Not delivered',
   },
   restrictions: {
     optOutSms: {

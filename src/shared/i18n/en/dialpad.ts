@@ -1,1 +1,25 @@
-export const dialpad = {} as const;
+export const dialpad = {
+  open: 'Dialpad',
+  title: 'New call',
+  placeholder: 'Enter a number',
+  number: 'Number, {{number}}',
+  paste: 'Paste',
+  nothingToPaste: 'There’s no number on your clipboard.',
+  deleteDigit: 'Delete last digit',
+  findContact: 'Find a contact',
+  viewContact: 'View contact',
+  callerId: 'Caller ID',
+  from: 'From {{flag}} {{number}}',
+  emergency: 'Emergency number. The call opens in your phone’s own dialer.',
+  callEmergency: 'Call with your phone’s dialer',
+  noNumber: {
+    title: 'Buy a number first',
+    adminMessage: 'It’s what people see when you call.',
+    memberMessage: 'Ask your admin to add one for the team.',
+    buy: 'Buy a number',
+  },
+  pendingNumber: {
+    title: 'Your number is being set up',
+    message: 'You can call as soon as it’s active.',
+  },
+} as const;

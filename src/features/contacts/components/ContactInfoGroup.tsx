@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '@core/services';
+import {useWorkspace} from '@core/workspace';
+import {formatPhone, type Contact} from '@domain';
+import {IconButton, ListGroup, ListRow, useToast} from '@shared/components';
+import {useNow} from '@shared/hooks';
+import {formatDayAndTime, formatDuration, getCountryName, joinDetails} from '@shared/utils';
+
+function CopyButton({label, text}: {label: string; text: string}) {
+  const {t} = useTranslation();
+  const {device} = useServices();
+  const toast = useToast();
+
+  function copyText() {
+    device.copyText(text);
+    toast.showSuccess(t('common.copied'));
+  }
+
+  return (
+    <IconButton
+      icon="content-copy"
+      label={label}
+      color="textSecondary"
+      size={28}
+      onPress={copyText}
+    />
+  );
+}
+
+export function ContactInfoGroup({contact}: {contact: Contact}) {
+  const {t} = useTranslation();
+  const {timezone} = useWorkspace();
+  const now = useNow();
+  const {phone, country, email, lastCall} = contact;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="phone-outline"
+        title={formatPhone(phone)}
+        subtitle={country && getCountryName(country)}
+        action={<CopyButton label={t('contacts.detail.copyPhone')} text={phone} />}
+      />
+      {email && (
+        <ListRow
+          icon="email-outline"
+          tone="accent"
+          title={t('contacts.fields.email')}
+          subtitle={email}
+          action={<CopyButton label={t('contacts.detail.copyEmail')} text={email} />}
+        />
+      )}
+      {lastCall && (
+        <ListRow
+          icon="history"
+          tone="neutral"
+          title={t('contacts.detail.lastCall', {name: lastCall.agentName})}
+          subtitle={joinDetails(
+            formatDayAndTime(lastCall.at, timezone, now),
+            lastCall.queueName,
+            formatDuration(lastCall.durationSeconds),
+          )}
+        />
+      )}
+    </ListGroup>
+  );
+}
