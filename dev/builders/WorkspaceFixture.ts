@@ -16,6 +16,7 @@ import {
 import {getCollection, getNumberRouteRef, getWorkspaceRef, loadDocuments} from '@functions/server';
 
 import {buildContact} from './contacts';
+import {storeContacts} from './storeContacts';
 import {buildPhoneNumber, buildPlan, buildQueue, buildUser, buildWorkspace} from './workspace';
 
 export interface WorkspaceFixtureOptions {
@@ -90,7 +91,7 @@ export class WorkspaceFixture {
 
   async addContact(overrides: Partial<Contact> = {}): Promise<Contact> {
     const contact = buildContact({workspaceId: this.workspaceId, ...overrides});
-    await this.setDocument('contacts', contact.id, contact);
+    await storeContacts(this, [contact]);
     return contact;
   }
 }

@@ -33,7 +33,8 @@ export async function postOffer(
     method: 'POST',
     headers: {Authorization: `Bearer ${session.token}`, 'Content-Type': 'application/sdp'},
     body: offer,
-    signal,
+    // The types of Papa Parse load Node's AbortSignal, which differs from React Native's.
+    signal: signal as RequestInit['signal'],
   });
   if (!response.ok) {
     throw new Error(`The SDP offer was rejected with HTTP status ${response.status}`);

@@ -6,7 +6,17 @@ import {useHasRole} from '@core/session';
 import {CONTACT_RESTRICTIONS, getContactName} from '@domain';
 import {CallingBlockBanner} from '@features/call';
 import {CrmCard} from '@features/integrations';
-import {Button, CardSkeleton, EmptyView, IconButton, ListGroup, ListSkeleton, QueryView, Screen, Section} from '@shared/components';
+import {
+  Button,
+  CardSkeleton,
+  EmptyView,
+  IconButton,
+  ListGroup,
+  ListSkeleton,
+  QueryView,
+  Screen,
+  Section,
+} from '@shared/components';
 
 import {ContactActivity} from '../components/ContactActivity';
 import {ContactInfoGroup} from '../components/ContactInfoGroup';
@@ -58,7 +68,11 @@ export function ContactDetailScreen({route, navigation}: RouteProps<'ContactDeta
             <Section title={t('contacts.detail.permissions')}>
               <ListGroup>
                 {CONTACT_RESTRICTIONS.map(restriction => (
-                  <RestrictionSwitch key={restriction} contact={contact} restriction={restriction} />
+                  <RestrictionSwitch
+                    key={restriction}
+                    contact={contact}
+                    restriction={restriction}
+                  />
                 ))}
               </ListGroup>
             </Section>

@@ -4,7 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import type {Contact} from '@domain';
-import {Button, Card, ErrorBanner, FormSkeleton, getTimezoneOptions, QueryView, Screen, useDiscardGuard, useToast} from '@shared/components';
+import {
+  Button,
+  Card,
+  ErrorBanner,
+  FormSkeleton,
+  getTimezoneOptions,
+  QueryView,
+  Screen,
+  useDiscardGuard,
+  useToast,
+} from '@shared/components';
 import {FormOptionPicker, FormTagInput, FormTextField} from '@shared/forms';
 import {formatTimezone} from '@shared/utils';
 
@@ -40,13 +50,33 @@ function ContactForm({contact, initialPhone}: {contact: Contact | null; initialP
         </>
       }>
       <Card>
-        <FormTextField {...textProps} name="firstName" type="name" label={t('contacts.fields.firstName')} />
-        <FormTextField {...textProps} name="lastName" type="name" label={t('contacts.fields.lastName')} />
+        <FormTextField
+          {...textProps}
+          name="firstName"
+          type="name"
+          label={t('contacts.fields.firstName')}
+        />
+        <FormTextField
+          {...textProps}
+          name="lastName"
+          type="name"
+          label={t('contacts.fields.lastName')}
+        />
         <ContactPhoneField form={form} contact={contact} />
       </Card>
       <Card>
-        <FormTextField {...textProps} name="company" type="name" label={t('contacts.fields.company')} />
-        <FormTextField {...textProps} name="email" type="email" label={t('contacts.fields.email')} />
+        <FormTextField
+          {...textProps}
+          name="company"
+          type="name"
+          label={t('contacts.fields.company')}
+        />
+        <FormTextField
+          {...textProps}
+          name="email"
+          type="email"
+          label={t('contacts.fields.email')}
+        />
         <FormOptionPicker
           control={form.control}
           name="timezone"
@@ -54,7 +84,10 @@ function ContactForm({contact, initialPhone}: {contact: Contact | null; initialP
           hint={t('contacts.editor.timezoneHint')}
           // Shown for an imported zone alias that the options omit.
           placeholder={contact?.timezone ? formatTimezone(contact.timezone) : undefined}
-          options={[{value: null, label: t('contacts.editor.automaticTimezone')}, ...getTimezoneOptions()]}
+          options={[
+            {value: null, label: t('contacts.editor.automaticTimezone')},
+            ...getTimezoneOptions(),
+          ]}
         />
         <FormTagInput
           control={form.control}

@@ -3,7 +3,17 @@ import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
 import {useHasRole} from '@core/session';
-import {EmptyView, FloatingActionButton, GroupedList, IconButton, ListSkeleton, NoResultsView, QueryView, Screen, SearchField} from '@shared/components';
+import {
+  EmptyView,
+  FloatingActionButton,
+  GroupedList,
+  IconButton,
+  ListSkeleton,
+  NoResultsView,
+  QueryView,
+  Screen,
+  SearchField,
+} from '@shared/components';
 
 import {ContactListRow} from '../components/ContactListRow';
 import {SearchMoreButton} from '../components/SearchMoreButton';
@@ -59,7 +69,11 @@ export function ContactsScreen({route, navigation}: RouteProps<'Contacts'>) {
       toolbar={
         !hasNoContacts && (
           <>
-            <SearchField placeholder={t('contacts.search')} value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              placeholder={t('contacts.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
             <TagFilter value={tag} onChange={setTag} />
           </>
         )
