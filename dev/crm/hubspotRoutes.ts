@@ -41,7 +41,7 @@ function getCallText({properties}: CallBody) {
 
 /** Stages and owners use their names as ids. */
 export const HUBSPOT_READ_ROUTES: FakeRoutes = {
-  'GET /account-info/v3/details': () => FAKE_HUBSPOT_ACCOUNT,
+  'GET /account-info/2026-03/details': () => FAKE_HUBSPOT_ACCOUNT,
   'GET /crm/v3/objects/contacts': ({account, query}) => {
     const {contacts, nextCursor} = getContactPage(account, query.get('after'));
     return {

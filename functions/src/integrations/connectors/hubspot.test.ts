@@ -9,7 +9,11 @@ function createSession(bodiesByPath: Record<string, unknown>) {
 
 it('loads the account values that links and amounts need', async () => {
   const {api} = createSession({
-    '/account-info/v3/details': {portalId: 42, uiDomain: 'app.hubspot.com', companyCurrency: 'EUR'},
+    '/account-info/2026-03/details': {
+      portalId: 42,
+      uiDomain: 'app.hubspot.com',
+      companyCurrency: 'EUR',
+    },
   });
 
   expect(await hubspot.loadAccount!(api)).toEqual({

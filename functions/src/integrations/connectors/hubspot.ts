@@ -139,12 +139,13 @@ export const hubspot: Connector<'hubspot'> = {
   sources: [
     'github.com/HubSpot/hubspot-api-nodejs',
     'developers.hubspot.com/docs/guides/api/crm/engagements/calls',
+    'developers.hubspot.com/docs/api-reference/latest/account/account-information/get-account-details',
   ],
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.hubapi.com',
     headers: buildBearerHeader(accessToken),
   }),
-  loadAccount: api => api.getJson('/account-info/v3/details', {}, accountSchema),
+  loadAccount: api => api.getJson('/account-info/2026-03/details', {}, accountSchema),
   async findContacts(api, phone) {
     // HubSpot indexes phone properties without their country code or punctuation.
     const body = {query: phone.nationalNumber, properties: CONTACT_PROPERTIES};
