@@ -1,20 +1,20 @@
 import {deburr, mapValues} from 'es-toolkit';
 
-/**
- * Each pattern matches a whole normalized header. Patterns are in order of preference. Fax, pager
- * and assistant numbers match none.
- */
 const MOBILE_PATTERN =
   /^(contact|person)?(phone)?(mobile?|cell(ular)?|sms|handy|movil|celular|portable)(phone|telefon)?(number|nummer|no)?\d*$/;
-const PHONE_PATTERNS = [
-  MOBILE_PATTERN,
-  /^(contact|customer|person|primary|main)?((tele)?phone|tel|telefono?)(number|nummer|no)?\d*(value)?$/,
-  /^(contactnumber|contactno|msisdn|numerodetelephone)$/,
-  /^((business|work|direct|office)phone(number)?|(person)?phonework)\d*$/,
-  /^((home|other|billing|shipping|defaultaddress)phone(number)?|(person)?phone(home|other))\d*$/,
-];
 
+/**
+ * Each pattern matches a whole normalized header, in order of preference. Fax, pager and assistant
+ * numbers match none.
+ */
 const FIELD_PATTERNS = {
+  phone: [
+    MOBILE_PATTERN,
+    /^(contact|customer|person|primary|main)?((tele)?phone|tel|telefono?)(number|nummer|no)?\d*(value)?$/,
+    /^(contactnumber|contactno|msisdn|numerodetelephone)$/,
+    /^((business|work|direct|office)phone(number)?|(person)?phonework)\d*$/,
+    /^((home|other|billing|shipping|defaultaddress)phone(number)?|(person)?phone(home|other))\d*$/,
+  ],
   firstName: [/^(contact|person)?(first(name)?|givenname|forename|fname|vorname|prenom|nombre)$/],
   lastName: [/^(contact|person)?(last(name)?|familyname|surname|lname|nachname|nom|apellidos?)$/],
   fullName: [/^(full|contact|customer|display|person)?name$/, /^(contact|customer)$/],
@@ -39,8 +39,11 @@ const FIELD_PATTERNS = {
 export type CsvField = keyof typeof FIELD_PATTERNS;
 export const CSV_FIELDS = Object.keys(FIELD_PATTERNS) as CsvField[];
 
-/** Column indexes. phones is in order of preference. */
-export type CsvColumns = Record<CsvField, number | null> & {phones: number[]};
+/** The best of several numbers is used, and a restriction in any column applies. */
+export const MULTI_COLUMN_FIELDS: CsvField[] = ['phone', 'optOutSms', 'doNotCall'];
+
+/** The column indexes of each field, in order of preference. */
+export type CsvColumns = Record<CsvField, number[]>;
 
 function normalizeHeader(header: string): string {
   return deburr(header)
@@ -63,12 +66,10 @@ export function findLabelColumn(headers: string[], phoneColumn: number): number 
 
 export function detectCsvColumns(headers: string[]): CsvColumns {
   const normalizedHeaders = headers.map(normalizeHeader);
-  const findColumns = (patterns: RegExp[]) =>
-    patterns.flatMap(pattern =>
+  return mapValues(FIELD_PATTERNS, (patterns, field) => {
+    const columns = patterns.flatMap(pattern =>
       normalizedHeaders.flatMap((header, index) => (pattern.test(header) ? [index] : [])),
     );
-  return {
-    ...mapValues(FIELD_PATTERNS, patterns => findColumns(patterns)[0] ?? null),
-    phones: findColumns(PHONE_PATTERNS),
-  };
+    return MULTI_COLUMN_FIELDS.includes(field) ? columns : columns.slice(0, 1);
+  });
 }

@@ -1,4 +1,10 @@
-export {CSV_FIELDS, detectCsvColumns, type CsvColumns, type CsvField} from './csvColumns';
+export {
+  CSV_FIELDS,
+  detectCsvColumns,
+  MULTI_COLUMN_FIELDS,
+  type CsvColumns,
+  type CsvField,
+} from './csvColumns';
 export * from './formatCsv';
 export * from './parseContactCsv';
 export * from './readCsvTable';

@@ -46,10 +46,10 @@ type RowConverter = (row: CsvRow) => {contact: ContactRow | null; issues: CsvRow
 
 function createRowConverter(headers: string[], options: ContactCsvOptions): RowConverter {
   const {defaultCountry, columns = detectCsvColumns(headers), tag = ''} = options;
-  if (columns.phones.length === 0) {
+  if (columns.phone.length === 0) {
     throw new CommandError('csvNoPhoneColumn', `No phone column among ${headers.length} headers`);
   }
-  const phoneColumns = columns.phones.map(column => ({
+  const phoneColumns = columns.phone.map(column => ({
     column,
     labelColumn: findLabelColumn(headers, column),
   }));

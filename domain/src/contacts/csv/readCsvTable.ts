@@ -1,4 +1,4 @@
-import {compact, isNotNil, maxBy, sumBy} from 'es-toolkit';
+import {compact, maxBy, sumBy} from 'es-toolkit';
 
 import {CommandError} from '../../api/CommandError';
 import {MAX_IMPORT_ROW_COUNT, MAX_IMPORT_SIZE_MB} from '../contactImport.config';
@@ -43,13 +43,13 @@ function countFilledCells(cells: string[]): number {
   return compact(cells).length;
 }
 
-/** A phone column outweighs any one other column, so a title such as "Customer" loses to it. */
+/** A phone column counts twice, so a title such as "Customer" loses to it. */
 function scoreHeaders(headers: string[]): number {
   if (hasPhoneLikeCell(headers)) {
     return 0;
   }
-  const {phones, ...otherColumns} = detectCsvColumns(compact(headers));
-  return (phones.length > 0 ? 2 : 0) + Object.values(otherColumns).filter(isNotNil).length;
+  const columns = detectCsvColumns(compact(headers));
+  return columns.phone.length + Object.values(columns).flat().length;
 }
 
 /** With no known header, the header is the fullest row above the first phone number. */

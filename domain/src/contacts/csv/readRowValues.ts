@@ -1,3 +1,5 @@
+import {difference} from 'es-toolkit';
+
 import type {RawContactRow} from '../contactRow';
 import type {CsvColumns, CsvField} from './csvColumns';
 
@@ -30,17 +32,26 @@ function splitFullName(fullName: string): {firstName: string; lastName: string} 
   return {firstName, lastName: otherWords.join(' ')};
 }
 
+/** Beside only a first or only a last name, a "Name" column holds the whole name or the rest. */
+function readName(firstName: string, lastName: string, fullName: string) {
+  if (!firstName && !lastName) {
+    return splitFullName(fullName);
+  }
+  const otherWords = difference(
+    fullName.split(/[\s,]+/),
+    `${firstName} ${lastName}`.split(/[\s,]+/),
+  );
+  const otherName = otherWords.join(' ');
+  return {firstName: firstName || otherName, lastName: lastName || otherName};
+}
+
 /** Returns every value of the row other than its phone number. */
 export function readRowValues(cells: string[], columns: CsvColumns): Omit<RawContactRow, 'phone'> {
-  function getCell(field: CsvField): string {
-    const column = columns[field];
-    return column === null ? '' : (cells[column] ?? '');
-  }
+  const listCells = (field: CsvField) => columns[field].map(column => cells[column] ?? '');
+  const getCell = (field: CsvField) => listCells(field)[0] ?? '';
 
-  const firstName = getCell('firstName');
-  const lastName = getCell('lastName');
   return {
-    ...(firstName || lastName ? {firstName, lastName} : splitFullName(getCell('fullName'))),
+    ...readName(getCell('firstName'), getCell('lastName'), getCell('fullName')),
     email: getCell('email').split(':::')[0],
     company: getCell('company'),
     timezone: getCell('timezone'),
@@ -48,7 +59,8 @@ export function readRowValues(cells: string[], columns: CsvColumns): Omit<RawCon
       .replace(/"/g, '')
       .split(TAG_SEPARATOR_PATTERN)
       .filter(tag => !SYSTEM_TAG_PATTERN.test(tag)),
-    optOutSms: isRestrictionSet(getCell('optOutSms')) || isConsentRefused(getCell('optInSms')),
-    doNotCall: isRestrictionSet(getCell('doNotCall')),
+    optOutSms:
+      listCells('optOutSms').some(isRestrictionSet) || isConsentRefused(getCell('optInSms')),
+    doNotCall: listCells('doNotCall').some(isRestrictionSet),
   };
 }

@@ -2,13 +2,60 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CSV_FIELDS, type CsvColumns, type CsvField} from '@domain';
-import {ListGroup, ListRow, MultiOptionSheet, OptionSheet, Section} from '@shared/components';
+import {CSV_FIELDS, MULTI_COLUMN_FIELDS, type CsvColumns, type CsvField} from '@domain';
+import {
+  ListGroup,
+  ListRow,
+  MultiOptionSheet,
+  OptionSheet,
+  Section,
+  type SelectOption,
+} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
 import {formatList} from '@shared/utils';
 
 import type {CsvFile} from '../hooks/useCsvFile';
 import {listColumnOptions} from '../services/listColumnOptions';
+
+interface FieldRowProps {
+  field: CsvField;
+  /** Indexed by column. */
+  options: SelectOption<number>[];
+  value: number[];
+  onChange: (columns: number[]) => void;
+}
+
+function FieldRow({field, options, value, onChange}: FieldRowProps) {
+  const {t} = useTranslation();
+  const sheet = useDisclosure();
+  const title = t(`contactImport.fields.${field}`);
+  const isPhone = field === 'phone';
+  const emptyLabel = t(isPhone ? 'common.choose' : 'contactImport.columns.none');
+  const labels = value.flatMap(column => options[column]?.label ?? []);
+  const sheetProps = {title, isOpen: sheet.isOpen, onClose: sheet.close};
+
+  return (
+    <View>
+      <ListRow title={title} value={formatList(labels, 1) || emptyLabel} onPress={sheet.open} />
+      {MULTI_COLUMN_FIELDS.includes(field) ? (
+        <MultiOptionSheet
+          {...sheetProps}
+          subtitle={t(`contactImport.columns.${isPhone ? 'phoneHint' : 'restrictionHint'}`)}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      ) : (
+        <OptionSheet<number | null>
+          {...sheetProps}
+          options={[{value: null, label: emptyLabel}, ...options]}
+          value={value[0] ?? null}
+          onChange={column => onChange(column === null ? [] : [column])}
+        />
+      )}
+    </View>
+  );
+}
 
 interface ColumnMappingProps {
   file: CsvFile;
@@ -17,58 +64,30 @@ interface ColumnMappingProps {
 
 export function ColumnMapping({file: {table, columns}, onChange}: ColumnMappingProps) {
   const {t} = useTranslation();
-  const phoneSheet = useDisclosure();
-  const [editedField, setEditedField] = useState<CsvField | null>(null);
   const [visibleFields, setVisibleFields] = useState(() =>
-    CSV_FIELDS.filter(field => columns[field] !== null),
+    CSV_FIELDS.filter(field => field === 'phone' || columns[field].length > 0),
   );
   const options = listColumnOptions(table);
-  const noColumnLabel = t('contactImport.columns.none');
-  const getColumnLabel = (column: number | null) =>
-    options.find(({value}) => value === column)?.label ?? noColumnLabel;
   const showAllAction = {
     label: t('contactImport.columns.showAll'),
     onPress: () => setVisibleFields(CSV_FIELDS),
   };
 
   return (
-    <View>
-      <Section
-        title={t('contactImport.columns.title')}
-        action={visibleFields.length < CSV_FIELDS.length ? showAllAction : undefined}>
-        <ListGroup>
-          <ListRow
-            title={t('contactImport.fields.phones')}
-            value={formatList(columns.phones.map(getColumnLabel), 1) || t('common.choose')}
-            onPress={phoneSheet.open}
+    <Section
+      title={t('contactImport.columns.title')}
+      action={visibleFields.length < CSV_FIELDS.length ? showAllAction : undefined}>
+      <ListGroup>
+        {visibleFields.map(field => (
+          <FieldRow
+            key={field}
+            field={field}
+            options={options}
+            value={columns[field]}
+            onChange={value => onChange({...columns, [field]: value})}
           />
-          {visibleFields.map(field => (
-            <ListRow
-              key={field}
-              title={t(`contactImport.fields.${field}`)}
-              value={getColumnLabel(columns[field])}
-              onPress={() => setEditedField(field)}
-            />
-          ))}
-        </ListGroup>
-      </Section>
-      <MultiOptionSheet
-        isOpen={phoneSheet.isOpen}
-        onClose={phoneSheet.close}
-        title={t('contactImport.fields.phones')}
-        subtitle={t('contactImport.columns.phoneHint')}
-        options={options}
-        value={columns.phones}
-        onChange={phones => onChange({...columns, phones})}
-      />
-      <OptionSheet<number | null>
-        isOpen={editedField !== null}
-        onClose={() => setEditedField(null)}
-        title={editedField ? t(`contactImport.fields.${editedField}`) : ''}
-        options={[{value: null, label: noColumnLabel}, ...options]}
-        value={editedField && columns[editedField]}
-        onChange={column => editedField && onChange({...columns, [editedField]: column})}
-      />
-    </View>
+        ))}
+      </ListGroup>
+    </Section>
   );
 }

@@ -43,7 +43,7 @@ export function ImportSetupScreen({
 }: ImportSetupScreenProps) {
   const {t} = useTranslation();
   const count = file.table.rows.length;
-  const hasPhoneColumn = file.columns.phones.length > 0;
+  const hasPhoneColumn = file.columns.phone.length > 0;
   useDiscardGuard(
     settings.tag !== '' || !isEqual(file.columns, detectCsvColumns(file.table.headers)),
   );

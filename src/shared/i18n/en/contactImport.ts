@@ -17,10 +17,11 @@ export const contactImport = {
     showAll: 'Show all fields',
     none: 'Don’t import',
     unnamed: 'Column {{number}}',
+    restrictionHint: 'Pick one or more. A yes in any of them counts.',
     phoneHint: 'Pick one or more. Each contact gets their mobile if they have one.',
   },
   fields: {
-    phones: 'Phone number',
+    phone: 'Phone number',
     firstName: 'First name',
     lastName: 'Last name',
     fullName: 'Full name',
