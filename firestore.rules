@@ -51,7 +51,8 @@ service cloud.firestore {
 
     match /{collectionName}/{documentId} {
       allow read: if collectionName in [
-        'callbacks', 'contactTags', 'contacts', 'crmLookups', 'integrations', 'messageThreads',
+        'callbacks', 'contactTags', 'contacts', 'crmLookups', 'dialerAgents', 'dialerLeads',
+        'dialerSessions', 'dialerStatuses', 'integrations', 'leadLists', 'messageThreads',
         'messages', 'numbers', 'phoneConsents', 'plan', 'queueEntries', 'queues', 'settings',
         'users'
       ] && isMember();

@@ -9,6 +9,7 @@ import {resetEmptyWorkspace} from './steps/resetEmptyWorkspace';
 import {seedAccounts} from './steps/seedAccounts';
 import {seedCallHistory} from './steps/seedCallHistory';
 import {seedContacts} from './steps/seedContacts';
+import {seedInboundExtras} from './steps/seedInboundExtras';
 import {seedInboundRouting} from './steps/seedInboundRouting';
 import {seedIntegrations} from './steps/seedIntegrations';
 import {seedWorkspace} from './steps/seedWorkspace';
@@ -29,6 +30,7 @@ const SEED_STEPS: SeedStep[] = [
   markOldVoicemailsHandled,
   resetEmptyWorkspace,
   seedIntegrations,
+  seedInboundExtras,
 ];
 
 export interface SeedOptions {
