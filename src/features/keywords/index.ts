@@ -1,5 +1,22 @@
 import type {AppFeature} from '@core/registry';
 
-export type KeywordsRoutes = {};
+import {KeywordRulesScreen} from './screens/KeywordRulesScreen';
 
-export const keywordsFeature: AppFeature<KeywordsRoutes> = {};
+export type KeywordsRoutes = {
+  KeywordRules: undefined;
+};
+
+export const keywordsFeature: AppFeature<KeywordsRoutes> = {
+  screens: {
+    KeywordRules: {
+      component: KeywordRulesScreen,
+      access: 'admin',
+      settingsRow: {
+        section: 'callHandling',
+        labelKey: 'keywords.title',
+        icon: 'comment-alert-outline',
+        tone: 'danger',
+      },
+    },
+  },
+};

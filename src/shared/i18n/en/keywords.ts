@@ -1,1 +1,37 @@
-export const keywords = {} as const;
+export const keywords = {
+  title: 'Keywords',
+  create: 'New keyword',
+  edit: 'Edit keyword',
+  search: 'Search keywords',
+  speakers: {anyone: 'Anyone', agent: 'Agent', customer: 'Customer'},
+  saidBy: {anyone: 'Said by anyone', agent: 'Said by the agent', customer: 'Said by the customer'},
+  liveBadge: 'Live',
+  form: {
+    phrase: 'Word or phrase',
+    phraseHint: 'Matches whole words, whatever their case, accents or punctuation.',
+    speaker: 'Said by',
+    severity: 'Severity',
+    severityHints: {
+      info: 'Highlighted in the transcript.',
+      warning: 'Also lowers the quality score when an agent says it.',
+      critical: 'Flags the call for review, and lowers the score most.',
+    },
+    liveAlert: 'Live alert',
+    liveAlertHint: 'Warn the agent and supervisors during the call',
+    advice: 'Advice for the agent',
+    advicePlaceholder: 'What should they say or do next?',
+    example: 'Try a sentence',
+    exampleMatches: 'Match: “{{text}}”',
+    exampleMisses: 'No match in this sentence.',
+  },
+  saved: 'Keyword saved',
+  remove: {title: 'Remove “{{phrase}}”?', message: 'Past alerts and transcripts keep it.'},
+  empty: {
+    title: 'Add your first keyword',
+    message: 'Pick words that matter, like “guarantee” or “cancel”, and know when they’re said.',
+  },
+  locked: {
+    title: 'Unlock keywords',
+    message: 'Spot the words that matter in every call.',
+  },
+} as const;
