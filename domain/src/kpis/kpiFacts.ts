@@ -1,4 +1,4 @@
-import {compact, sumBy, uniqBy} from 'es-toolkit';
+import {compact, memoize, sumBy, uniqBy} from 'es-toolkit';
 
 import type {KpiMeasurement, KpiOutcome} from './kpiCounters';
 import {getKpiLevel, getKpiScopeKey, WORKSPACE_KPI_SCOPE, type KpiScope} from './kpiScope';
@@ -18,9 +18,7 @@ export interface KpiFact extends LocalHour {
   measurement: KpiMeasurement;
 }
 
-function getTimeFields(countedAt: EpochMs, {policy}: Call) {
-  return {countedAt, ...getLocalHour(countedAt, policy.timezone)};
-}
+type UndatedFact = Omit<KpiFact, keyof LocalHour>;
 
 function listVisitScopes({queueId, rings, handling}: CallVisit): KpiScope[] {
   const agentIds = compact([...rings.map(({agentId}) => agentId), handling?.agentId]);
@@ -63,7 +61,7 @@ function getOutcome(call: Call, scope: KpiScope, visits: CallVisit[]): KpiOutcom
   return mayEnterAnotherQueue || outcome === 'answered' ? null : outcome;
 }
 
-function getScopeFact(call: Call, scope: KpiScope): KpiFact | null {
+function getScopeFact(call: Call, scope: KpiScope): UndatedFact | null {
   const visits = selectVisits(call, scope);
   const [firstVisit] = visits;
   const outcome = getOutcome(call, scope, visits);
@@ -77,7 +75,7 @@ function getScopeFact(call: Call, scope: KpiScope): KpiFact | null {
   const handling = handlings.find(({isConversion}) => isConversion) ?? handlings.at(-1) ?? null;
   return {
     scope,
-    ...getTimeFields(firstVisit.enqueuedAt, call),
+    countedAt: firstVisit.enqueuedAt,
     queueName: waitingVisits.at(-1)?.queueName ?? null,
     handling,
     measurement: {
@@ -103,10 +101,10 @@ function getUnofferedOutcome({isAfterHours, endReason, callEvents}: Call): KpiOu
   return wasInMenu && endReason === 'customerHangup' ? 'menuHangup' : 'unqueued';
 }
 
-function getUnofferedFact(call: Call): KpiFact {
+function getUnofferedFact(call: Call): UndatedFact {
   return {
     scope: WORKSPACE_KPI_SCOPE,
-    ...getTimeFields(call.startedAt, call),
+    countedAt: call.startedAt,
     queueName: null,
     handling: null,
     measurement: {
@@ -119,11 +117,17 @@ function getUnofferedFact(call: Call): KpiFact {
   };
 }
 
-/** Returns one fact for each scope in which the call's outcome is known. */
-export function listKpiFacts(call: Call): KpiFact[] {
+function listUndatedFacts(call: Call): UndatedFact[] {
   if (call.visits.length === 0) {
     return call.direction === 'inbound' && call.endedAt !== null ? [getUnofferedFact(call)] : [];
   }
   const scopes = uniqBy(call.visits.flatMap(listVisitScopes), getKpiScopeKey);
   return scopes.flatMap(scope => getScopeFact(call, scope) ?? []);
+}
+
+/** Returns one fact for each scope in which the call's outcome is known. */
+export function listKpiFacts(call: Call): KpiFact[] {
+  // Most scopes share one countedAt, and a time zone lookup costs more than the rest of a fact.
+  const getCountedHour = memoize((at: EpochMs) => getLocalHour(at, call.policy.timezone));
+  return listUndatedFacts(call).map(fact => ({...fact, ...getCountedHour(fact.countedAt)}));
 }
