@@ -37,12 +37,27 @@ export type ExclusionCounts = Record<ExclusionReason, number>;
 
 export const NO_EXCLUSIONS: ExclusionCounts = {optedOut: 0, landline: 0, blocked: 0, overLimit: 0};
 
+/** The fields that audiences need. The others, such as search prefixes, are left unread. */
+export const AUDIENCE_CONTACT_FIELDS = [
+  'id',
+  'phone',
+  'firstName',
+  'lastName',
+  'company',
+  'country',
+  'timezone',
+  'tags',
+  'lastCall',
+  'lastContactedAt',
+] as const;
+export type AudienceContact = Pick<Contact, (typeof AUDIENCE_CONTACT_FIELDS)[number]>;
+
 function matchesAny<Value>(allowedValues: Value[], values: (Value | null | undefined)[]): boolean {
   return allowedValues.length === 0 || allowedValues.some(value => values.includes(value));
 }
 
 function matchesLastContacted(
-  {lastContactedAt}: Contact,
+  {lastContactedAt}: AudienceContact,
   criterion: AudienceFilter['lastContacted'],
   at: EpochMs,
 ): boolean {
@@ -55,7 +70,7 @@ function matchesLastContacted(
 
 /** Does not check leadListId: the caller loads only the contacts of that list. */
 export function matchesAudienceFilter(
-  contact: Contact,
+  contact: AudienceContact,
   filter: AudienceFilter,
   at: EpochMs,
 ): boolean {

@@ -3,18 +3,23 @@ import {NO_EXCLUSIONS, type ExclusionCounts} from './audience';
 import type {CampaignContent, CampaignPeriod} from './campaignContent';
 import {countCampaignMessages, type CampaignCounts} from './campaignCounts';
 
-/** Written by its owner. Scheduling replaces it with a Campaign, which only the server writes. */
-export interface CampaignDraft extends CampaignContent {
+interface CampaignBase extends CampaignContent {
   id: string;
-  state: 'draft';
+  /** The admin who last saved it. */
   ownerId: string;
   updatedAt: EpochMs;
+}
+
+/** Written by its owner. Scheduling replaces it with a Campaign, which only the server writes. */
+export interface CampaignDraft extends CampaignBase {
+  state: 'draft';
+  finishedAt?: never;
 }
 
 /** Why due messages are not being sent. The worker tries again at nextRunAt. */
 export type CampaignStallReason = 'carrierBusy' | 'dailyLimit' | 'notInPlan';
 
-export interface Campaign extends Omit<CampaignDraft, 'state'>, CampaignPeriod {
+export interface Campaign extends CampaignBase, CampaignPeriod {
   state: 'scheduled' | 'sending' | 'paused' | 'done' | 'cancelled';
   /** Outlives the number's document. */
   senderPhone: string;
@@ -47,7 +52,7 @@ export const UNFINISHED_CAMPAIGN_STATES: CampaignState[] = [
   'paused',
 ];
 
-type ScheduledCampaignFields = Omit<CampaignDraft, 'state'> &
+type ScheduledCampaignFields = CampaignBase &
   CampaignPeriod &
   Pick<Campaign, 'senderPhone' | 'expectedRecipientCount'>;
 

@@ -10,7 +10,7 @@ import {getMessageLengthError} from '../messages/messageLength';
 
 export const campaignScheduleSchema = z.object({
   /** The wall-clock start time in timezone, as yyyy-MM-ddTHH:mm. */
-  localTime: z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/),
+  localTime: z.iso.datetime({local: true, precision: -1}),
   timezone: timezoneSchema,
   /** Messages that are still unsent this long after the start time expire. */
   expiryHours: z.int().min(1).max(MAX_CAMPAIGN_EXPIRY_HOURS),
@@ -33,14 +33,14 @@ export interface CampaignPeriod {
   expiresAt: EpochMs;
 }
 
-/** Returns null if localTime does not exist in timezone. If it occurs twice, the first counts. */
-export function resolveCampaignPeriod(schedule: CampaignSchedule): CampaignPeriod | null {
-  const dateTime = DateTime.fromISO(schedule.localTime, {zone: schedule.timezone});
-  // Luxon moves a time inside a daylight-saving gap forward instead of rejecting it.
-  if (!dateTime.toISO()?.startsWith(schedule.localTime)) {
-    return null;
-  }
-  const scheduledAt = Math.min(...dateTime.getPossibleOffsets().map(time => time.toMillis()));
+function parseLocalTime({localTime, timezone}: CampaignSchedule): DateTime {
+  return DateTime.fromISO(localTime, {zone: timezone});
+}
+
+/** A localTime that occurs twice in timezone resolves to its first occurrence. */
+export function resolveCampaignPeriod(schedule: CampaignSchedule): CampaignPeriod {
+  const occurrences = parseLocalTime(schedule).getPossibleOffsets();
+  const scheduledAt = Math.min(...occurrences.map(time => time.toMillis()));
   return {scheduledAt, expiresAt: scheduledAt + schedule.expiryHours * HOUR_MS};
 }
 
@@ -48,18 +48,19 @@ export function getCampaignScheduleError(
   schedule: CampaignSchedule,
   now: EpochMs,
 ): CommandError | null {
-  const period = resolveCampaignPeriod(schedule);
-  if (!period) {
+  // Luxon moves a time inside a daylight-saving gap forward instead of rejecting it.
+  if (!parseLocalTime(schedule).toISO()?.startsWith(schedule.localTime)) {
     return new CommandError(
       'campaignTimeNonexistent',
       `localTime ${schedule.localTime} does not exist in timezone ${schedule.timezone}`,
     );
   }
+  const {scheduledAt} = resolveCampaignPeriod(schedule);
   const minScheduledAt = now + MIN_CAMPAIGN_LEAD_MINUTES * MINUTE_MS;
-  if (period.scheduledAt < minScheduledAt) {
+  if (scheduledAt < minScheduledAt) {
     return new CommandError(
       'campaignTooSoon',
-      `scheduledAt must be >= ${minScheduledAt}, received ${period.scheduledAt}`,
+      `scheduledAt must be >= ${minScheduledAt}, received ${scheduledAt}`,
       {minutes: MIN_CAMPAIGN_LEAD_MINUTES},
     );
   }

@@ -1,12 +1,13 @@
 import {memoize} from 'es-toolkit';
 
 import type {EpochMs} from '../common';
+import type {AudienceContact} from './audience';
 import type {Campaign} from './campaign';
 import {renderMergeTags} from './mergeTags';
 import type {PhoneConsent} from '../compliance/consent';
 import {getNextWindowTime} from '../compliance/dailyWindow';
 import {getDestinationBlock} from '../compliance/destinations';
-import {getContactName, type Contact} from '../contacts/contact';
+import {getContactName} from '../contacts/contact';
 import {
   createMessage,
   type Message,
@@ -41,7 +42,7 @@ function skipMessage(reason: MessageSkipReason): MessageChange {
 /** The id derives from the phone, so a campaign cannot hold two messages for one number. */
 export function createCampaignMessage(
   campaign: Campaign,
-  contact: Contact,
+  contact: AudienceContact,
   {
     timezones,
     checkSendWindow,

@@ -55,7 +55,8 @@ export type CampaignErrorCode =
   | 'campaignAudienceEmpty'
   | 'campaignAudienceTooLarge'
   | 'campaignNotScheduled'
-  | 'campaignNotSending';
+  | 'campaignNotSending'
+  | 'campaignTestFailed';
 
 export interface CampaignCollections {
   campaigns: CampaignDocument;

@@ -3,6 +3,7 @@ export * from './campaign';
 export * from './campaignContent';
 export * from './campaignCounts';
 export * from './campaignMessages';
+export * from './campaignRun';
 export * from './campaigns.config';
 export * from './contract';
 export * from './mergeTags';

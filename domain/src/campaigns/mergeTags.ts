@@ -38,7 +38,7 @@ export function findMergeTags(body: string): MergeTagMatch[] {
 }
 
 /** Replaces each known tag. A tag without a value or a fallback also removes the space before it. */
-export function renderMergeTags(body: string, fields: MergeFields): string {
+export function renderMergeTags(body: string, fields: Partial<MergeFields> = {}): string {
   const text = body.replace(BRACED_TEXT_PATTERN, (match, space: string, tagText: string) => {
     const tag = parseMergeTag(tagText);
     if (!tag) {

@@ -41,7 +41,7 @@ function getReplyEffects(
   const optOutSms = kind === 'optOut';
   return {
     threadChange: {possibleOptOutBody: null, consentChangedAt: message.at},
-    consentChange: {optOutSms, isCampaignSuspended: false},
+    consentChange: {optOutSms, optOutSource: 'customer', isCampaignSuspended: false},
     autoReply: optOutSms === Boolean(consent.optOutSms) ? undefined : kind,
   };
 }

@@ -15,7 +15,8 @@ export const messageCommands = {
     input: z.object({
       messageId: z.string().regex(/^[A-Za-z0-9-]{1,64}$/),
       phone: e164Schema,
-      numberId: idSchema,
+      /** Null selects the thread's number, for a device that has not loaded the numbers. */
+      numberId: idSchema.nullable(),
       body: z.string().trim().min(1),
     }),
     output: z.custom<Pick<Message, 'state' | 'reason'>>(),

@@ -37,14 +37,15 @@ export function advanceMessageState(
 
 export function claimMessage(message: Message, now: EpochMs): MessageChange {
   const claimCount = message.claimCount + 1;
+  // Only the carrier's own verdict permits a new key. Under the old one, a repeat is deduplicated.
+  const isRejected = message.state === 'failed' && message.reason !== 'carrierUnavailable';
   return {
     state: 'sending',
     reason: null,
     at: now,
     dueAt: now + MESSAGE_CLAIM_TIMEOUT_MS,
     claimCount,
-    // A failed delivery has consumed its key. An unconfirmed one keeps it, to be deduplicated.
-    commandId: message.state === 'failed' ? `${message.id}:${claimCount}` : message.commandId,
+    commandId: isRejected ? `${message.id}:${claimCount}` : message.commandId,
   };
 }
 

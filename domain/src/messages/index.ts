@@ -6,4 +6,5 @@ export * from './message';
 export * from './messageLength';
 export * from './messages.config';
 export * from './messageThread';
+export * from './senders';
 export * from './smsSegments';

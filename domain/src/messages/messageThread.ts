@@ -2,6 +2,7 @@ import {pick} from 'es-toolkit';
 
 import type {EpochMs} from '../common';
 import type {Message} from './message';
+import {normalizePhone} from '../phone';
 
 /**
  * The workspace's conversation with one customer address. A received or one-to-one message creates
@@ -28,7 +29,12 @@ export interface MessageThread {
   consentChangedAt: EpochMs | null;
 }
 
-/** Returns the thread with message as its last one, unless it already has a later one. */
+/** Returns a valid document id for the address that a message came from. */
+export function getThreadId(address: string): string {
+  return normalizePhone(address) ?? (address.replace(/[^A-Za-z0-9+]/g, '-').slice(0, 40) || '-');
+}
+
+/** Returns the thread with message as its last one, unless message is older or automatic. */
 export function addMessageToThread(thread: MessageThread | null, message: Message): MessageThread {
   if (thread && (thread.lastMessageAt > message.at || message.origin === 'autoReply')) {
     return thread;

@@ -12,4 +12,5 @@ export const campaignErrors: Record<CampaignErrorCode, string> = {
   campaignNotScheduled:
     'This campaign has already started or was cancelled, so it can’t be changed.',
   campaignNotSending: 'This campaign isn’t sending any more.',
+  campaignTestFailed: 'The test wasn’t sent. {{reason}}.',
 };

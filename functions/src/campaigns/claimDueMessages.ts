@@ -1,0 +1,93 @@
+import {partition} from 'es-toolkit';
+import type {QueryDocumentSnapshot} from 'firebase-admin/firestore';
+
+import {
+  claimMessage,
+  CommandError,
+  createSendWindowCheck,
+  getDispatchBlock,
+  type Campaign,
+  type CampaignStallReason,
+  type Message,
+  type MessageChange,
+} from '@domain';
+
+import {reserveDailyUsage} from '../compliance';
+import {addMessageWrites} from '../messages';
+import {getCollection, loadPlan, loadSettings, type WorkspaceContext} from '../server';
+
+interface ClaimResult {
+  claimedMessages: Message[];
+  /** Set if the plan allows none of the messages that could otherwise be sent. */
+  stallReason: CampaignStallReason | null;
+}
+
+/** Returns the messages that today's volume allows. A deferred message is counted only once. */
+async function reserveUsage(context: WorkspaceContext, messages: Message[]): Promise<Message[]> {
+  const [countedMessages, newMessages] = partition(messages, ({claimCount}) => claimCount > 0);
+  if (newMessages.length === 0) {
+    return countedMessages;
+  }
+  try {
+    const grantedCount = await reserveDailyUsage(context, 'message', newMessages.length);
+    return [...countedMessages, ...newMessages.slice(0, grantedCount)];
+  } catch (error) {
+    if (error instanceof CommandError && error.code === 'dailyMessageLimitReached') {
+      return countedMessages;
+    }
+    throw error;
+  }
+}
+
+/**
+ * Claims up to claimLimit of the due messages and, in the same commit, holds or ends those that
+ * must not be sent. claimLimit is 0 if the campaign's number can no longer send.
+ */
+export async function claimDueMessages(
+  context: WorkspaceContext,
+  {expiresAt}: Campaign,
+  snapshots: QueryDocumentSnapshot<Message>[],
+  claimLimit: number,
+): Promise<ClaimResult> {
+  const messages = snapshots.map(snapshot => snapshot.data());
+  const consentRefs = messages.map(({phone}) => getCollection(context, 'phoneConsents').doc(phone));
+  const [consents, {sendWindow, blockedCountries}, plan] = await Promise.all([
+    context.firestore.getAll(...consentRefs),
+    loadSettings(context),
+    loadPlan(context),
+  ]);
+  const now = context.clock.now();
+  const conditions = {
+    isExpired: now >= expiresAt,
+    hasSender: claimLimit > 0,
+    blockedCountries,
+    checkSendWindow: createSendWindowCheck(sendWindow, expiresAt, now),
+  };
+  const changesById = new Map<string, MessageChange | null>(
+    messages.map((message, index) => [
+      message.id,
+      getDispatchBlock(message, consents[index]?.data() ?? {}, conditions),
+    ]),
+  );
+
+  const sendableMessages = messages.filter(({id}) => !changesById.get(id)).slice(0, claimLimit);
+  const isInPlan = plan.features.includes('campaigns');
+  const allowedMessages = isInPlan ? await reserveUsage(context, sendableMessages) : [];
+  allowedMessages.forEach(message => changesById.set(message.id, claimMessage(message, now)));
+
+  const batch = context.firestore.batch();
+  const changedMessages = addMessageWrites(
+    context,
+    batch,
+    snapshots,
+    ({id}) => changesById.get(id) ?? null,
+  );
+  await batch.commit();
+
+  const isStalled = sendableMessages.length > 0 && allowedMessages.length === 0;
+  const stallReason = isInPlan ? 'dailyLimit' : 'notInPlan';
+  return {
+    claimedMessages: changedMessages.filter(({state}) => state === 'sending'),
+    stallReason: isStalled ? stallReason : null,
+  };
+}
