@@ -1,0 +1,118 @@
+import {buildCampaign, buildCampaignTime} from '@dev/builders/campaigns';
+
+import {captureScreen, ensureSeedData, expect, test} from '../support';
+import {openCampaigns} from '../support/messagingSteps';
+
+const ADMIN_LOGIN = {email: 'alex@northwind.example'};
+
+test('seeded results', async ({config, openPhone}) => {
+  await ensureSeedData(config);
+  const phone = await openPhone(ADMIN_LOGIN);
+  const {page} = phone;
+  await openCampaigns(phone);
+  await expect(page.getByText('Holiday hours')).toBeVisible();
+  await captureScreen(page, 'campaigns/list');
+
+  await page.getByRole('button', {name: 'Product update'}).click();
+  await expect(page.getByText('Left out')).toBeVisible();
+  await captureScreen(page, 'campaigns/results');
+
+  await page.getByRole('tab', {name: 'Recipients'}).click();
+  await expect(page.getByRole('button', {name: /\+1 206/}).first()).toBeVisible();
+  await captureScreen(page, 'campaigns/recipients');
+
+  await page.getByRole('button', {name: /^Show,/}).click();
+  await captureScreen(page, 'campaigns/recipient-filter');
+});
+
+test('seeded editor', async ({config, openPhone}) => {
+  await ensureSeedData(config);
+  const phone = await openPhone(ADMIN_LOGIN);
+  const {page} = phone;
+  await openCampaigns(phone);
+  await page.getByRole('button', {name: 'Webinar reminder'}).click();
+  await expect(page.getByText('Tag: webinar')).toBeVisible();
+  await captureScreen(page, 'campaigns/scheduled');
+
+  await page.getByRole('button', {name: 'Edit', exact: true}).click();
+  await expect(page.getByText('will get it')).toBeVisible();
+  await captureScreen(page, 'campaigns/editor');
+
+  await page.getByRole('button', {name: 'London time'}).click();
+  await captureScreen(page, 'campaigns/schedule-sheet');
+  await page.getByRole('button', {name: 'Continue'}).click();
+
+  await page.getByRole('button', {name: 'Edit audience'}).click();
+  await captureScreen(page, 'campaigns/audience-sheet');
+  await page.getByRole('button', {name: 'Continue'}).click();
+
+  await page.getByText('Estimated finish').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'campaigns/editor-preview');
+
+  await page.getByRole('button', {name: 'Send me a test'}).click();
+  await page.getByLabel('Your mobile number').fill('12345');
+  await page.getByRole('button', {name: 'Send test'}).click();
+  await captureScreen(page, 'campaigns/test-sheet');
+});
+
+test('first campaign', async ({workspace, openPhone}) => {
+  await workspace.addNumber();
+  const phone = await openPhone(await workspace.addMember({role: 'admin'}));
+  const {page} = phone;
+  await openCampaigns(phone);
+  await expect(page.getByText('Create your first campaign')).toBeVisible();
+  await captureScreen(page, 'campaigns/empty');
+
+  await workspace.updateDocument('plan', 'current', {features: []});
+  await expect(page.getByText('Campaigns aren’t in your plan')).toBeVisible();
+  await captureScreen(page, 'campaigns/locked');
+
+  await workspace.updateDocument('plan', 'current', {features: ['campaigns']});
+  await page.getByRole('button', {name: 'New campaign'}).click();
+  await expect(page.getByText('No one will get it')).toBeVisible();
+  await captureScreen(page, 'campaigns/editor-new');
+
+  await page.getByRole('textbox', {name: 'Message'}).fill('Hi {nickname}, we’re open late today.');
+  await page.getByRole('button', {name: 'Schedule', exact: true}).click();
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await captureScreen(page, 'campaigns/editor-errors');
+
+  await phone.setAirplaneMode(true);
+  await page.getByRole('textbox', {name: 'Name'}).fill('Late opening');
+  await expect(page.getByText('Draft not saved')).toBeVisible();
+  await captureScreen(page, 'campaigns/editor-offline');
+});
+
+test('large campaign', async ({workspace, openPhone}) => {
+  await workspace.addNumber({messagesPerSecond: 100});
+  const campaign = buildCampaign({
+    name: 'International customer appreciation week',
+    state: 'sending',
+    ...buildCampaignTime(Date.now()),
+    nextRunAt: null,
+    isAudienceComplete: true,
+    counts: {
+      targeted: 100_000,
+      queued: 36_000,
+      sent: 62_400,
+      delivered: 58_113,
+      failed: 1560,
+      unconfirmed: 40,
+    },
+  });
+  await workspace.setDocument('campaigns', campaign.id, campaign);
+  const phone = await openPhone(await workspace.addMember({role: 'admin'}));
+  const {page} = phone;
+  await openCampaigns(phone);
+  await expect(page.getByText('About 8 min left')).toBeVisible();
+  await captureScreen(page, 'campaigns/list-large');
+
+  await workspace.updateDocument('campaigns', campaign.id, {stallReason: 'dailyLimit'});
+  await page.getByRole('button', {name: campaign.name}).click();
+  await expect(page.getByText('Sending continues after midnight')).toBeVisible();
+  await captureScreen(page, 'campaigns/results-stalled');
+
+  await page.getByRole('button', {name: 'Pause'}).click();
+  await expect(page.getByRole('button', {name: 'Resume'})).toBeVisible();
+  await captureScreen(page, 'campaigns/results-paused');
+});

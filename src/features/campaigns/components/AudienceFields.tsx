@@ -1,0 +1,80 @@
+import {isEqual} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+
+import type {AudienceFilter} from '@domain';
+import {
+  EmptyView,
+  getCountryOptions,
+  ListGroup,
+  MultiOptionPicker,
+  OptionPicker,
+} from '@shared/components';
+
+import {useAudienceOptions} from '../hooks/useAudienceOptions';
+
+interface AudienceFieldsProps {
+  filter: AudienceFilter;
+  onChange: (filter: AudienceFilter) => void;
+}
+
+export function AudienceFields({filter, onChange}: AudienceFieldsProps) {
+  const {t} = useTranslation();
+  const options = useAudienceOptions(filter);
+  const lastContactedOption = options.lastContacted.find(({value}) =>
+    isEqual(value, filter.lastContacted),
+  );
+
+  function getPickerProps<Name extends keyof AudienceFilter>(name: Name) {
+    const criterionName: keyof AudienceFilter = name;
+    return {
+      variant: 'row' as const,
+      label: t(`campaigns.audience.criteria.${criterionName}`),
+      placeholder: t('campaigns.audience.any'),
+      value: filter[name],
+      onChange: (value: AudienceFilter[Name]) => onChange({...filter, [name]: value}),
+    };
+  }
+
+  return (
+    <ListGroup variant="outlined">
+      <MultiOptionPicker
+        {...getPickerProps('tags')}
+        icon="tag-outline"
+        options={options.tags}
+        empty={
+          <EmptyView
+            isCompact
+            illustration="contacts"
+            title={t('campaigns.audience.noTagsTitle')}
+            message={t('campaigns.audience.noTagsMessage')}
+          />
+        }
+      />
+      <OptionPicker
+        {...getPickerProps('leadListId')}
+        icon="format-list-bulleted"
+        tone="accent"
+        options={options.leadLists}
+      />
+      <MultiOptionPicker
+        {...getPickerProps('countries')}
+        icon="earth"
+        tone="success"
+        options={getCountryOptions()}
+      />
+      <MultiOptionPicker
+        {...getPickerProps('dispositionIds')}
+        icon="phone-check-outline"
+        tone="warning"
+        options={options.dispositions}
+      />
+      <OptionPicker
+        {...getPickerProps('lastContacted')}
+        icon="history"
+        tone="neutral"
+        options={options.lastContacted}
+        value={lastContactedOption?.value ?? null}
+      />
+    </ListGroup>
+  );
+}

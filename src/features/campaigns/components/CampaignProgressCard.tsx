@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Campaign, CampaignCountName} from '@domain';
+import {Card, Column, Row, SegmentedBar, Stat} from '@shared/components';
+import {spacing} from '@shared/theme';
+import {formatCount} from '@shared/utils';
+
+import {CampaignRow} from './CampaignRow';
+
+const MAIN_COUNTS: CampaignCountName[] = ['targeted', 'sent', 'delivered', 'failed'];
+const OTHER_COUNTS: CampaignCountName[] = ['held', 'skipped', 'replied', 'optedOut'];
+
+interface CampaignProgressCardProps {
+  campaign: Campaign;
+  onPress?: () => void;
+  /** Adds the second row of counts and makes each count a button. */
+  onPressCount?: (countName: CampaignCountName) => void;
+}
+
+export function CampaignProgressCard({campaign, onPress, onPressCount}: CampaignProgressCardProps) {
+  const {t} = useTranslation();
+  const {counts} = campaign;
+  const barSegments = [
+    {countName: 'delivered', value: counts.delivered, tone: 'success'},
+    {countName: 'sent', value: counts.sent - counts.delivered, tone: 'primary'},
+    {countName: 'unconfirmed', value: counts.unconfirmed, tone: 'warning'},
+    {countName: 'failed', value: counts.failed, tone: 'danger'},
+    {countName: 'skipped', value: counts.skipped, tone: 'neutral'},
+  ] as const;
+
+  return (
+    <Card padding="none" gap="none" onPress={onPress}>
+      <CampaignRow campaign={campaign} />
+      <Column style={styles.content}>
+        <SegmentedBar
+          total={counts.targeted}
+          segments={barSegments.map(({countName, ...segment}) => ({
+            ...segment,
+            label: `${formatCount(counts[countName])} ${t(`campaigns.counts.${countName}`)}`,
+          }))}
+        />
+        {(onPressCount ? [MAIN_COUNTS, OTHER_COUNTS] : [MAIN_COUNTS]).map(countNames => (
+          <Row key={countNames[0]} gap="xs" isWrapping>
+            {countNames.map(countName => (
+              <View key={countName} style={styles.stat}>
+                <Stat
+                  align="left"
+                  value={formatCount(counts[countName])}
+                  label={t(`campaigns.counts.${countName}`)}
+                  onPress={onPressCount && (() => onPressCount(countName))}
+                />
+              </View>
+            ))}
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  // The shared minimum aligns the columns of both rows.
+  stat: {flexGrow: 1, minWidth: '23%'},
+});

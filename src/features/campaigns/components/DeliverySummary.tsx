@@ -1,0 +1,74 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {usePlan} from '@core/workspace';
+import {
+  estimateTotalSegments,
+  findMergeTags,
+  type CampaignContent,
+  type CampaignPreview,
+} from '@domain';
+import {Banner, DetailRow, ListGroup, Section} from '@shared/components';
+import {useDebouncedValue, useNow} from '@shared/hooks';
+import {formatCount, formatDayAndTime, NO_DATA} from '@shared/utils';
+
+interface DeliverySummaryProps {
+  content: CampaignContent;
+  preview: CampaignPreview;
+}
+
+export function DeliverySummary({
+  content,
+  preview: {recipientCount, sample, delivery},
+}: DeliverySummaryProps) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {dailyMessageCount} = usePlan().limits;
+  const body = useDebouncedValue(content.body);
+  const segmentCount = useMemo(
+    () => estimateTotalSegments(body, sample, recipientCount),
+    [body, sample, recipientCount],
+  );
+  const isSampled = sample.length < recipientCount;
+
+  function formatEstimate(count: number, isApproximate = isSampled): string {
+    return isApproximate ? t('campaigns.estimate.about', {count}) : formatCount(count);
+  }
+
+  return (
+    <Section title={t('campaigns.estimate.title')}>
+      <ListGroup>
+        <DetailRow
+          label={t('campaigns.estimate.segments')}
+          value={
+            segmentCount > 0
+              ? formatEstimate(segmentCount, isSampled && findMergeTags(body).length > 0)
+              : NO_DATA
+          }
+        />
+        {delivery && delivery.heldCount > 0 && (
+          <DetailRow
+            label={t('campaigns.estimate.held')}
+            value={formatEstimate(delivery.heldCount)}
+          />
+        )}
+        <DetailRow
+          label={t('campaigns.estimate.finish')}
+          value={delivery ? formatDayAndTime(delivery.finishAt, content.timezone, now) : NO_DATA}
+        />
+      </ListGroup>
+      {delivery && delivery.expiredCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('campaigns.estimate.expired', {count: delivery.expiredCount})}
+        />
+      )}
+      {recipientCount > dailyMessageCount && (
+        <Banner
+          tone="warning"
+          message={t('campaigns.estimate.dailyLimit', {limit: dailyMessageCount})}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Call} from '@domain';
+import {Icon, Row, Text} from '@shared/components';
+import {createStyles, radii, spacing} from '@shared/theme';
+import {formatTimeOfDay, getDeviceTimezone, joinDetails} from '@shared/utils';
+
+const CALL_KINDS = {
+  inbound: {name: 'phone-incoming', color: 'success'},
+  missed: {name: 'phone-missed', color: 'danger'},
+  outbound: {name: 'phone-outgoing', color: 'primary'},
+  unanswered: {name: 'phone-outgoing', color: 'textSecondary'},
+} as const;
+
+function getCallKind({direction, answeredAt}: Call): keyof typeof CALL_KINDS {
+  if (answeredAt !== null) {
+    return direction;
+  }
+  return direction === 'inbound' ? 'missed' : 'unanswered';
+}
+
+export function CallItem({call}: {call: Call}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const kind = getCallKind(call);
+  return (
+    <Row accessible gap="xs" style={styles.pill}>
+      <Icon {...CALL_KINDS[kind]} size={16} />
+      <Text variant="caption" weight="medium">
+        {joinDetails(
+          t(`messages.thread.calls.${kind}`),
+          call.queueName,
+          formatTimeOfDay(call.startedAt, getDeviceTimezone()),
+        )}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  pill: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.bubble,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCommand} from '@core/data';
+import {Button, ButtonRow, Caption, Card, Column, IconTile, Row, Text} from '@shared/components';
+
+export function PossibleOptOutCard({threadId, body}: {threadId: string; body: string}) {
+  const {t} = useTranslation();
+  const {execute, isPending} = useCommand('resolvePossibleOptOut');
+  return (
+    <Card padding="md">
+      <Row role="alert" accessible align="flex-start">
+        <IconTile icon="message-alert-outline" tone="warning" />
+        <Column flex={1} gap="xxs">
+          <Text variant="title">{t('messages.possibleOptOut.title')}</Text>
+          <Caption color="text" numberOfLines={2}>
+            {t('messages.possibleOptOut.quote', {body})}
+          </Caption>
+          <Caption>{t('messages.possibleOptOut.message')}</Caption>
+        </Column>
+      </Row>
+      <ButtonRow>
+        <Button
+          label={t('messages.possibleOptOut.dismiss')}
+          variant="outline"
+          size="small"
+          isDisabled={isPending}
+          onPress={() => execute({threadId, isOptOut: false})}
+        />
+        <Button
+          label={t('messages.possibleOptOut.confirm')}
+          size="small"
+          isDisabled={isPending}
+          onPress={() => execute({threadId, isOptOut: true})}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

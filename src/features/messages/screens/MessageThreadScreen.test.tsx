@@ -1,0 +1,160 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import type {RouteProps} from '@core/registry';
+import {buildMessage, buildMessageThread} from '@dev/builders/messages';
+import {buildPhoneNumber} from '@dev/builders/workspace';
+import {advanceTime, applyChange, renderScreen, type RenderScreenOptions} from '@dev/testing/app';
+import {SECOND_MS} from '@domain';
+import {callFeature} from '@features/call';
+
+import {messagesFeature} from '..';
+import {MessageThreadScreen} from './MessageThreadScreen';
+import {MessagesBackground} from '../components/MessagesBackground';
+
+const {phone} = buildMessage();
+const acceptMessage = () => ({state: 'sent', reason: null}) as const;
+
+function ThreadWithBackground(props: RouteProps<'MessageThread'>) {
+  return (
+    <>
+      <MessagesBackground />
+      <MessageThreadScreen {...props} />
+    </>
+  );
+}
+
+async function renderThread(documents: RenderScreenOptions['documents'] = {}) {
+  const result = await renderScreen(ThreadWithBackground, {
+    params: {phone},
+    features: [callFeature, messagesFeature],
+    documents: {numbers: [buildPhoneNumber()], ...documents},
+    commands: {sendMessage: acceptMessage},
+  });
+
+  async function submitText(body: string) {
+    fireEvent.changeText(screen.getByLabelText('Write a text'), body);
+    await result.user.press(screen.getByRole('button', {name: 'Send'}));
+    await advanceTime(0);
+  }
+
+  return {...result, submitText};
+}
+
+describe('the outbox', () => {
+  it('sends texts written offline once and in order, after a restart', async () => {
+    const {backend, submitText, setOnline, restartApp} = await renderThread();
+    await setOnline(false);
+    await submitText('First');
+    await submitText('Second');
+
+    await restartApp();
+    expect(screen.getAllByText('Waiting to send')).toHaveLength(2);
+    await setOnline(true);
+    await restartApp();
+
+    expect(backend.getCommandInputs('sendMessage')).toMatchObject([
+      {body: 'First'},
+      {body: 'Second'},
+    ]);
+  });
+
+  it('repeats a timed-out text under the same id before it sends the next', async () => {
+    const {backend, submitText} = await renderThread();
+    backend.failCommand('sendMessage', 'timeout');
+    await submitText('First');
+    await submitText('Second');
+
+    backend.commandHandlers.sendMessage = acceptMessage;
+    await advanceTime(SECOND_MS);
+
+    expect(backend.getCommandInputs('sendMessage')).toMatchObject([
+      {messageId: 'generated-1'},
+      {messageId: 'generated-1'},
+      {messageId: 'generated-2'},
+    ]);
+  });
+
+  it('keeps a refused text, which Edit returns to the composer', async () => {
+    const {backend, user, submitText} = await renderThread();
+    backend.failCommand('sendMessage', 'dailyMessageLimitReached', {limit: 200});
+    await submitText('Speak at 10:30!');
+    expect(screen.getByText(/limit of 200 texts a day/)).toBeOnTheScreen();
+
+    await user.press(screen.getByRole('button', {name: 'Edit'}));
+
+    expect(screen.getByLabelText('Write a text')).toHaveDisplayValue('Speak at 10:30!');
+  });
+});
+
+describe('the composer', () => {
+  it('names a curly apostrophe that costs a segment, and straightens it', async () => {
+    const {user} = await renderThread();
+    fireEvent.changeText(screen.getByLabelText('Write a text'), `It’s ${'a'.repeat(95)}`);
+    expect(screen.getByText('100 / 134 · 2 segments')).toBeOnTheScreen();
+    expect(screen.getByText(/The character ’/)).toBeOnTheScreen();
+
+    await user.press(screen.getByRole('button', {name: 'Use plain punctuation'}));
+
+    expect(screen.getByText('100 / 160')).toBeOnTheScreen();
+  });
+
+  it('cannot send more than 1,600 characters', async () => {
+    await renderThread();
+
+    fireEvent.changeText(screen.getByLabelText('Write a text'), 'a'.repeat(1601));
+
+    expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+  });
+
+  it('is replaced by a notice for a number that has opted out', async () => {
+    await renderThread({phoneConsents: {[phone]: {optOutSms: true}}});
+
+    expect(screen.getByText('Opted out of texts')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Write a text')).toBeNull();
+  });
+});
+
+it('shows a campaign text only once it has been sent', async () => {
+  const message = buildMessage({origin: 'campaign', state: 'held', body: 'Your plan renews soon.'});
+  const {backend} = await renderThread({messages: [message]});
+  expect(screen.queryByText('Your plan renews soon.')).toBeNull();
+
+  await applyChange(() => backend.updateDocument('messages', message.id, {state: 'delivered'}));
+
+  expect(screen.getByText(/January renewal · .* · Delivered/)).toBeOnTheScreen();
+});
+
+it('retries a failed text', async () => {
+  const message = buildMessage({origin: 'member', state: 'failed', reason: 'unreachable'});
+  const {backend, user} = await renderThread({messages: [message]});
+
+  await user.press(screen.getByRole('button', {name: 'Retry'}));
+
+  expect(backend.getCommandInputs('retryMessage')).toEqual([{messageId: message.id}]);
+});
+
+describe('a new text', () => {
+  it('is marked as read, without a notification, in the open thread', async () => {
+    const {backend, services} = await renderThread();
+    const thread = buildMessageThread(buildMessage(), {unreadCount: 1});
+
+    await applyChange(() => backend.setDocument('messageThreads', thread.id, thread));
+
+    expect(backend.getCommandInputs('markThreadRead')).toEqual([
+      {threadId: phone, lastMessageId: 'message'},
+    ]);
+    expect([...services.notifications.displayed.values()]).toEqual([]);
+  });
+
+  it('shows a notification for another thread', async () => {
+    const {backend, services} = await renderThread();
+    const message = buildMessage({phone: '+12125550101', contactName: 'Ana Ruiz', body: 'Hello'});
+    const thread = buildMessageThread(message, {unreadCount: 1});
+
+    await applyChange(() => backend.setDocument('messageThreads', thread.id, thread));
+
+    expect([...services.notifications.displayed.values()]).toMatchObject([
+      {title: 'Ana Ruiz', body: 'Hello'},
+    ]);
+  });
+});
