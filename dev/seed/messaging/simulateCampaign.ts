@@ -1,0 +1,118 @@
+import {pick, zip} from 'es-toolkit';
+
+import {
+  applyCampaignRunResult,
+  applyDeliveryReceipts,
+  claimMessage,
+  createCampaignMessage,
+  createSendWindowCheck,
+  HOUR_MS,
+  MINUTE_MS,
+  type AudienceContact,
+  type Campaign,
+  type DeliveryReceipt,
+  type Message,
+} from '@domain';
+import {iterateAudience} from '@functions/campaigns/iterateAudience';
+import {resolveRecipientTimezones, updatePhoneConsent} from '@functions/compliance';
+import {loadSettings} from '@functions/server';
+
+import type {MessageHistory} from './MessageHistory';
+import {buildCampaign, buildCampaignTime} from '../../builders/campaigns';
+import {FEATURED_CONTACTS} from '../northwind/contacts';
+import type {CampaignProfile} from '../northwind/messaging';
+import {MAIN_NUMBER, NORTHWIND_TIMEZONE} from '../northwind/numbers';
+import type {WeightedItems} from '../Random';
+import type {SeedContext} from '../SeedContext';
+
+export const CAMPAIGN_OWNER_ID = 'alex';
+
+const RECEIPTS: WeightedItems<Omit<DeliveryReceipt, 'commandId'>> = [
+  [{state: 'delivered', failureReason: null}, 95],
+  [{state: 'sent', failureReason: null}, 2.5],
+  [{state: 'failed', failureReason: 'unreachable'}, 1.5],
+  [{state: 'failed', failureReason: 'invalidNumber'}, 1],
+];
+
+/** Returns the campaign as scheduled, with its current audience. */
+export async function planCampaign(context: SeedContext, profile: CampaignProfile) {
+  const startAt = context.now + profile.startOffsetMs;
+  const roundingMs = Math.abs(profile.startOffsetMs) > HOUR_MS ? HOUR_MS : 5 * MINUTE_MS;
+  const campaign = buildCampaign({
+    ...pick(profile, ['id', 'name', 'body', 'audienceFilter']),
+    ...buildCampaignTime(startAt - (startAt % roundingMs), NORTHWIND_TIMEZONE),
+    ownerId: CAMPAIGN_OWNER_ID,
+    updatedAt: Math.min(startAt, context.now) - HOUR_MS,
+    senderNumberId: MAIN_NUMBER.id,
+    senderPhone: MAIN_NUMBER.e164,
+  });
+  const recipients: AudienceContact[] = [];
+  let {exclusions} = campaign;
+  for await (const page of iterateAudience(
+    context,
+    campaign.audienceFilter,
+    campaign.scheduledAt,
+  )) {
+    recipients.push(...page.recipients);
+    exclusions = page.progress.exclusions;
+  }
+  return {
+    campaign: {...campaign, expectedRecipientCount: recipients.length},
+    recipients,
+    exclusions,
+  };
+}
+
+function deliverIfDue({now, random}: SeedContext, message: Message): Message {
+  if (message.dueAt === null || message.dueAt > now) {
+    return message;
+  }
+  const claimedMessage = {...message, ...claimMessage(message, message.dueAt)};
+  const receipt = {...random.sampleWeighted(RECEIPTS), commandId: message.commandId};
+  return {...claimedMessage, ...applyDeliveryReceipts(claimedMessage, [receipt])};
+}
+
+/** Adds a started campaign's messages and replies to history, and stores the resulting opt-outs. */
+export async function simulateCampaign(
+  context: SeedContext,
+  history: MessageHistory,
+  profile: CampaignProfile,
+): Promise<Campaign> {
+  const {campaign, recipients, exclusions} = await planCampaign(context, profile);
+  const {sendWindow} = await loadSettings(context);
+  const now = campaign.scheduledAt;
+  const checkSendWindow = createSendWindowCheck(sendWindow, campaign.expiresAt, now);
+  const messages: Message[] = [];
+  for (const contact of recipients) {
+    const timezones = await resolveRecipientTimezones(contact, NORTHWIND_TIMEZONE);
+    const message = createCampaignMessage(campaign, contact, {timezones, checkSendWindow, now});
+    messages.push(deliverIfDue(context, message));
+  }
+  history.messages.push(...messages);
+
+  const repliableMessages = messages.filter(
+    ({state, phone, contactId, at}) =>
+      state === 'delivered' &&
+      at === now &&
+      !history.threads.has(phone) &&
+      !FEATURED_CONTACTS.some(({id}) => id === contactId),
+  );
+  for (const [body, message] of zip(profile.replies, repliableMessages)) {
+    if (body && message) {
+      const at = now + context.random.sampleInteger(1, 15) * MINUTE_MS;
+      const addressFields = pick(message, ['phone', 'contactId', 'contactName', 'numberId']);
+      history.addCustomerMessage({...addressFields, body, at});
+    }
+  }
+  await Promise.all(
+    [...history.consents].map(([phone, consent]) => updatePhoneConsent(context, phone, consent)),
+  );
+
+  const nextDueAt = Math.min(...messages.map(({dueAt}) => dueAt ?? Infinity));
+  const runChange = applyCampaignRunResult(
+    campaign,
+    Number.isFinite(nextDueAt) ? {type: 'idle', nextDueAt} : {type: 'complete'},
+    Math.max(now, ...messages.map(({at}) => at)),
+  );
+  return {...campaign, state: 'sending', exclusions, isAudienceComplete: true, ...runChange};
+}
