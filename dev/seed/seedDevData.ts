@@ -12,6 +12,7 @@ import {seedContacts} from './steps/seedContacts';
 import {seedInboundExtras} from './steps/seedInboundExtras';
 import {seedInboundRouting} from './steps/seedInboundRouting';
 import {seedIntegrations} from './steps/seedIntegrations';
+import {seedMessaging} from './steps/seedMessaging';
 import {seedWorkspace} from './steps/seedWorkspace';
 import {NORTHWIND_WORKSPACE_ID} from './testLogins';
 import {WorkspaceFixture} from '../builders/WorkspaceFixture';
@@ -31,6 +32,7 @@ const SEED_STEPS: SeedStep[] = [
   resetEmptyWorkspace,
   seedIntegrations,
   seedInboundExtras,
+  seedMessaging,
 ];
 
 export interface SeedOptions {
