@@ -62,6 +62,7 @@ export type NumberErrorCode =
   | 'numberPriceChanged'
   | 'numberLimitReached'
   | 'numberCannotCall'
+  | 'numberSendsCampaign'
   | 'targetInUse'
   | TargetProblem;
 

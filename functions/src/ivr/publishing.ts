@@ -16,9 +16,11 @@ import {getCollection, loadDocument, loadDocuments, type WorkspaceContext} from 
 import {assertRevision, getMenuRef, replaceDraft} from './menuDocuments';
 
 async function findDraftIssues(context: WorkspaceContext, menu: IvrMenu): Promise<IvrIssue[]> {
+  // Other menus can be part of a timeout loop only if a timeout leaves this tree.
+  const needsOtherMenus = menu.draft.nodes.some(({timeoutTarget}) => timeoutTarget?.type === 'ivr');
   const [directory, menus] = await Promise.all([
     loadTargetDirectory(context, listIvrTargets(menu.draft)),
-    loadDocuments(getCollection(context, 'ivrMenus')),
+    needsOtherMenus ? loadDocuments(getCollection(context, 'ivrMenus')) : [],
   ]);
   const publishedVersions = await loadPublishedVersions(context, menus);
   return findIvrIssues({menuId: menu.id, tree: menu.draft}, directory, publishedVersions);

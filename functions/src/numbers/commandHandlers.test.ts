@@ -1,4 +1,5 @@
 import {buildIvrMenu} from '@dev/builders/calls';
+import {buildCampaign} from '@dev/builders/campaigns';
 import {createWorkspaceFixture} from '@dev/builders/WorkspaceFixture';
 import {createAdminTestContext} from '@dev/testing/createAdminTestContext';
 import {ALWAYS_OPEN_HOURS} from '@domain';
@@ -124,4 +125,16 @@ it('keeps a number that the carrier has not released', async () => {
   });
 
   expect(await workspace.listDocuments('numbers')).toHaveLength(1);
+});
+
+it('refuses to release the sender of a scheduled campaign', async () => {
+  const {runAdminCommand, workspace} = await createAdminTestContext();
+  const campaign = buildCampaign({name: 'Renewals', state: 'scheduled', senderNumberId: 'london'});
+  await workspace.addNumber();
+  await workspace.setDocument('campaigns', campaign.id, campaign);
+
+  await expect(runAdminCommand('releaseNumber', {numberId: 'london'})).rejects.toMatchObject({
+    code: 'numberSendsCampaign',
+    params: {usages: 'Renewals'},
+  });
 });

@@ -3,7 +3,14 @@ import {isEqual, uniq} from 'es-toolkit';
 import {ALWAYS_OPEN_HOURS, canPlaceCalls, CommandError} from '@domain';
 
 import {assertTargetExists, changeRoutingConfig} from '../routingConfig';
-import {getNumberRouteRef, loadDocument, type CommandHandler} from '../server';
+import {
+  getCollection,
+  getNumberRouteRef,
+  loadDocument,
+  loadDocuments,
+  type CommandHandler,
+  type WorkspaceScope,
+} from '../server';
 import {cancelPurchase, rethrowAsCommandError, submitRelease} from './carrierOrders';
 import {deleteNumber, getNumberRef, getSettingsRef} from './numberDocuments';
 
@@ -47,10 +54,24 @@ export const setBusinessHours: CommandHandler<'setBusinessHours'> = (context, in
     }
   });
 
+async function assertNotCampaignSender(scope: WorkspaceScope, numberId: string): Promise<void> {
+  const campaigns = await loadDocuments(
+    getCollection(scope, 'campaigns')
+      .where('senderNumberId', '==', numberId)
+      .where('state', 'in', ['scheduled', 'sending', 'paused']),
+  );
+  if (campaigns.length > 0) {
+    const usages = campaigns.map(({name}) => name).join(', ');
+    const message = `Number ${numberId} is the senderNumberId of campaigns ${usages}`;
+    throw new CommandError('numberSendsCampaign', message, {usages});
+  }
+}
+
 /** The carrier goes first, so a number that is still billed never leaves the list. */
 export const releaseNumber: CommandHandler<'releaseNumber'> = async (context, {numberId}) => {
   const number = (await getNumberRef(context, numberId).get()).data();
   if (number?.state === 'active') {
+    await assertNotCampaignSender(context, numberId);
     await submitRelease(context, number).catch(rethrowAsCommandError);
   } else if (number?.state === 'pending') {
     await cancelPurchase(context, number).catch(rethrowAsCommandError);
