@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {maxBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+
+import {useHasRole} from '@core/session';
+import {useUsers} from '@core/workspace';
+import {countReportDays} from '@domain';
+import {ListGroup, ListRow} from '@shared/components';
+import {i18n} from '@shared/i18n';
+
+import {useKpiBreakdown} from '../hooks/useKpiBreakdown';
+import {selectTopAdvice, useStaffing} from '../hooks/useStaffing';
+import {getCallCount, type BreakdownRow} from '../services/breakdown';
+import {formatAdvice} from '../services/formatAdvice';
+import type {KpiDimension, KpiFilter} from '../services/kpiQueries';
+
+/** Naming the leading agent reads one roll-up per agent and day, so it is skipped above this. */
+const MAX_PREVIEW_ROLLUP_COUNT = 600;
+
+const DIMENSION_TILES = {
+  agent: {icon: 'podium-gold', tone: 'accent'},
+  queue: {icon: 'headset', tone: 'primary'},
+} as const;
+
+function StaffingLink({filter: {scope, range}}: {filter: KpiFilter}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data = []} = useStaffing(range);
+  const estimates = data.filter(({queue}) => scope.queueId === null || queue.id === scope.queueId);
+  const topAdvice = selectTopAdvice(estimates);
+  const advice = topAdvice && formatAdvice(topAdvice);
+  return (
+    <ListRow
+      icon="account-plus-outline"
+      tone="success"
+      title={advice?.title ?? t('insights.staffing.title')}
+      subtitle={
+        advice?.message ?? t(`insights.staffing.${estimates.length > 0 ? 'onTarget' : 'hint'}`)
+      }
+      onPress={() => navigation.navigate('Staffing')}
+    />
+  );
+}
+
+function formatLeader(dimension: KpiDimension, rows: BreakdownRow[]): string {
+  const topSeller = maxBy(rows, ({counters}) => counters.conversionCount);
+  if (dimension === 'agent' && topSeller && topSeller.counters.conversionCount > 0) {
+    const count = topSeller.counters.conversionCount;
+    return i18n.t('insights.comparison.conversionLeader', {name: topSeller.name, count});
+  }
+  const busiest = maxBy(rows, ({counters}) => getCallCount(counters));
+  if (busiest && getCallCount(busiest.counters) > 0) {
+    const count = getCallCount(busiest.counters);
+    return i18n.t('insights.comparison.volumeLeader', {name: busiest.name, count});
+  }
+  return i18n.t(`insights.comparison.${dimension}.hint`);
+}
+
+function ComparisonLink({dimension, filter}: {dimension: KpiDimension; filter: KpiFilter}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const userCount = useUsers().data?.length ?? Infinity;
+  const hasPreview =
+    dimension === 'queue' || userCount * countReportDays(filter.range) <= MAX_PREVIEW_ROLLUP_COUNT;
+  const {data: rows = []} = useKpiBreakdown(dimension, hasPreview ? filter : null);
+  return (
+    <ListRow
+      {...DIMENSION_TILES[dimension]}
+      title={t(`insights.comparison.${dimension}.title`)}
+      subtitle={formatLeader(dimension, rows)}
+      onPress={() => navigation.navigate('KpiComparison', {dimension})}
+    />
+  );
+}
+
+export function AnalysisLinks({filter}: {filter: KpiFilter}) {
+  const isSupervisor = useHasRole('supervisor');
+  return (
+    <ListGroup>
+      {isSupervisor && <StaffingLink filter={filter} />}
+      {isSupervisor && <ComparisonLink dimension="agent" filter={filter} />}
+      <ComparisonLink dimension="queue" filter={filter} />
+    </ListGroup>
+  );
+}

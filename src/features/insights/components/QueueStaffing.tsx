@@ -1,0 +1,114 @@
+import {range as listIndexes} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+
+import type {Queue} from '@domain';
+import {Badge, Banner, ListGroup, ListRow, Section, Text} from '@shared/components';
+import {
+  formatCount,
+  formatDuration,
+  formatDurationUnits,
+  formatPercent,
+  joinDetails,
+} from '@shared/utils';
+
+import {ChartCard} from './ChartCard';
+import {StackedBarChart} from './StackedBarChart';
+import {selectTopAdvice, type QueueStaffingEstimate} from '../hooks/useStaffing';
+import {formatAdvice} from '../services/formatAdvice';
+import {formatHour, formatHourSpan} from '../services/formatHour';
+
+function StaffingChart({estimates}: {estimates: QueueStaffingEstimate[]}) {
+  const {t} = useTranslation();
+  const title = t('insights.staffing.chartTitle');
+  const hours = estimates.map(({hour}) => hour);
+  const bars = listIndexes(Math.min(...hours), Math.max(...hours) + 1).map(hour => {
+    const {requiredAgentCount = 0, additionalAgentCount = 0} =
+      estimates.find(estimate => estimate.hour === hour) ?? {};
+    return {
+      axisLabel: formatHour(hour),
+      label: formatHourSpan(hour),
+      lowerCount: requiredAgentCount - additionalAgentCount,
+      upperCount: additionalAgentCount,
+      valueText: joinDetails(
+        t('insights.staffing.agentCount', {count: requiredAgentCount}),
+        additionalAgentCount > 0 &&
+          t('insights.staffing.additionalCount', {count: additionalAgentCount}),
+      ),
+    };
+  });
+  return (
+    <ChartCard
+      title={title}
+      readings={bars}
+      accessory={<Badge tone="accent" label={t('insights.staffing.estimate')} />}>
+      <StackedBarChart
+        title={title}
+        bars={bars}
+        lowerLabel={t('insights.staffing.covered')}
+        upperLabel={t('insights.staffing.additional')}
+      />
+    </ChartCard>
+  );
+}
+
+function StaffingRow({estimate}: {estimate: QueueStaffingEstimate}) {
+  const {t} = useTranslation();
+  const {requiredAgentCount, additionalAgentCount, averageHandleSeconds} = estimate;
+  return (
+    <ListRow
+      title={formatHourSpan(estimate.hour)}
+      titleAccessory={
+        additionalAgentCount > 0 && (
+          <Badge
+            tone="warning"
+            label={t('insights.staffing.additionalCount', {count: additionalAgentCount})}
+          />
+        )
+      }
+      subtitle={joinDetails(
+        t('insights.staffing.callsPerHour', {value: formatCount(estimate.callsPerHour)}),
+        t('insights.staffing.handleTime', {duration: formatDuration(averageHandleSeconds)}),
+        t('insights.staffing.measured', {share: formatPercent(estimate.measuredServiceLevel)}),
+      )}
+      trailing={
+        <Text variant="label">
+          {t('insights.staffing.agentCount', {count: requiredAgentCount})}
+        </Text>
+      }
+    />
+  );
+}
+
+/** estimates must be those of queue, and not empty. */
+export function QueueStaffing({
+  queue,
+  estimates,
+}: {
+  queue: Queue;
+  estimates: QueueStaffingEstimate[];
+}) {
+  const {t} = useTranslation();
+  const topAdvice = selectTopAdvice(estimates);
+  return (
+    <>
+      {topAdvice ? (
+        <Banner icon="account-plus-outline" {...formatAdvice(topAdvice)} />
+      ) : (
+        <Banner tone="success" title={t('insights.staffing.onTarget')} />
+      )}
+      <StaffingChart key={queue.id} estimates={estimates} />
+      <Section
+        title={t('insights.staffing.target', {
+          share: formatPercent(queue.serviceLevelTarget),
+          duration: formatDurationUnits(queue.serviceLevelSeconds),
+        })}
+        hint={t('insights.staffing.method')}>
+        <ListGroup>
+          {estimates.map(estimate => (
+            <StaffingRow key={estimate.hour} estimate={estimate} />
+          ))}
+        </ListGroup>
+      </Section>
+    </>
+  );
+}
