@@ -4,6 +4,7 @@ import {HttpTelephony} from '@functions/telephony';
 import {FakeCrmClient} from '../crm/FakeCrmClient';
 import {DEV_CARRIER_CREDENTIALS} from '../devConfig';
 import {devClock, getClockOffsetMs} from './devClock';
+import {FakeMailer} from '../mail/FakeMailer';
 import {getAdminServices} from '../stack/adminServices';
 import {readDevConfig} from '../stack/environment';
 import {TimerClient} from '../stack/timers/TimerClient';
@@ -17,6 +18,7 @@ export function createDevDependencies(): ServerDependencies {
     clock: devClock,
     logger: console,
     crmTransport: new FakeCrmClient(config.urls.crm),
+    mailer: new FakeMailer(getAdminServices().firestore),
     telephony: new HttpTelephony({url: config.urls.carrier, ...DEV_CARRIER_CREDENTIALS}),
     timerScheduler: {
       scheduleTimer: timer => timerClient.scheduleTimer({timer, clockOffsetMs: getClockOffsetMs()}),

@@ -21,6 +21,7 @@ import {TEST_TIME} from '../builders/workspace';
 import {createWorkspaceFixture, type WorkspaceFixtureOptions} from '../builders/WorkspaceFixture';
 import {FakeTelephony} from '../carrier/FakeTelephony';
 import {FakeCrm} from '../crm/FakeCrm';
+import {FakeMailer} from '../mail/FakeMailer';
 
 export interface TestContextOptions extends WorkspaceFixtureOptions {
   now?: EpochMs;
@@ -55,6 +56,7 @@ export async function createTestContext(options: TestContextOptions = {}) {
   const auth = getAuth(app);
   const clock = new ManualClock(options.now ?? TEST_TIME);
   const telephony = new FakeTelephony({clock});
+  const mailer = new FakeMailer(firestore);
   const pendingTimers: Timer[] = [];
   const logEntries: {message: string; details: unknown}[] = [];
   const recordLogEntry = (message: string, details: unknown) => logEntries.push({message, details});
@@ -64,6 +66,7 @@ export async function createTestContext(options: TestContextOptions = {}) {
     auth,
     clock,
     telephony,
+    mailer,
     crmTransport: new FakeCrm(),
     timerScheduler: {
       async scheduleTimer(timer) {
@@ -130,6 +133,7 @@ export async function createTestContext(options: TestContextOptions = {}) {
     auth,
     clock,
     telephony,
+    mailer,
     pendingTimers,
     logEntries,
     dependencies,

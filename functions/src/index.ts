@@ -7,6 +7,7 @@ import {defineSecret, defineString} from 'firebase-functions/params';
 
 import {createFunctions} from './createFunctions';
 import {HttpsCrmTransport} from './integrations/engine/HttpsCrmTransport';
+import {SmtpMailer} from './mail/SmtpMailer';
 import {systemClock, type ServerDependencies} from './server';
 import {CloudTasksTimerScheduler} from './server/CloudTasksTimerScheduler';
 import {HttpTelephony} from './telephony';
@@ -22,8 +23,12 @@ const telephonyUrl = defineString('TELEPHONY_URL', {
 });
 const telephonyApiKey = defineSecret('TELEPHONY_API_KEY');
 const telephonyWebhookSecret = defineSecret('TELEPHONY_WEBHOOK_SECRET');
+const smtpUrl = defineSecret('SMTP_URL');
+const mailFrom = defineString('MAIL_FROM', {
+  description: 'Sender of invitations and sign-in codes, such as Dialtide <no-reply@example.com>',
+});
 
-setGlobalOptions({secrets: [telephonyApiKey, telephonyWebhookSecret]});
+setGlobalOptions({secrets: [telephonyApiKey, telephonyWebhookSecret, smtpUrl]});
 initializeApp();
 
 function createProductionDependencies(): ServerDependencies {
@@ -33,6 +38,7 @@ function createProductionDependencies(): ServerDependencies {
     clock: systemClock,
     logger,
     crmTransport: new HttpsCrmTransport(),
+    mailer: new SmtpMailer({url: smtpUrl.value(), from: mailFrom.value()}, logger),
     telephony: new HttpTelephony({
       url: telephonyUrl.value(),
       apiKey: telephonyApiKey.value(),

@@ -1,5 +1,5 @@
 export const accountCommands = {};
 
-export type AccountErrorCode = never;
+export type AccountErrorCode = 'mailUnavailable';
 
 export interface AccountCollections {}

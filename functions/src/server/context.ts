@@ -5,6 +5,7 @@ import type {Clock} from './Clock';
 import type {TimerScheduler} from './TimerScheduler';
 import type {CallObserver} from '../calls/CallObserver';
 import type {CrmTransport} from '../integrations/engine/CrmTransport';
+import type {Mailer} from '../mail/Mailer';
 import type {Telephony} from '../telephony/Telephony';
 
 export interface Logger {
@@ -18,6 +19,7 @@ export interface ServerDependencies {
   auth: Auth;
   telephony: Telephony;
   crmTransport: CrmTransport;
+  mailer: Mailer;
   timerScheduler: TimerScheduler;
   clock: Clock;
   logger: Logger;
