@@ -13,7 +13,7 @@ import {
 import {CallingBlockBanner, OpenContactButton, useStartCall} from '@features/call';
 import {Avatar, Banner, Button, CardSkeleton, QueryView, Sheet, Timeline} from '@shared/components';
 import {getErrorMessage} from '@shared/i18n';
-import {formatDurationUnits, joinDetails} from '@shared/utils';
+import {formatDurationUnits} from '@shared/utils';
 
 import {CallbackContext} from './CallbackContext';
 import {CallbackManagement} from './CallbackManagement';
@@ -89,10 +89,7 @@ export function CallbackSheet({callbackId, onClose}: CallbackSheetProps) {
   const loadedProps = callback && {
     leading: <Avatar name={callback.contactName} />,
     title: formatCallbackName(callback),
-    subtitle: joinDetails(
-      t('callbacks.sheetTitle'),
-      callback.contactName && formatPhone(callback.contactPhone),
-    ),
+    subtitle: callback.contactName && formatPhone(callback.contactPhone),
     trailing: <OpenContactButton contactId={callback.contactId} />,
     footer: <CallButton callback={callback} />,
   };

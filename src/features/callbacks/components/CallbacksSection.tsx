@@ -1,9 +1,10 @@
+import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useOpenRoute} from '@core/registry';
 import {useCurrentUser} from '@core/workspace';
-import {isCallbackAssignedTo} from '@domain';
+import {getCallbackClaimBlock, isCallbackAssignedTo} from '@domain';
 import {ListGroup, ListSkeleton, QueryView, Section} from '@shared/components';
 
 import {CallbackRow, NoCallbacksRow} from './CallbackRow';
@@ -12,7 +13,7 @@ import {useCallbackNow, useOpenCallbacks} from '../hooks/useOpenCallbacks';
 
 const MAX_ROW_COUNT = 3;
 
-/** The user's next callbacks, for Home. */
+/** The user's next callbacks, for Home. Those that they can claim come first. */
 export function CallbacksSection() {
   const {t} = useTranslation();
   const user = useCurrentUser();
@@ -20,7 +21,12 @@ export function CallbacksSection() {
   const openRoute = useOpenRoute();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const query = useOpenCallbacks();
-  const data = query.data?.filter(callback => isCallbackAssignedTo(callback, user, now));
+  const data =
+    query.data &&
+    sortBy(
+      query.data.filter(callback => isCallbackAssignedTo(callback, user, now)),
+      [callback => getCallbackClaimBlock(callback, user, now) !== null],
+    );
 
   return (
     <Section

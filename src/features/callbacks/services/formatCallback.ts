@@ -1,3 +1,5 @@
+import {upperFirst} from 'es-toolkit';
+
 import {
   getLocalDate,
   MAX_CALLBACK_ATTEMPT_COUNT,
@@ -14,6 +16,7 @@ import {
   formatRelativeTime,
   formatTimeOfDay,
   getDeviceTimezone,
+  getFirstName,
   joinDetails,
 } from '@shared/utils';
 
@@ -26,18 +29,13 @@ export function isUndialable({state, attemptCount}: Callback): boolean {
   return state === 'failed' && attemptCount < MAX_CALLBACK_ATTEMPT_COUNT;
 }
 
-function getFirstName(name: string | null): string {
-  return name?.split(' ')[0] ?? '';
-}
-
 function formatDueTime(dueAt: EpochMs, now: EpochMs): string {
   if (dueAt > now) {
     const timezone = getDeviceTimezone();
     const isToday = getLocalDate(dueAt, timezone) === getLocalDate(now, timezone);
-    const time = isToday
-      ? formatTimeOfDay(dueAt, timezone)
+    return isToday
+      ? i18n.t('callbacks.summary.due', {time: formatTimeOfDay(dueAt, timezone)})
       : formatDayAndTime(dueAt, timezone, now);
-    return i18n.t('callbacks.summary.due', {time});
   }
   const duration = formatDurationUnits((now - dueAt) / SECOND_MS, 1);
   return now - dueAt < MINUTE_MS
@@ -57,13 +55,13 @@ function formatPendingStatus(callback: Callback, viewerId: string, now: EpochMs)
       ? i18n.t('callbacks.summary.asked', {time: formatRelativeTime(requestedAt, now)})
       : formatDueTime(dueAt, now),
     attemptCount > 0 && i18n.t(`callbacks.summary.${isLastAttempt ? 'lastTry' : 'secondTry'}`),
-    hasOtherOwner && i18n.t('callbacks.summary.owner', {name: getFirstName(ownerName)}),
+    hasOtherOwner && i18n.t('callbacks.summary.owner', {name: getFirstName(ownerName ?? '')}),
   );
 }
 
 function formatStatus(callback: Callback, viewerId: string, now: EpochMs): string {
   const {state, claimedBy, attemptCount} = callback;
-  const name = getFirstName(callback.claimedByName);
+  const name = getFirstName(callback.claimedByName ?? '');
   switch (state) {
     case 'pending':
       return formatPendingStatus(callback, viewerId, now);
@@ -84,5 +82,5 @@ function formatStatus(callback: Callback, viewerId: string, now: EpochMs): strin
 
 /** "Billing · due 10:30 · 2nd try" */
 export function formatCallbackSummary(callback: Callback, viewerId: string, now: EpochMs): string {
-  return joinDetails(callback.queueName, formatStatus(callback, viewerId, now));
+  return upperFirst(joinDetails(callback.queueName, formatStatus(callback, viewerId, now)));
 }

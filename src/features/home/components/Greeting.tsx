@@ -5,7 +5,7 @@ import {useCurrentUser, useQueues} from '@core/workspace';
 import {getDisplayedStatus} from '@features/presence';
 import {Headline} from '@shared/components';
 import {useNow} from '@shared/hooks';
-import {formatList} from '@shared/utils';
+import {formatList, getFirstName} from '@shared/utils';
 
 import {useLongestIdleQueues} from '../hooks/useLongestIdleQueues';
 
@@ -45,7 +45,7 @@ function useStatusSummary(): string {
 
 export function Greeting() {
   const {t} = useTranslation();
-  const [firstName = ''] = useCurrentUser().name.split(' ');
+  const firstName = getFirstName(useCurrentUser().name);
   const dayPeriod = getDayPeriod(new Date(useNow()).getHours());
   const summary = useStatusSummary();
   return <Headline title={t(`home.greeting.${dayPeriod}`, {firstName})} subtitle={summary} />;

@@ -4,14 +4,13 @@ import type {Queue, QueueEntry} from '@domain';
 import {getCustomerName} from '@features/call';
 import {Avatar, ListRow} from '@shared/components';
 import {i18n} from '@shared/i18n';
-import {formatList, joinDetails} from '@shared/utils';
+import {formatList, getFirstName, joinDetails} from '@shared/utils';
 
 import {WaitBadge} from './WaitBadge';
 
 function formatEntryStatus({ringingAgentName, requiredSkills, isFirstCall}: QueueEntry) {
   if (ringingAgentName !== null) {
-    const [name = ''] = ringingAgentName.split(' ');
-    return i18n.t('queueBoard.entry.ringing', {name});
+    return i18n.t('queueBoard.entry.ringing', {name: getFirstName(ringingAgentName)});
   }
   if (requiredSkills.length > 0) {
     return i18n.t('queueBoard.entry.skills', {skills: formatList(requiredSkills)});

@@ -2,8 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {usePermission} from '@core/permissionStatus';
 import {useHasRole} from '@core/session';
 import type {Callback, QueueEntry} from '@domain';
+import {CallingBlockBanner} from '@features/call';
 import {CallbackRow, CallbackSheet, NoCallbacksRow} from '@features/callbacks';
 import {
   EmptyView,
@@ -53,6 +55,7 @@ export function QueuePane() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {board, filters, filter, selectFilter} = useQueueBoard();
+  const header = usePermission('microphone').status === 'blocked' && <CallingBlockBanner />;
   const filterSheet = useDisclosure();
   const [selectedCallbackId, setSelectedCallbackId] = useState<string | null>(null);
   const {queues = [], entries = [], callbacks = []} = board.data ?? {};
@@ -98,7 +101,14 @@ export function QueuePane() {
         skeleton={<ListSkeleton leading="avatar" />}
         isEmpty={() => queues.length + entries.length + callbacks.length === 0}
         empty={<NoQueuesView />}>
-        {() => <GroupedList sections={sections} getKey={({id}) => id} renderItem={renderRow} />}
+        {() => (
+          <GroupedList
+            header={header}
+            sections={sections}
+            getKey={({id}) => id}
+            renderItem={renderRow}
+          />
+        )}
       </QueryView>
       <OptionSheet
         isOpen={filterSheet.isOpen}
