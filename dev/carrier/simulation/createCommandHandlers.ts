@@ -46,6 +46,13 @@ export function createCommandHandlers(simulation: Simulation): CommandHandlers {
         .listLegs()
         .filter(({state}) => state !== 'ended')
         .map(toActiveLeg),
+    listMissedLegs: ({endedSince}) =>
+      legs
+        .listLegs()
+        .filter(
+          leg => leg.clientReference === null && leg.endedAt !== null && leg.endedAt >= endedSince,
+        )
+        .map(({legId, from, to, startedAt}) => ({legId, from, to, startedAt})),
     searchNumbers: params => numbers.searchNumbers(params),
     purchaseNumber: params => numbers.purchaseNumber(params),
     releaseNumber: params => numbers.releaseNumber(params),

@@ -1,3 +1,4 @@
 export * from './matchCallsToAgents';
 export * from './queueEntry';
 export * from './routeTarget';
+export * from './routingTrigger';

@@ -26,7 +26,7 @@ export interface QueueEntry {
 }
 
 /** Firestore's limit for "in" and "array-contains-any". */
-const MAX_FILTER_VALUE_COUNT = 30;
+export const MAX_FILTER_VALUE_COUNT = 30;
 
 /** True if one query filter can hold queueIds. Otherwise the query must cover all queues. */
 export function isQueueFilterable(queueIds: string[]): boolean {

@@ -66,6 +66,8 @@ export const telephonyCommandSchemas = {
   getRecordingUrl: z.object({recordingId: z.string()}),
   listRecordings: z.object({legId: z.string().min(1)}),
   listActiveLegs: z.object({}),
+  /** Lists the incoming legs that have ended since endedSince without receiving any command. */
+  listMissedLegs: z.object({endedSince: epochMsSchema}),
   searchNumbers: z.object({
     country: countrySchema,
     areaCode: z.string().optional(),
@@ -131,6 +133,9 @@ export const telephonyResultSchemas = {
   /** isComplete is true once the leg has ended and none of its recordings is still processing. */
   listRecordings: z.object({recordings: z.array(legRecordingSchema), isComplete: z.boolean()}),
   listActiveLegs: z.array(activeLegSchema),
+  listMissedLegs: z.array(
+    activeLegSchema.pick({legId: true, from: true, to: true, startedAt: true}),
+  ),
   searchNumbers: z.array(availableNumberSchema),
   /** A pending purchase is settled by a number.status event. */
   purchaseNumber: z.object({state: z.enum(['active', 'pending']), number: availableNumberSchema}),

@@ -101,6 +101,34 @@ it('schedules a callback that belongs to the agent from a wrap-up', async () => 
   ]);
 });
 
+describe('rescheduleCallback', () => {
+  it('moves the agent’s own callback', async () => {
+    const {runCommand, clock, maya, callbackId, getCallback} = await createCallbackContext({
+      ownerId: 'maya',
+    });
+    const dueAt = clock.now() + HOUR_MS;
+
+    await runCommand(maya, 'rescheduleCallback', {callbackId, dueAt});
+
+    expect(await getCallback()).toMatchObject({state: 'pending', dueAt});
+  });
+
+  it.each([
+    {fields: {ownerId: 'maya'}, delayMs: 0, code: 'callbackInPast'},
+    {fields: {ownerId: 'tom'}, delayMs: HOUR_MS, code: 'permissionDenied'},
+    {fields: {ownerId: 'maya', state: 'claimed'}, delayMs: HOUR_MS, code: 'callbackTaken'},
+  ] as const)('refuses with $code', async ({fields, delayMs, code}) => {
+    const {runCommand, clock, maya, callbackId} = await createCallbackContext(fields);
+
+    const request = runCommand(maya, 'rescheduleCallback', {
+      callbackId,
+      dueAt: clock.now() + delayMs,
+    });
+
+    await expect(request).rejects.toMatchObject({code});
+  });
+});
+
 describe('cancelCallback', () => {
   it('deletes the agent’s own callback', async () => {
     const {runCommand, maya, callbackId, getCallback} = await createCallbackContext({

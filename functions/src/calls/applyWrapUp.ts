@@ -1,19 +1,16 @@
-import {DO_NOT_CALL_DISPOSITION_ID, getAgentHandling, type WrapUp} from '@domain';
+import {CURRENT_DOCUMENT_ID, DO_NOT_CALL_DISPOSITION_ID, getAgentHandling} from '@domain';
 
 import {updatePhoneConsent} from '../compliance';
-import {getCollection, loadSettings, type DocumentHandler, type WorkspaceContext} from '../server';
+import {getCollection, type DocumentHandler} from '../server';
 import {getCallRefs} from './commit/commitCallEvent';
 import {SnapshotCache} from './commit/SnapshotCache';
 import {dispatchCallEvent} from './dispatchCallEvent';
 
-async function loadWrapUp(context: WorkspaceContext, id: string): Promise<WrapUp | undefined> {
-  return (await getCollection(context, 'wrapUps').doc(id).get()).data();
-}
-
 export const applyWrapUp: DocumentHandler = async (context, wrapUpId) => {
+  const snapshots = new SnapshotCache(context);
   const [wrapUp, settings] = await Promise.all([
-    loadWrapUp(context, wrapUpId),
-    loadSettings(context),
+    snapshots.loadData(getCollection(context, 'wrapUps').doc(wrapUpId)),
+    snapshots.loadRequiredData(getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID)),
   ]);
   if (!wrapUp) {
     return;
@@ -21,8 +18,8 @@ export const applyWrapUp: DocumentHandler = async (context, wrapUpId) => {
   const {callId, agentId, note, callbackAt} = wrapUp;
   const savedAt = Math.round(wrapUp.savedAt.toMillis());
   const [callRef, outboxRef] = getCallRefs(context, callId);
-  const snapshots = new SnapshotCache(context.firestore);
-  await snapshots.preloadSnapshots([callRef, outboxRef]);
+  const agentRef = getCollection(context, 'users').doc(agentId);
+  await snapshots.preloadSnapshots([callRef, outboxRef, agentRef]);
   const call = await snapshots.loadData(callRef);
   const handling = call && getAgentHandling(call, agentId);
   if (!call || !handling || handling.wrapUpSavedAt === savedAt) {

@@ -2,7 +2,8 @@ import type {DocumentReference} from 'firebase-admin/firestore';
 
 import {CURRENT_DOCUMENT_ID, type CallPolicy, type Contact, type WorkspaceSettings} from '@domain';
 
-import {getCollection, getWorkspaceRef, loadDocuments, type WorkspaceContext} from '../server';
+import {getCollection, getWorkspaceRef, type WorkspaceContext} from '../server';
+import {findBatchedContact} from './batchedRequests';
 import {SnapshotCache} from './commit/SnapshotCache';
 
 export interface CallSetup {
@@ -11,12 +12,6 @@ export interface CallSetup {
   contact: Contact | null;
   /** Holds additionalRefs too. */
   snapshots: SnapshotCache;
-}
-
-async function findContact(context: WorkspaceContext, phone: string | null) {
-  const contacts = getCollection(context, 'contacts').where('phone', '==', phone).limit(1);
-  const [contact] = phone === null ? [] : await loadDocuments(contacts);
-  return contact ?? null;
 }
 
 /** Loads, in one round trip, what a new call in either direction copies into its document. */
@@ -28,9 +23,9 @@ export async function loadCallSetup(
   const workspaceRef = getWorkspaceRef(context);
   const settingsRef = getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID);
   const planRef = getCollection(context, 'plan').doc(CURRENT_DOCUMENT_ID);
-  const snapshots = new SnapshotCache(context.firestore);
+  const snapshots = new SnapshotCache(context);
   const [contact] = await Promise.all([
-    findContact(context, customerPhone),
+    customerPhone === null ? null : findBatchedContact(context, customerPhone),
     snapshots.preloadSnapshots([workspaceRef, settingsRef, planRef, ...additionalRefs]),
   ]);
   const workspace = await snapshots.loadRequiredData(workspaceRef);

@@ -7,12 +7,12 @@ import {runCallEffects} from './effects/runCallEffects';
 
 /** Routes and runs the commit's effects side by side, so that neither delays the other. */
 export function completeCallCommit(context: WorkspaceContext, commit: CallCommit): Promise<void> {
-  const routeIfNeeded = (needsRouting: boolean) =>
-    needsRouting ? routeWaitingCalls(context) : undefined;
-
+  const {routingTriggers} = commit;
   return waitForAll([
-    routeIfNeeded(commit.needsRouting),
-    runCallEffects(context, commit).then(routeIfNeeded),
+    routingTriggers.length > 0 ? routeWaitingCalls(context, routingTriggers) : undefined,
+    runCallEffects(context, commit).then(needsRouting =>
+      needsRouting ? routeWaitingCalls(context) : undefined,
+    ),
   ]);
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../server';
 import {loadCallSetup, type CallSetup} from './callSetup';
 import {getCallRefs} from './commit/commitCallEvent';
+import {defineInstanceState} from './instanceState';
 
 export type IncomingLeg = Pick<
   TelephonyEventOf<'leg.incoming'>,
@@ -26,7 +27,7 @@ interface NumberHint {
   assignedTo?: RouteTarget | null;
 }
 
-const hintsByInstance = new WeakMap<object, Map<string, NumberHint>>();
+const getHintsByNumber = defineInstanceState(() => new Map<string, NumberHint>());
 
 function getTargetRefs(context: WorkspaceContext, target: NumberHint['assignedTo']) {
   if (target?.type === 'queue') {
@@ -60,9 +61,7 @@ export async function loadInboundSetup(
   context: ServerContext,
   leg: IncomingLeg,
 ): Promise<InboundSetup | null> {
-  const hints = hintsByInstance.get(context.instanceKey) ?? new Map<string, NumberHint>();
-  hintsByInstance.set(context.instanceKey, hints);
-
+  const hints = getHintsByNumber(context);
   const hint = hints.get(leg.to);
   // The hint may name a deleted workspace. Any other failure recurs below and is thrown there.
   let setup = hint ? await loadHintedSetup(context, leg, hint).catch(() => null) : null;

@@ -18,16 +18,6 @@ describe('recording', () => {
     });
   });
 
-  it('has no notice, recording or transcript when the workspace disables it', async () => {
-    const settings = {recording: {isEnabled: false, playsNotice: true}};
-    const {driver, carrier, maya} = await createQueueTestContext({settings});
-
-    const callId = await driver.connectCall(maya);
-
-    expect(await driver.listPrompts(callId)).toEqual([]);
-    expect(carrier.getLeg(callId)).toMatchObject({recordingState: null, isTranscribing: false});
-  });
-
   it('pauses the transcript of both sides with the recording', async () => {
     const {driver, carrier, runCommand, maya} = await createQueueTestContext();
     const callId = await driver.connectCall(maya);
@@ -76,5 +66,49 @@ describe('recording', () => {
     await expect(runCommand(tom, 'getCallRecordingUrl', {callId})).rejects.toMatchObject({
       code: 'permissionDenied',
     });
+  });
+});
+
+describe('a call with recording disabled', () => {
+  const settings = {recording: {isEnabled: false, playsNotice: true}};
+
+  it('is transcribed after a notice', async () => {
+    const {driver, carrier, maya} = await createQueueTestContext({settings});
+
+    const callId = await driver.connectCall(maya);
+
+    expect(await driver.listPrompts(callId)).toEqual([
+      'This call may be transcribed and monitored.',
+    ]);
+    expect(carrier.getLeg(callId)).toMatchObject({recordingState: null, isTranscribing: true});
+  });
+
+  it('pauses its transcript without starting a recording', async () => {
+    const {driver, carrier, runCommand, maya} = await createQueueTestContext({settings});
+    const callId = await driver.connectCall(maya);
+
+    await runCommand(maya, 'setRecordingPaused', {callId, isPaused: true});
+
+    expect(carrier.getLeg(callId)).toMatchObject({recordingState: null, isTranscribing: false});
+  });
+
+  it('awaits no recording once it has ended', async () => {
+    const {driver, maya} = await createQueueTestContext({settings});
+
+    const callId = await driver.completeCall(maya);
+
+    expect(await driver.getCall(callId)).toMatchObject({
+      recordingState: 'off',
+      awaitsRecording: false,
+    });
+  });
+
+  it('has no notice or transcript on a plan that uses no transcripts', async () => {
+    const {driver, carrier, maya} = await createQueueTestContext({settings, plan: {features: []}});
+
+    const callId = await driver.connectCall(maya);
+
+    expect(await driver.listPrompts(callId)).toEqual([]);
+    expect(carrier.getLeg(callId).isTranscribing).toBe(false);
   });
 });

@@ -1,14 +1,20 @@
-import {difference, uniq} from 'es-toolkit';
+import {difference, isEqual, uniq} from 'es-toolkit';
 import type {Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 
-import {matchCallsToAgents, type CallMatch, type QueueEntry, type User} from '@domain';
+import {
+  isQueueFilterable,
+  matchCallsToAgents,
+  sortQueueEntries,
+  type CallMatch,
+  type QueueEntry,
+  type RoutingTrigger,
+  type User,
+} from '@domain';
 
 import {getCollection, loadDocuments, type WorkspaceScope} from '../server';
 
 /** With at least this many waiting callers, the router checks whether idle agents are fewer. */
 const BACKLOG_ENTRY_COUNT = 4;
-/** Firestore's limit for "in" and "array-contains-any". */
-const MAX_FILTER_VALUE_COUNT = 30;
 
 export interface MatchResult {
   matches: CallMatch[];
@@ -16,21 +22,19 @@ export interface MatchResult {
   waitingCount: number;
 }
 
-function isFilterable(queueIds: string[] | undefined): queueIds is string[] {
-  return queueIds !== undefined && queueIds.length <= MAX_FILTER_VALUE_COUNT;
-}
-
-function queryWaitingEntries(scope: WorkspaceScope, queueIds?: string[]): Query<QueueEntry> {
+function queryWaitingEntries(scope: WorkspaceScope, queueIds: string[] = []): Query<QueueEntry> {
   const entries = getCollection(scope, 'queueEntries')
     .where('state', '==', 'waiting')
     .orderBy('priority', 'desc')
     .orderBy('orderedAt');
-  return isFilterable(queueIds) ? entries.where('queueId', 'in', queueIds) : entries;
+  return isQueueFilterable(queueIds) ? entries.where('queueId', 'in', queueIds) : entries;
 }
 
-function queryIdleAgents(scope: WorkspaceScope, queueIds?: string[]): Query<User> {
+function queryIdleAgents(scope: WorkspaceScope, queueIds: string[] = []): Query<User> {
   const agents = getCollection(scope, 'users').where('idleSince', '>=', 0).orderBy('idleSince');
-  return isFilterable(queueIds) ? agents.where('queueIds', 'array-contains-any', queueIds) : agents;
+  return isQueueFilterable(queueIds)
+    ? agents.where('queueIds', 'array-contains-any', queueIds)
+    : agents;
 }
 
 async function countDocuments(query: Query<unknown>): Promise<number> {
@@ -86,12 +90,32 @@ async function matchAllAgents(scope: WorkspaceScope, waitingCount: number): Prom
   return {matches: matchCallsToAgents(candidates, agents), agentSnapshots, waitingCount};
 }
 
+/** Matches a few new callers on the assumption that no one else waits. */
+function matchNewEntries(scope: WorkspaceScope, triggers: RoutingTrigger[]) {
+  const entries = sortQueueEntries(
+    triggers.flatMap(trigger => (trigger.type === 'callerWaiting' ? trigger.entry : [])),
+  );
+  const isApplicable = entries.length === triggers.length && entries.length < BACKLOG_ENTRY_COUNT;
+  return isApplicable ? matchAllEntries(scope, entries).then(result => ({entries, result})) : null;
+}
+
 /**
  * Reads the smaller side (waiting callers or idle agents) in full and pages through the other, so
  * that the reads grow with neither the team nor the backlog.
  */
-export async function findMatches(scope: WorkspaceScope): Promise<MatchResult> {
-  const firstEntries = await loadDocuments(queryWaitingEntries(scope).limit(BACKLOG_ENTRY_COUNT));
+export async function findMatches(
+  scope: WorkspaceScope,
+  triggers: RoutingTrigger[],
+): Promise<MatchResult> {
+  const [firstEntries, speculation] = await Promise.all([
+    loadDocuments(queryWaitingEntries(scope).limit(BACKLOG_ENTRY_COUNT)),
+    matchNewEntries(scope, triggers),
+  ]);
+  // Without an idle agent in the new callers' queues, the other callers do not affect the result.
+  const hasNoAgents = speculation?.result.agentSnapshots.length === 0;
+  if (speculation && (hasNoAgents || isEqual(speculation.entries, firstEntries))) {
+    return speculation.result;
+  }
   if (firstEntries.length < BACKLOG_ENTRY_COUNT) {
     return matchAllEntries(scope, firstEntries);
   }

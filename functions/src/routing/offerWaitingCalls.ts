@@ -1,6 +1,6 @@
 import {GrpcStatus} from 'firebase-admin/firestore';
 
-import {canRingAgent, type CallMatch} from '@domain';
+import {canRingAgent, selectOwnMatches, type CallMatch, type RoutingTrigger} from '@domain';
 
 import {findMatches} from './findMatches';
 import type {CallChange} from '../calls/CallObserver';
@@ -31,15 +31,17 @@ async function listStaleAgentIds(
 }
 
 /**
- * Rings an agent for every waiting caller who has one, and returns the number of callers left.
+ * Commits the matches that triggers select, and returns the number of callers without a match.
  * Each pair commits alone, with preconditions on the call and the agent. Rejects on a conflict.
  */
 export async function offerWaitingCalls(
   context: WorkspaceContext,
-  onOffered: (change: CallChange) => void,
+  triggers: RoutingTrigger[],
+  onOffered: (match: CallMatch, change: CallChange) => void,
 ): Promise<number> {
-  const {matches, agentSnapshots, waitingCount} = await findMatches(context);
-  const snapshots = new SnapshotCache(context.firestore);
+  const {matches: allMatches, agentSnapshots, waitingCount} = await findMatches(context, triggers);
+  const matches = selectOwnMatches(allMatches, triggers, context.clock.now());
+  const snapshots = new SnapshotCache(context);
   snapshots.addSnapshots(agentSnapshots);
   await snapshots.preloadSnapshots(
     matches.flatMap(({entry, agent}) => [
@@ -52,7 +54,7 @@ export async function offerWaitingCalls(
   const staleAgentIds = await listStaleAgentIds(context, snapshots, matches);
   if (staleAgentIds.length > 0) {
     await waitForAll(staleAgentIds.map(userId => syncPresence(context, userId)));
-    return offerWaitingCalls(context, onOffered);
+    return offerWaitingCalls(context, triggers, onOffered);
   }
 
   const results = await Promise.allSettled(
@@ -62,12 +64,12 @@ export async function offerWaitingCalls(
       if (!change) {
         throw new StaleMatchError(`Call ${entry.id} no longer waits for agent ${agent.id}`);
       }
-      onOffered(change);
+      onOffered({entry, agent}, change);
     }),
   );
   const failure = results.find(result => result.status === 'rejected');
   if (failure) {
     throw failure.reason;
   }
-  return waitingCount - matches.length;
+  return waitingCount - allMatches.length;
 }

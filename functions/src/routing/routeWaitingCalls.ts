@@ -1,4 +1,6 @@
-import {SECOND_MS} from '@domain';
+import {remove} from 'es-toolkit';
+
+import {isTriggerMatched, SECOND_MS, type RoutingTrigger} from '@domain';
 
 import {offerWaitingCalls} from './offerWaitingCalls';
 import {getRouterState, type RoutingRun} from './routerState';
@@ -10,13 +12,17 @@ import {getCollection, loadDocuments, retryOnConflict, type WorkspaceContext} fr
 const OVERDUE_THRESHOLD_MS = 2 * SECOND_MS;
 const MAX_OVERDUE_CALL_COUNT = 20;
 
-async function executeRun(context: WorkspaceContext): Promise<RoutingRun> {
+async function executeRun(
+  context: WorkspaceContext,
+  triggers: RoutingTrigger[],
+): Promise<RoutingRun> {
   const run: RoutingRun = {unmatchedCount: 0, publications: []};
   try {
     run.unmatchedCount = await retryOnConflict(() =>
-      offerWaitingCalls(context, change =>
-        run.publications.push(publishCallChange(context, change)),
-      ),
+      offerWaitingCalls(context, triggers, (match, change) => {
+        remove(triggers, trigger => isTriggerMatched(trigger, match));
+        run.publications.push(publishCallChange(context, change));
+      }),
     );
   } catch (error) {
     context.logger.error(`Routing failed in workspace ${context.workspaceId}`, error);
@@ -25,11 +31,12 @@ async function executeRun(context: WorkspaceContext): Promise<RoutingRun> {
 }
 
 /** At most one run is active and one is pending. All requests during a run share the pending one. */
-function requestRun(context: WorkspaceContext): Promise<RoutingRun> {
+function requestRun(context: WorkspaceContext, triggers: RoutingTrigger[]): Promise<RoutingRun> {
   const state = getRouterState(context);
+  state.pendingTriggers.push(...triggers);
   state.pendingRun ??= state.latestRun.then(() => {
     state.pendingRun = null;
-    return executeRun(context);
+    return executeRun(context, state.pendingTriggers.splice(0));
   });
   state.latestRun = state.pendingRun;
   return state.pendingRun;
@@ -61,8 +68,11 @@ async function expireOverdueCalls(context: WorkspaceContext): Promise<boolean> {
  * Call it after committing anything that may let a waiting caller meet an idle agent. It never
  * rejects, because that commit has succeeded and reconcileState routes again.
  */
-export async function routeWaitingCalls(context: WorkspaceContext): Promise<void> {
-  const {unmatchedCount, publications} = await requestRun(context);
+export async function routeWaitingCalls(
+  context: WorkspaceContext,
+  triggers: RoutingTrigger[] = [{type: 'unspecified'}],
+): Promise<void> {
+  const {unmatchedCount, publications} = await requestRun(context, triggers);
   if (unmatchedCount > 0 && (await expireOverdueCalls(context))) {
     await routeWaitingCalls(context);
   }

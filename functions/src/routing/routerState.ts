@@ -1,5 +1,6 @@
-import type {EpochMs} from '@domain';
+import type {EpochMs, RoutingTrigger} from '@domain';
 
+import {defineInstanceState} from '../calls/instanceState';
 import type {WorkspaceContext} from '../server';
 
 export interface RoutingRun {
@@ -9,22 +10,20 @@ export interface RoutingRun {
 }
 
 /** One workspace's routing within one server instance. */
-export interface RouterState {
+interface RouterState {
   latestRun: Promise<unknown>;
   /** A run that has not started reading, and will therefore see every commit made so far. */
   pendingRun: Promise<RoutingRun> | null;
+  pendingTriggers: RoutingTrigger[];
   overdueCheckedAt: EpochMs;
 }
 
-const statesByInstance = new WeakMap<object, Map<string, RouterState>>();
-
-export function getRouterState({instanceKey, workspaceId}: WorkspaceContext): RouterState {
-  const states = statesByInstance.get(instanceKey) ?? new Map<string, RouterState>();
-  const state = states.get(workspaceId) ?? {
+export const getRouterState = defineInstanceState<WorkspaceContext, RouterState>(
+  () => ({
     latestRun: Promise.resolve(),
     pendingRun: null,
+    pendingTriggers: [],
     overdueCheckedAt: 0,
-  };
-  statesByInstance.set(instanceKey, states.set(workspaceId, state));
-  return state;
-}
+  }),
+  ({workspaceId}) => workspaceId,
+);

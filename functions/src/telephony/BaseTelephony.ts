@@ -20,6 +20,7 @@ export abstract class BaseTelephony implements Telephony {
   getRecordingUrl = this.bindCommand('getRecordingUrl');
   listRecordings = this.bindCommand('listRecordings');
   listActiveLegs = this.bindCommand('listActiveLegs');
+  listMissedLegs = this.bindCommand('listMissedLegs');
   searchNumbers = this.bindCommand('searchNumbers');
   purchaseNumber = this.bindCommand('purchaseNumber');
   releaseNumber = this.bindCommand('releaseNumber');

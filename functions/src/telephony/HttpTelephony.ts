@@ -16,6 +16,7 @@ import {systemClock, type Clock} from '../server/Clock';
 const DEFAULT_TIMEOUT_MS = 5 * SECOND_MS;
 const SLOW_COMMAND_TIMEOUTS_MS: Partial<Record<TelephonyCommandName, number>> = {
   listActiveLegs: 20 * SECOND_MS,
+  listMissedLegs: 20 * SECOND_MS,
   searchNumbers: 20 * SECOND_MS,
   purchaseNumber: 20 * SECOND_MS,
 };

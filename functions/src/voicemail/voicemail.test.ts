@@ -2,11 +2,14 @@ import {createQueueTestContext} from '@dev/testing/calls';
 import {SECOND_MS} from '@domain';
 
 /** A caller who overflowed from the queue "support" and left a message. */
-async function createVoicemailContext() {
+async function createVoicemailContext({isEventDropped = false} = {}) {
   const context = await createQueueTestContext({
     agent: {status: 'away'},
     queue: {maxWaitSeconds: 10, callbackEnabled: false},
   });
+  if (isEventDropped) {
+    context.carrier.dropNextEvent('recording.ready');
+  }
   const voicemailId = await context.driver.receiveCall();
   await context.advanceClock(20 * SECOND_MS);
   await context.advanceClock(context.carrier.speakLine(voicemailId, 'Please call me.'));
@@ -30,6 +33,29 @@ describe('a voicemail', () => {
       state: 'missed',
       endReason: 'voicemail',
     });
+  });
+
+  it('is recovered by reconcileState when recording.ready was lost', async () => {
+    const {workspace, server, advanceClock} = await createVoicemailContext({isEventDropped: true});
+    await advanceClock(10 * SECOND_MS);
+
+    await server.reconcileState();
+
+    expect(await workspace.listDocuments('voicemails')).toMatchObject([
+      {transcriptText: 'Please call me.'},
+    ]);
+  });
+
+  it('is no longer awaited when the caller hung up during the greeting', async () => {
+    const {driver, workspace, server, advanceClock} = await createQueueTestContext();
+    await workspace.addNumber({assignedTo: {type: 'voicemail'}});
+    const callId = await driver.receiveCall();
+    await driver.hangUpCustomer(callId);
+    await advanceClock(10 * SECOND_MS);
+
+    await server.reconcileState();
+
+    expect(await driver.getCall(callId)).toMatchObject({voicemail: null, awaitsRecording: false});
   });
 
   it('is played by a participant but not by another agent', async () => {

@@ -1,4 +1,7 @@
-import type {DocumentReference, DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
+import type {DocumentReference, DocumentSnapshot} from 'firebase-admin/firestore';
+
+import type {ServerContext} from '../../server';
+import {loadBatchedSnapshot} from '../batchedRequests';
 
 /**
  * Holds the reads of one commit attempt, so that a decision and the precondition that guards it
@@ -7,7 +10,7 @@ import type {DocumentReference, DocumentSnapshot, Firestore} from 'firebase-admi
 export class SnapshotCache {
   private readonly snapshotsByPath = new Map<string, DocumentSnapshot<unknown>>();
 
-  constructor(private readonly firestore: Firestore) {}
+  constructor(private readonly context: ServerContext) {}
 
   addSnapshots(snapshots: DocumentSnapshot<unknown>[]): void {
     snapshots.forEach(snapshot => this.snapshotsByPath.set(snapshot.ref.path, snapshot));
@@ -17,7 +20,10 @@ export class SnapshotCache {
   async preloadSnapshots(references: DocumentReference<unknown>[]): Promise<void> {
     const missingReferences = references.filter(({path}) => !this.snapshotsByPath.has(path));
     if (missingReferences.length > 0) {
-      this.addSnapshots(await this.firestore.getAll(...(missingReferences as DocumentReference[])));
+      const reads = missingReferences.map(reference =>
+        loadBatchedSnapshot(this.context, reference),
+      );
+      this.addSnapshots(await Promise.all(reads));
     }
   }
 

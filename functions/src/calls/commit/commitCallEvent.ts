@@ -8,10 +8,16 @@ import {
   type Call,
   type CallEvent,
   type CommandOutbox,
+  type RoutingTrigger,
 } from '@domain';
 
 import {computeTransition} from './computeTransition';
-import {addCallbackWrites, addPresenceWrites, addQueueEntryWrite} from './derivedWrites';
+import {
+  addCallbackWrites,
+  addPresenceWrites,
+  addQueueEntryWrite,
+  type WriteScope,
+} from './derivedWrites';
 import {SnapshotCache} from './SnapshotCache';
 import {getCollection, retryOnConflict, waitForAll, type WorkspaceContext} from '../../server';
 import type {CallChange} from '../CallObserver';
@@ -26,8 +32,7 @@ export interface CallCommit {
   change: CallChange | null;
   /** Set if the event issued commands. It begins with those that earlier events left unconfirmed. */
   outbox: StoredOutbox | null;
-  /** True if a caller started to wait or an agent was released. */
-  needsRouting: boolean;
+  routingTriggers: RoutingTrigger[];
 }
 
 export interface CommitOptions {
@@ -60,7 +65,7 @@ export async function attemptCallCommit(
   context: WorkspaceContext,
   callId: string,
   event: CallEvent,
-  {newCall, snapshots = new SnapshotCache(context.firestore)}: CommitOptions,
+  {newCall, snapshots = new SnapshotCache(context)}: CommitOptions,
 ): Promise<CallCommit> {
   const [callRef, outboxRef] = getCallRefs(context, callId);
   await snapshots.preloadSnapshots([callRef, outboxRef]);
@@ -75,15 +80,15 @@ export async function attemptCallCommit(
   const transition = await computeTransition({context, snapshots, call: baseCall}, event, {now});
   const {call} = transition;
   if (isEqual(storedCall, call)) {
-    return {call, change: null, outbox: null, needsRouting: false};
+    return {call, change: null, outbox: null, routingTriggers: []};
   }
 
   const batch = context.firestore.batch();
-  const scope = {context, snapshots, batch, now};
+  const scope: WriteScope = {context, snapshots, batch, now, routingTriggers: []};
   const change = {previous: storedCall, next: call};
   const activityChanges = getActivityChanges(baseCall, call);
   addCallWrite(batch, callSnapshot, change);
-  const needsAgent = addQueueEntryWrite(scope, baseCall, call);
+  addQueueEntryWrite(scope, baseCall, call);
   await waitForAll([
     addPresenceWrites(scope, activityChanges),
     addCallbackWrites(scope, transition),
@@ -103,7 +108,7 @@ export async function attemptCallCommit(
     call,
     change,
     outbox: outbox && lastWrite ? {...outbox, updateTime: lastWrite.writeTime} : null,
-    needsRouting: needsAgent || activityChanges.some(({activity}) => activity === null),
+    routingTriggers: scope.routingTriggers,
   };
 }
 

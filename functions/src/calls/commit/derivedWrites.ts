@@ -5,10 +5,12 @@ import {
   applyActivityChange,
   applyCallbackAction,
   getQueueEntry,
+  isAgentIdle,
   type ActivityChange,
   type Call,
   type CallTransition,
   type EpochMs,
+  type RoutingTrigger,
 } from '@domain';
 
 import type {SnapshotCache} from './SnapshotCache';
@@ -19,17 +21,19 @@ export interface WriteScope {
   snapshots: SnapshotCache;
   batch: WriteBatch;
   now: EpochMs;
+  /** Collects each caller who needs an agent anew and each released agent. */
+  routingTriggers: RoutingTrigger[];
 }
 
-/** The call's precondition guards its entry too. Returns true if the entry needs an agent anew. */
+/** The call's precondition guards its entry too. */
 export function addQueueEntryWrite(
-  {context, batch}: WriteScope,
+  {context, batch, routingTriggers}: WriteScope,
   previous: Call,
   next: Call,
-): boolean {
+): void {
   const entry = getQueueEntry(next);
   if (isEqual(getQueueEntry(previous), entry)) {
-    return false;
+    return;
   }
   const entryRef = getCollection(context, 'queueEntries').doc(next.id);
   if (entry) {
@@ -37,11 +41,13 @@ export function addQueueEntryWrite(
   } else {
     batch.delete(entryRef);
   }
-  return entry?.state === 'waiting';
+  if (entry?.state === 'waiting') {
+    routingTriggers.push({type: 'callerWaiting', entry});
+  }
 }
 
 export function addPresenceWrites(
-  {context, snapshots, batch, now}: WriteScope,
+  {context, snapshots, batch, now, routingTriggers}: WriteScope,
   changes: ActivityChange[],
 ): Promise<void> {
   return waitForAll(
@@ -49,9 +55,13 @@ export function addPresenceWrites(
       const userRef = getCollection(context, 'users').doc(change.userId);
       const snapshot = await snapshots.loadSnapshot(userRef);
       const user = snapshot.data();
-      if (user) {
-        const presence = applyActivityChange(user, change, now);
-        batch.update(userRef, {...presence}, {lastUpdateTime: snapshot.updateTime});
+      if (!user) {
+        return;
+      }
+      const presence = applyActivityChange(user, change, now);
+      batch.update(userRef, {...presence}, {lastUpdateTime: snapshot.updateTime});
+      if (isAgentIdle(presence)) {
+        routingTriggers.push({type: 'agentReleased', agent: user});
       }
     }),
   );

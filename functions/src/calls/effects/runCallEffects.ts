@@ -52,7 +52,7 @@ export async function processCallEvents(
   for (const event of events) {
     const commit = await commitCallEvent(context, callId, event);
     const effectsNeedRouting = await runCallEffects(context, commit);
-    needsRouting ||= commit.needsRouting || effectsNeedRouting;
+    needsRouting ||= commit.routingTriggers.length > 0 || effectsNeedRouting;
   }
   return needsRouting;
 }

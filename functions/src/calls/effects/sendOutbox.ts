@@ -11,6 +11,7 @@ import {
 import {scheduleCallTimer} from './callTimers';
 import {isTelephonyError, retryCarrierRequest} from './carrierErrors';
 import {getCollection, isWriteConflict, type WorkspaceContext} from '../../server';
+import {deleteBatchedDocument} from '../batchedRequests';
 import type {StoredOutbox} from '../commit/commitCallEvent';
 
 const RETRY_TIMER_DELAY_MS = 2 * SECOND_MS;
@@ -54,7 +55,7 @@ async function storeUnsentCommands(
   try {
     await (commands.length > 0
       ? outboxRef.update({commands}, {lastUpdateTime})
-      : outboxRef.delete({lastUpdateTime}));
+      : deleteBatchedDocument(context, {reference: outboxRef, precondition: {lastUpdateTime}}));
   } catch (error) {
     if (!isWriteConflict(error)) {
       context.logger.warn(`Updating ${outboxRef.path} failed`, error);

@@ -4,6 +4,7 @@ import type {WriteBatch} from 'firebase-admin/firestore';
 import {getLastCallSummary} from '@domain';
 
 import {getCollection, type WorkspaceContext} from '../../server';
+import {loadBatchedSnapshot} from '../batchedRequests';
 import type {CallChange} from '../CallObserver';
 
 export async function addContactSummaryWrite(
@@ -16,7 +17,8 @@ export async function addContactSummaryWrite(
   if (next.contactId === null || !lastCall || isUnchanged) {
     return;
   }
-  const snapshot = await getCollection(context, 'contacts').doc(next.contactId).get();
+  const contactRef = getCollection(context, 'contacts').doc(next.contactId);
+  const snapshot = await loadBatchedSnapshot(context, contactRef);
   const contact = snapshot.data();
   // A late wrap-up must not replace the summary of a newer call.
   if (contact && (contact.lastCall?.at ?? 0) <= lastCall.at) {

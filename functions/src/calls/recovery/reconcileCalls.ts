@@ -4,8 +4,10 @@ import type {Query} from 'firebase-admin/firestore';
 import {
   getCallReference,
   getLiveAppLegs,
+  inferLegEnded,
   inferMissedEvents,
   isOrphanLeg,
+  MINUTE_MS,
   parseClientReference,
   type ActiveLeg,
 } from '@domain';
@@ -23,8 +25,12 @@ import {
   type DocumentHandler,
   type ServerContext,
 } from '../../server';
+import {retryCarrierRequest} from '../effects/carrierErrors';
 import {processCallEvents} from '../effects/runCallEffects';
 import {receiveIncomingLeg} from '../receiveIncomingLeg';
+
+/** Spans several runs, so that a failed run loses nothing. */
+const MISSED_LEG_WINDOW_MS = 10 * MINUTE_MS;
 
 async function runForEachDocument(
   context: ServerContext,
@@ -75,6 +81,22 @@ async function reconcileLegs(context: ServerContext): Promise<void> {
   ]);
 }
 
+/** Logs a missed call for each leg whose leg.incoming and leg.ended were both lost. */
+async function recordMissedLegs(context: ServerContext): Promise<void> {
+  const now = context.clock.now();
+  const legs = await retryCarrierRequest(context, () =>
+    context.telephony.listMissedLegs({endedSince: now - MISSED_LEG_WINDOW_MS}),
+  );
+  await waitForAll(
+    legs.map(async ({legId, from, to, startedAt: occurredAt}) => {
+      if (to !== null) {
+        const endedEvent = inferLegEnded(legId, 'hangup', now);
+        await receiveIncomingLeg(context, {legId, from, to, occurredAt}, endedEvent);
+      }
+    }),
+  );
+}
+
 function expireOverdueDeadlines(context: ServerContext): Promise<void> {
   const calls = getCollectionGroup(context.firestore, 'calls');
   const overdueCalls = calls.where('nextDeadline', '<=', context.clock.now());
@@ -94,6 +116,7 @@ export async function reconcileCalls(context: ServerContext): Promise<void> {
     reconcileLegs,
     expireOverdueDeadlines,
     routeAllWorkspaces,
+    recordMissedLegs,
     recoverRecordings,
   ];
   for (const runStep of steps) {

@@ -55,6 +55,31 @@ describe('a lost webhook', () => {
     expect(await driver.getRingingAgentId(callId)).toBe('maya');
   });
 
+  it('leg.incoming and leg.ended: reconcileState logs the missed call', async () => {
+    const {driver, carrier, server} = await createQueueTestContext();
+    carrier.setFaults({dropRate: 1});
+    const callId = await driver.receiveCall();
+    carrier.hangUp(callId);
+
+    await server.reconcileState();
+
+    expect(await driver.getCall(callId)).toMatchObject({state: 'missed', from: CUSTOMER_PHONE});
+  });
+
+  it('recording.ready: reconcileState stores the recording', async () => {
+    const {driver, carrier, server, maya} = await createQueueTestContext();
+    carrier.dropNextEvent('recording.ready');
+    const callId = await driver.completeCall(maya, {talkSeconds: 3, wrapUpSeconds: 10});
+
+    await server.reconcileState();
+
+    expect(await driver.getCall(callId)).toMatchObject({
+      recordingState: 'ready',
+      recording: {durationMs: 3000},
+      awaitsRecording: false,
+    });
+  });
+
   it('leg.ended: reconcileState ends the call', async () => {
     const {driver, carrier, server, maya} = await createQueueTestContext();
     const callId = await driver.connectCall(maya);

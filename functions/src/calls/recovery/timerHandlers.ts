@@ -1,13 +1,15 @@
 import {expireCallDeadlines} from './expireCallDeadlines';
 import {routeWaitingCalls} from '../../routing';
 import {getCollection, type DocumentHandler} from '../../server';
+import {loadBatchedSnapshot} from '../batchedRequests';
 import type {CallTimerName} from '../effects/callTimers';
 import {processCallEvents} from '../effects/runCallEffects';
 import {sendOutbox} from '../effects/sendOutbox';
 
 export const callTimerHandlers: Record<CallTimerName, DocumentHandler> = {
   async expireCallDeadlines(context, callId) {
-    const call = (await getCollection(context, 'calls').doc(callId).get()).data();
+    const callRef = getCollection(context, 'calls').doc(callId);
+    const call = (await loadBatchedSnapshot(context, callRef)).data();
     if (call && (await expireCallDeadlines(context, call))) {
       await routeWaitingCalls(context);
     }
