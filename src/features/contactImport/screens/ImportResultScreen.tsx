@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAsyncAction} from '@core/data';
 import {useServices} from '@core/services';
+import {useHasPaidFeature} from '@core/workspace';
 import type {CsvRowIssue} from '@domain';
 import {Button, GroupedList, ListGroup, ListRow, Screen} from '@shared/components';
 
@@ -18,6 +19,7 @@ const ISSUE_KINDS = ['rejectedRows', 'ignoredValues'] as const;
 function TagActions({tag}: {tag: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const hasDialer = useHasPaidFeature('dialer');
   return (
     <ListGroup>
       <ListRow
@@ -26,6 +28,15 @@ function TagActions({tag}: {tag: string}) {
         subtitle={t('contactImport.result.tagged', {tag})}
         onPress={() => navigation.navigate('Contacts', {tag})}
       />
+      {hasDialer && (
+        <ListRow
+          icon="playlist-plus"
+          tone="accent"
+          title={t('contactImport.result.createLeadList')}
+          subtitle={t('contactImport.result.leadListHint')}
+          onPress={() => navigation.navigate('LeadListEditor', {tag})}
+        />
+      )}
     </ListGroup>
   );
 }

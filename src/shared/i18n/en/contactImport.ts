@@ -75,6 +75,8 @@ export const contactImport = {
     export: 'Export',
     viewContacts: 'View these contacts',
     tagged: 'Tagged “{{tag}}”',
+    createLeadList: 'Create a lead list',
+    leadListHint: 'Call them with the dialer',
     returnToSetup: 'Check columns and country',
   },
   row: 'Row {{number, number}}',
