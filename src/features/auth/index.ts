@@ -4,6 +4,8 @@ import {AuthBackground} from './components/AuthBackground';
 import {SignInScreen} from './screens/SignInScreen';
 import {WorkspacePickerScreen} from './screens/WorkspacePickerScreen';
 
+export {AuthLayout} from './components/AuthLayout';
+export {SignOutLink} from './components/SignOutLink';
 export {SignOutRow} from './components/SignOutRow';
 export {WorkspaceLoadingScreen} from './screens/WorkspaceLoadingScreen';
 
