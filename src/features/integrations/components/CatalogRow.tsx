@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {useHasPaidFeature} from '@core/workspace';
 import {getCrmSystemInfo, type CrmSystem, type Integration} from '@domain';
 import {ListRow} from '@shared/components';
 import {useNow} from '@shared/hooks';
@@ -19,7 +18,6 @@ interface CatalogRowProps {
 export function CatalogRow({system, integration}: CatalogRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isInPlan = useHasPaidFeature('integrations');
   const now = useNow();
   const {name, category, isFullFeatured} = getCrmSystemInfo(system);
 
@@ -43,7 +41,6 @@ export function CatalogRow({system, integration}: CatalogRowProps) {
       title={name}
       subtitle={getSubtitle()}
       trailing={integration && <IntegrationBadge integration={integration} />}
-      isDisabled={!integration && !isInPlan}
       onPress={() =>
         navigation.navigate(integration ? 'IntegrationDetail' : 'ConnectIntegration', {system})
       }

@@ -4,7 +4,7 @@ import {useCollection, useCommand, useIsOnline} from '@core/data';
 import {CRM_LOOKUP_TIMEOUT_MS, type CrmLookup, type Integration} from '@domain';
 import {useNow} from '@shared/hooks';
 
-/** A lookup that is pending for longer has lost its worker. */
+/** A lookup that is still pending after this duration has lost its worker. */
 const MAX_PENDING_MS = 3 * CRM_LOOKUP_TIMEOUT_MS;
 
 export type LookupResult = Pick<CrmLookup, 'system' | 'state' | 'record'>;
@@ -27,7 +27,7 @@ export function useCrmLookups(phone: string, integrations: Integration[]) {
     if (lookup?.state === 'found' || lookup?.state === 'notFound') {
       return lookup.state;
     }
-    const isOverdue = lookup && now - lookup.startedAt > MAX_PENDING_MS;
+    const isOverdue = lookup && now - lookup.startedAt >= MAX_PENDING_MS;
     const hasFailed =
       lookup?.state === 'unavailable' || isOverdue || command.error || lookups.error;
     return hasFailed && !command.isPending ? 'unavailable' : 'pending';

@@ -36,3 +36,14 @@ it('refuses an HTTP address beside its field', async () => {
     await screen.findByText('Enter a public address that starts with https://.'),
   ).toBeOnTheScreen();
 });
+
+it('is locked on a plan without integrations', async () => {
+  await renderScreen(ConnectIntegrationScreen, {
+    member: {role: 'admin'},
+    plan: {features: []},
+    params: {system: 'hubspot'},
+  });
+
+  expect(screen.getByText(/Your plan doesn’t include this/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Connect'})).not.toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
+import {PaidFeatureGate} from '@core/paidFeatures';
 import type {RouteProps} from '@core/registry';
+import {useHasPaidFeature} from '@core/workspace';
 import {CRM_REDIRECT_URL, getCrmSystemInfo} from '@domain';
 import {Button, Card, ErrorBanner, Screen, Section, useToast} from '@shared/components';
 import {useNativeComponents} from '@shared/nativeComponents';
@@ -13,6 +15,7 @@ import {useConnectForm} from '../hooks/useConnectForm';
 export function ConnectIntegrationScreen({route, navigation}: RouteProps<'ConnectIntegration'>) {
   const {t} = useTranslation();
   const toast = useToast();
+  const isInPlan = useHasPaidFeature('integrations');
   const {WebView} = useNativeComponents();
   const {system, location = {}} = route.params;
   const {name, fields, requiresSignIn} = getCrmSystemInfo(system);
@@ -40,28 +43,35 @@ export function ConnectIntegrationScreen({route, navigation}: RouteProps<'Connec
       title={t('integrations.connect.title', {name})}
       backButton="close"
       footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            label={requiresSignIn ? signInLabel : t('integrations.connect.submit')}
-            isLoading={isConnecting}
-            onPress={form.submit}
-          />
-        </>
+        isInPlan && (
+          <>
+            <ErrorBanner error={error} />
+            <Button
+              label={requiresSignIn ? signInLabel : t('integrations.connect.submit')}
+              isLoading={isConnecting}
+              onPress={form.submit}
+            />
+          </>
+        )
       }>
-      {requiresSignIn && <RedirectUrlCard systemName={name} />}
-      <Section
-        title={t('integrations.connect.details', {name})}
-        hint={t('integrations.connect.privacy')}>
-        <Card gap="lg">
-          {fields.map(field => (
-            <ConnectField key={field} control={form.control} system={system} field={field} />
-          ))}
-        </Card>
-      </Section>
-      <Section title={t('integrations.connect.benefits')}>
-        <CapabilityList system={system} />
-      </Section>
+      <PaidFeatureGate
+        feature="integrations"
+        title={t('integrations.catalog.introTitle')}
+        message={t('integrations.catalog.introMessage')}>
+        {requiresSignIn && <RedirectUrlCard systemName={name} />}
+        <Section
+          title={t('integrations.connect.details', {name})}
+          hint={t('integrations.connect.privacy')}>
+          <Card gap="lg">
+            {fields.map(field => (
+              <ConnectField key={field} control={form.control} system={system} field={field} />
+            ))}
+          </Card>
+        </Section>
+        <Section title={t('integrations.connect.benefits')}>
+          <CapabilityList system={system} />
+        </Section>
+      </PaidFeatureGate>
     </Screen>
   );
 }
