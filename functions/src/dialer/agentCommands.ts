@@ -1,0 +1,147 @@
+import {
+  CommandError,
+  isLeadReservedFor,
+  recordLeadAttempt,
+  type DialerAgent,
+  type DialerLeg,
+  type LeadAttempt,
+} from '@domain';
+
+import {placeAgentCall} from '../calls';
+import {getAgentRef, getLeadRef, getSessionRef} from './dialerDocuments';
+import {buildLeadCallRequest, releaseRefusedLead, updateReservedLead} from './leadReservations';
+import {refreshPresence} from '../presence/refreshPresence';
+import {
+  loadDocument,
+  retryOnConflict,
+  waitForAll,
+  type CommandHandler,
+  type MemberContext,
+} from '../server';
+import {runDialer} from './run/runDialer';
+import {loadUnfinishedSession} from './sessionCommands';
+import {createStandingLeg, endStandingLeg, issueStandingSession} from './standingLegs';
+
+function assertNotInCall({member}: MemberContext): void {
+  if (member.activeCallId !== null) {
+    const message = `User ${member.id} has activeCallId ${member.activeCallId}`;
+    throw new CommandError('alreadyInCall', message);
+  }
+}
+
+/** Joins in auto mode if leg is set. The member leaves the session that they were in. */
+async function joinSession(context: MemberContext, sessionId: string, leg: DialerLeg | null) {
+  const {id, requestedStatus} = context.member;
+  const agent: DialerAgent = {id, sessionId, mode: leg ? 'auto' : 'preview', state: 'active', leg};
+  const [{mode}, snapshot] = await Promise.all([
+    loadUnfinishedSession(context, sessionId),
+    getAgentRef(context, id).get(),
+  ]);
+  if (mode !== agent.mode) {
+    throw new CommandError('dialerModeChanged', `Session ${sessionId} has mode ${mode}`);
+  }
+  if (requestedStatus !== 'available') {
+    const message = `requestedStatus must be available, received ${requestedStatus}`;
+    throw new CommandError('dialerAgentUnavailable', message);
+  }
+  assertNotInCall(context);
+
+  // The app requests the status just before this command, so its trigger may not have run yet.
+  await refreshPresence(context, id);
+  await snapshot.ref.set(agent);
+  const previous = snapshot.data();
+  await waitForAll([
+    runDialer(context, sessionId),
+    previous && endStandingLeg(context, previous),
+    previous && runDialer(context, previous.sessionId),
+  ]);
+}
+
+export const startPreviewDialing: CommandHandler<'startPreviewDialing'> = (context, {sessionId}) =>
+  joinSession(context, sessionId, null);
+
+export const startAutoDialing: CommandHandler<'startAutoDialing'> = async (
+  context,
+  {sessionId},
+) => {
+  const leg = createStandingLeg(context.member.id);
+  await joinSession(context, sessionId, leg);
+  return issueStandingSession(context, context.member.id, leg);
+};
+
+export const renewDialerLeg: CommandHandler<'renewDialerLeg'> = async context => {
+  assertNotInCall(context);
+  const userId = context.member.id;
+  const leg = createStandingLeg(userId);
+  const previous = await retryOnConflict(async () => {
+    const snapshot = await getAgentRef(context, userId).get();
+    const agent = snapshot.data();
+    if (!agent?.leg) {
+      throw new CommandError('dialerNotStarted', `User ${userId} is in no auto-mode session`);
+    }
+    await snapshot.ref.update({leg}, {lastUpdateTime: snapshot.updateTime});
+    return agent;
+  });
+  await endStandingLeg(context, previous);
+  return issueStandingSession(context, userId, leg);
+};
+
+export const pauseDialing: CommandHandler<'pauseDialing'> = async (context, {isImmediate}) => {
+  const agent = await retryOnConflict(async () => {
+    const snapshot = await getAgentRef(context, context.member.id).get();
+    if (snapshot.exists && snapshot.data()?.state !== 'stopped') {
+      const state = isImmediate ? 'stopped' : 'draining';
+      await snapshot.ref.update({state}, {lastUpdateTime: snapshot.updateTime});
+    }
+    return snapshot.data();
+  });
+  if (agent) {
+    await runDialer(context, agent.sessionId);
+  }
+};
+
+export const callLead: CommandHandler<'callLead'> = async (context, {leadId, callId}) => {
+  const {member} = context;
+  const lead = await loadDocument(getLeadRef(context, leadId));
+  const isRepeatedRequest = member.activeCallId === callId;
+  if (!isRepeatedRequest) {
+    assertNotInCall(context);
+    if (!isLeadReservedFor(lead, member.id)) {
+      throw new CommandError('leadUnavailable', `Lead ${leadId} is not reserved for ${member.id}`);
+    }
+  }
+  try {
+    return await placeAgentCall(context, member, buildLeadCallRequest(lead, callId));
+  } catch (error) {
+    if (!(error instanceof CommandError)) {
+      throw error;
+    }
+    await releaseRefusedLead(context, lead, error);
+    await runDialer(context, lead.sessionId);
+    // The app offers to override outsideCallingHours, which only a manual call may do.
+    throw error.code === 'outsideCallingHours'
+      ? new CommandError('leadOutsideCallingHours', error.message)
+      : error;
+  }
+};
+
+/** Has no effect on a lead that the member does not hold, so a repeated request skips once. */
+export const skipLead: CommandHandler<'skipLead'> = async (context, {leadId}) => {
+  const {member, clock} = context;
+  const reservedLead = await loadDocument(getLeadRef(context, leadId));
+  if (!isLeadReservedFor(reservedLead, member.id)) {
+    return;
+  }
+  const session = await loadDocument(getSessionRef(context, reservedLead.sessionId));
+  const attempt: LeadAttempt = {
+    at: clock.now(),
+    result: 'skipped',
+    callId: null,
+    agentName: member.name,
+    disposition: null,
+  };
+  await updateReservedLead(context, reservedLead, lead =>
+    recordLeadAttempt(lead, attempt, session),
+  );
+  await runDialer(context, session.id);
+};

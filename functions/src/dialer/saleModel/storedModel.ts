@@ -1,0 +1,56 @@
+import {CURRENT_DOCUMENT_ID, type SaleModel} from '@domain';
+
+import {MAX_SAMPLE_COUNT, TRAINING_INTERVAL_MS} from './saleModel.config';
+import {trainSaleModel} from './trainSaleModel';
+import {
+  getCollection,
+  getCollectionGroup,
+  getParentWorkspaceId,
+  loadDocuments,
+  waitForAll,
+  type ServerContext,
+  type WorkspaceContext,
+  type WorkspaceScope,
+} from '../../server';
+
+export const TRAINING_TIMER_NAME = 'retrainSaleModel';
+
+export function getSaleModelRef(scope: WorkspaceScope) {
+  return getCollection(scope, 'saleModels').doc(CURRENT_DOCUMENT_ID);
+}
+
+export async function loadSaleModel(scope: WorkspaceScope): Promise<SaleModel | null> {
+  return (await getSaleModelRef(scope).get()).data()?.model ?? null;
+}
+
+/** Clears hasNewSamples before it reads, so a sample that arrives meanwhile sets it again. */
+export async function retrainSaleModel(context: WorkspaceContext): Promise<void> {
+  const modelRef = getSaleModelRef(context);
+  await modelRef.set({hasNewSamples: false}, {merge: true});
+  const samples = await loadDocuments(
+    getCollection(context, 'saleSamples').orderBy('at', 'desc').limit(MAX_SAMPLE_COUNT),
+  );
+  await modelRef.update({model: trainSaleModel(samples), trainedAt: context.clock.now()});
+}
+
+/** Schedules a training for each model that has new samples and is TRAINING_INTERVAL_MS old. */
+export async function scheduleDueTrainings(context: ServerContext): Promise<void> {
+  const now = context.clock.now();
+  const {docs} = await getCollectionGroup(context.firestore, 'saleModels')
+    .where('hasNewSamples', '==', true)
+    .select('trainedAt')
+    .get();
+  await waitForAll(
+    docs
+      .filter(snapshot => now - (snapshot.get('trainedAt') ?? 0) >= TRAINING_INTERVAL_MS)
+      .map(({id, ref}) =>
+        context.timerScheduler.scheduleTimer({
+          name: TRAINING_TIMER_NAME,
+          workspaceId: getParentWorkspaceId(ref),
+          documentId: id,
+          runAt: now,
+          workload: 'bulk',
+        }),
+      ),
+  );
+}
