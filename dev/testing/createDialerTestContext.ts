@@ -34,7 +34,12 @@ export async function createDialerTestContext(options: DialerTestOptions = {}) {
   const {driver, workspace, runCommand, flushPendingEvents} = context;
   const sessionId = TEST_SESSION_ID;
   const contacts = range(options.leadCount ?? 4).map(index =>
-    buildContact({id: `lead-${index}`, phone: getLeadPhone(index), tags: ['lead'], ...options.contact}),
+    buildContact({
+      id: `lead-${index}`,
+      phone: getLeadPhone(index),
+      tags: ['lead'],
+      ...options.contact,
+    }),
   );
   const [alex, maya, tom] = await Promise.all([
     workspace.addUser({id: 'alex', role: 'admin'}),

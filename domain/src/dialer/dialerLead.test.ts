@@ -20,11 +20,14 @@ describe('recordLeadAttempt', () => {
     ['skipped', 'noAnswer', 'pending'],
     ['skipped', 'skipped', 'unreached'],
     ['busy', 'connected', 'connected'],
-  ] as const)('with maxAttempts 2, %s then %s leaves the lead %s', (first, second, expectedState) => {
-    const lead = buildDialerLead({attempts: [buildAttempt(first)]});
+  ] as const)(
+    'with maxAttempts 2, %s then %s leaves the lead %s',
+    (first, second, expectedState) => {
+      const lead = buildDialerLead({attempts: [buildAttempt(first)]});
 
-    expect(recordLeadAttempt(lead, buildAttempt(second), SETTINGS).state).toBe(expectedState);
-  });
+      expect(recordLeadAttempt(lead, buildAttempt(second), SETTINGS).state).toBe(expectedState);
+    },
+  );
 });
 
 describe('screenLeads', () => {
@@ -53,7 +56,10 @@ describe('lead call events', () => {
     const previous = buildCall({answeredAt: null, phase: {name: 'awaitingAgent', deadline: 0}});
     const next = buildCall({answeredAt: null, phase: {name: 'ended'}, endReason: 'customerHangup'});
 
-    expect(getLeadCallEvent(previous, next)).toEqual({type: 'attemptFinished', result: 'abandoned'});
+    expect(getLeadCallEvent(previous, next)).toEqual({
+      type: 'attemptFinished',
+      result: 'abandoned',
+    });
   });
 
   it('refuses a second call to a lead that is being dialed', () => {

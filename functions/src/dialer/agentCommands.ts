@@ -70,7 +70,9 @@ export const startAutoDialing: CommandHandler<'startAutoDialing'> = async (
 };
 
 export const renewDialerLeg: CommandHandler<'renewDialerLeg'> = async context => {
-  assertNotInCall(context);
+  if (context.member.activity !== 'wrapUp') {
+    assertNotInCall(context);
+  }
   const userId = context.member.id;
   const leg = createStandingLeg(userId);
   const previous = await retryOnConflict(async () => {

@@ -21,7 +21,9 @@ describe('a lead list', () => {
     const {alex, runCommand} = await createDialerTestContext();
     const fields = {name: 'Empty', tags: ['unused'], contactIds: []};
 
-    await expect(runCommand(alex, 'saveLeadList', {leadListId: 'empty', fields})).rejects.toMatchObject({code: 'leadListEmpty'});
+    await expect(
+      runCommand(alex, 'saveLeadList', {leadListId: 'empty', fields}),
+    ).rejects.toMatchObject({code: 'leadListEmpty'});
   });
 
   it('renames its unfinished session', async () => {
@@ -37,7 +39,9 @@ describe('a lead list', () => {
     const {alex, runCommand} = await createDialerTestContext();
     const fields = {name: 'January leads', tags: [], contactIds: ['lead-0']};
 
-    await expect(runCommand(alex, 'saveLeadList', {...LIST, fields})).rejects.toMatchObject({code: 'leadListInSession'});
+    await expect(runCommand(alex, 'saveLeadList', {...LIST, fields})).rejects.toMatchObject({
+      code: 'leadListInSession',
+    });
   });
 
   it('cannot be deleted while a scheduled campaign targets it', async () => {
@@ -61,7 +65,9 @@ describe('a dialer session', () => {
     const input = {...LIST, settings: DEFAULT_DIALER_SETTINGS};
 
     const results = await Promise.allSettled(
-      ['first', 'second'].map(sessionId => runCommand(alex, 'createDialerSession', {...input, sessionId})),
+      ['first', 'second'].map(sessionId =>
+        runCommand(alex, 'createDialerSession', {...input, sessionId}),
+      ),
     );
 
     expect(results.map(({status}) => status).sort()).toEqual(['fulfilled', 'rejected']);
@@ -71,11 +77,14 @@ describe('a dialer session', () => {
   it('cannot be deleted before it has finished', async () => {
     const {alex, sessionId, runCommand} = await createDialerTestContext();
 
-    await expect(runCommand(alex, 'deleteDialerSession', {sessionId})).rejects.toMatchObject({code: 'dialerSessionActive'});
+    await expect(runCommand(alex, 'deleteDialerSession', {sessionId})).rejects.toMatchObject({
+      code: 'dialerSessionActive',
+    });
   });
 
   it('is deleted with its leads', async () => {
-    const {alex, maya, sessionId, runCommand, startDialing, listLeads} = await createDialerTestContext();
+    const {alex, maya, sessionId, runCommand, startDialing, listLeads} =
+      await createDialerTestContext();
     await startDialing(maya);
     await runCommand(alex, 'finishDialerSession', {sessionId});
 

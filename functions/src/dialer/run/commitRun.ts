@@ -74,9 +74,9 @@ export async function commitRun(scope: WorkspaceScope, input: RunInput): Promise
   agentSnapshots.forEach(({ref, updateTime}) => batch.delete(ref, {lastUpdateTime: updateTime}));
   await batch.commit();
 
-  // reconcileState refreshes a session without agents.
-  const needsTimer =
-    needsRerun || (plan.sessionState === 'running' && status.refreshAt !== storedStatus?.refreshAt);
+  // Only a running session has a timer. reconcileState refreshes the others.
+  const hasTimer = session.state === 'running' && status.refreshAt === storedStatus?.refreshAt;
+  const needsTimer = needsRerun || (plan.sessionState === 'running' && !hasTimer);
   return {
     leadsToDial,
     removedAgents: agentSnapshots.flatMap(snapshot => snapshot.data() ?? []),

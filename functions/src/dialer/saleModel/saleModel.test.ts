@@ -69,7 +69,9 @@ describe('the sale model', () => {
     await server.reconcileState();
     await flushPendingEvents();
 
-    expect(await loadSaleModel(workspace)).toMatchObject({agents: [{id: 'maya', sampleCount: 100}]});
+    expect(await loadSaleModel(workspace)).toMatchObject({
+      agents: [{id: 'maya', sampleCount: 100}],
+    });
   });
 });
 

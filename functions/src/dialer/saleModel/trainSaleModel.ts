@@ -2,7 +2,7 @@ import {countBy, groupBy, orderBy} from 'es-toolkit';
 
 import type {LeadFeature, SaleModel, SaleSample} from '@domain';
 
-import {fitLogisticRegression, sumWeights} from './logisticRegression';
+import {fitLogisticRegression, sumWeights, type RegressionRow} from './logisticRegression';
 import {getInputIndexes} from './predictSale';
 import {
   AGENT_PENALTY,
@@ -29,6 +29,18 @@ function selectFeatures(samples: TrainingSample[]): SaleModel['features'] {
 }
 
 /**
+ * Fits the base rate first. The penalty would otherwise spread its distance from the prior over the
+ * features, which would then be reported as reasons.
+ */
+function fitTeamWeights(rows: RegressionRow[], inputCount: number): number[] {
+  const interceptRows = rows.map(row => ({...row, inputIndexes: [0]}));
+  const [baseWeight = 0] = fitLogisticRegression(interceptRows, 1, TEAM_PENALTY);
+  const centeredRows = rows.map(row => ({...row, offset: row.offset + baseWeight}));
+  const [intercept = 0, ...weights] = fitLogisticRegression(centeredRows, inputCount, TEAM_PENALTY);
+  return [baseWeight + intercept, ...weights];
+}
+
+/**
  * Fits the team's weights against the prior, then each agent's weights against the team's
  * prediction. The penalty shrinks an agent with few samples to the team. Returns null if the
  * samples are too few.
@@ -46,7 +58,7 @@ export function trainSaleModel(samples: TrainingSample[]): SaleModel | null {
     offset: PRIOR_LOG_ODDS,
     isPositive: sample.isConversion,
   }));
-  const teamWeights = fitLogisticRegression(rows, inputCount, TEAM_PENALTY);
+  const teamWeights = fitTeamWeights(rows, inputCount);
 
   const residualRows = rows.map(row => ({
     ...row,

@@ -1,0 +1,121 @@
+import {range} from 'es-toolkit';
+
+import {
+  DAY_MS,
+  DEFAULT_DIALER_SETTINGS,
+  getDialResult,
+  getHandlings,
+  getLeadFeatures,
+  isLeadOpen,
+  recordLeadAttempt,
+  type Call,
+  type DialerLead,
+  type DialerSettings,
+  type LeadFeature,
+  type SaleSample,
+} from '@domain';
+import {createDialerSession} from '@functions/dialer/createDialerSession';
+import {addLeadWrites, getSessionRef, queryLeads} from '@functions/dialer/dialerDocuments';
+import {runDialer} from '@functions/dialer/run/runDialer';
+import {retrainSaleModel} from '@functions/dialer/saleModel/storedModel';
+
+import {buildLeadList} from '../../builders/dialer';
+import type {SeedContext} from '../SeedContext';
+import {writeDocuments} from '../writeDocuments';
+
+const SESSION_AGE_MS = 7 * DAY_MS;
+const SAMPLES_PER_AGENT = 150;
+const BASE_SALE_PROBABILITY = 0.15;
+const SPECIALTY_SALE_PROBABILITY = 0.6;
+
+const AGENT_SPECIALTIES: Record<string, LeadFeature> = {
+  maya: 'tag:webinar',
+  tom: 'tag:trial',
+  alex: 'country:US',
+  emma: 'country:DE',
+};
+
+/** Returns samples that precede the call history, from which the model learns the specialties. */
+function generateSamples({contacts, random, createdAt}: SeedContext): SaleSample[] {
+  return Object.entries(AGENT_SPECIALTIES).flatMap(([agentId, specialty]) =>
+    range(SAMPLES_PER_AGENT).map(index => {
+      const features = getLeadFeatures(random.sampleItem(contacts));
+      const isConversion = random.sampleBoolean(
+        features.includes(specialty) ? SPECIALTY_SALE_PROBABILITY : BASE_SALE_PROBABILITY,
+      );
+      return {id: `${agentId}-${index}`, agentId, features, isConversion, at: createdAt};
+    }),
+  );
+}
+
+async function addLeadList(context: SeedContext, tag: string, name: string): Promise<void> {
+  const contactIds = context.contacts.filter(({tags}) => tags.includes(tag)).map(({id}) => id);
+  const leadList = buildLeadList({
+    id: tag,
+    name,
+    contactIds,
+    createdAt: context.now - SESSION_AGE_MS,
+  });
+  await context.fixture.setDocument('leadLists', leadList.id, leadList);
+}
+
+function replayCalls(initialLead: DialerLead, calls: Call[], settings: DialerSettings): DialerLead {
+  return calls.reduce((lead, call) => {
+    const {id: callId, startedAt: at, agentName, disposition} = call;
+    const attempt = {at, result: getDialResult(call), callId, agentName, disposition};
+    return isLeadOpen(lead) ? recordLeadAttempt(lead, attempt, settings) : lead;
+  }, initialLead);
+}
+
+/** Records the last week's sales calls from the call history as the session's attempts. */
+async function addSessionProgress(context: SeedContext, sessionId: string): Promise<void> {
+  const createdAt = context.now - SESSION_AGE_MS;
+  const salesCalls = context.calls.filter(
+    call => call.direction === 'outbound' && call.callbackId === null && call.startedAt > createdAt,
+  );
+  const batch = context.firestore.batch();
+  const attemptCalls: Call[] = [];
+  for (const snapshot of (await queryLeads(context, sessionId).get()).docs) {
+    const calls = salesCalls.filter(({contactId}) => contactId === snapshot.data().contactId);
+    const lead = replayCalls(
+      {...snapshot.data(), nextAttemptAt: createdAt},
+      calls,
+      DEFAULT_DIALER_SETTINGS,
+    );
+    addLeadWrites(context, batch, snapshot, lead);
+    attemptCalls.push(...calls.slice(0, lead.attempts.length));
+  }
+  const counters = {
+    dialed: attemptCalls.length,
+    connected: attemptCalls.filter(({answeredAt}) => answeredAt !== null).length,
+    abandoned: 0,
+    converted: attemptCalls.flatMap(getHandlings).filter(({isConversion}) => isConversion).length,
+  };
+  await batch
+    .update(getSessionRef(context, sessionId), {state: 'paused', counters, createdAt})
+    .commit();
+  await runDialer(context, sessionId);
+}
+
+export async function seedDialer(context: SeedContext): Promise<void> {
+  await Promise.all([
+    addLeadList(context, 'lead', 'New leads'),
+    addLeadList(context, 'renewal', 'Renewals due'),
+    addLeadList(context, 'vip', 'Key accounts'),
+    writeDocuments(context, 'saleSamples', generateSamples(context)),
+  ]);
+  await Promise.all([
+    retrainSaleModel(context),
+    createDialerSession(context, {
+      sessionId: 'lead',
+      leadListId: 'lead',
+      settings: DEFAULT_DIALER_SETTINGS,
+    }),
+    createDialerSession(context, {
+      sessionId: 'renewal',
+      leadListId: 'renewal',
+      settings: {...DEFAULT_DIALER_SETTINGS, mode: 'auto', dialRatio: 2},
+    }),
+  ]);
+  await addSessionProgress(context, 'lead');
+}

@@ -1,0 +1,115 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCollection, useCommand, useSendCommand} from '@core/data';
+import {useCurrentUser, useWorkspaceSettings} from '@core/workspace';
+import {countDialAttempts, formatPhone, type DialerLead, type DialerStatus} from '@domain';
+import {getCustomerTimezone, useStartCall} from '@features/call';
+import {useContactByPhone} from '@features/contacts';
+import {CrmCard} from '@features/integrations';
+import {
+  Avatar,
+  Banner,
+  Button,
+  ButtonRow,
+  Caption,
+  Card,
+  CardSkeleton,
+  Column,
+  ErrorBanner,
+  ProgressRing,
+  Row,
+  Section,
+  Text,
+} from '@shared/components';
+import {useNow} from '@shared/hooks';
+import {formatPercent, formatTimeOfDay, getTimezoneCity, joinDetails} from '@shared/utils';
+
+import {WaitBanner} from './PacingBanners';
+import {describePrediction} from '../services/describePrediction';
+
+function LeadHeader({lead}: {lead: DialerLead}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {name, phone, prediction} = lead;
+  const {data: contact = null} = useContactByPhone(phone);
+  const timezone = getCustomerTimezone(phone, contact);
+  const localTime =
+    timezone &&
+    t('dialer.preview.localTime', {
+      time: formatTimeOfDay(now, timezone),
+      city: getTimezoneCity(timezone),
+    });
+  const attempt = t('dialer.preview.attempt', {count: countDialAttempts(lead) + 1, ordinal: true});
+  return (
+    <Row>
+      <Avatar name={name} size={52} />
+      <Column flex={1} gap="xxs">
+        <Text role="heading" variant="header" weight="semibold">
+          {name ?? formatPhone(phone)}
+        </Text>
+        {contact?.company ? <Caption numberOfLines={1}>{contact.company}</Caption> : null}
+        <Caption>{joinDetails(localTime, attempt)}</Caption>
+      </Column>
+      {prediction && (
+        <ProgressRing
+          tone="success"
+          label={t('dialer.prediction.label')}
+          progress={prediction.probability}>
+          {formatPercent(prediction.probability)}
+        </ProgressRing>
+      )}
+    </Row>
+  );
+}
+
+function LeadCard({lead}: {lead: DialerLead}) {
+  const {t} = useTranslation();
+  const {dispositions} = useWorkspaceSettings();
+  const sendCommand = useSendCommand();
+  const {startCall, isPending: isCalling, callingBlock} = useStartCall();
+  const {execute: skipLead, isPending: isSkipping} = useCommand('skipLead');
+  const leadId = lead.id;
+  return (
+    <Card>
+      <LeadHeader lead={lead} />
+      <Banner {...describePrediction(lead.prediction, dispositions)} />
+      <CrmCard phone={lead.phone} contactName={lead.name} variant="inset" />
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t('dialer.preview.skip')}
+          isLoading={isSkipping}
+          isDisabled={isCalling || callingBlock === 'offline'}
+          onPress={() => skipLead({leadId})}
+        />
+        <Button
+          variant="success"
+          icon="phone"
+          label={t('common.call')}
+          isLoading={isCalling}
+          isDisabled={isSkipping || callingBlock !== null}
+          onPress={() => startCall(({callId}) => sendCommand('callLead', {leadId, callId}))}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+/** Shows the lead that the server has reserved for the user, or why there is none. */
+export function LeadPreview({status}: {status: DialerStatus}) {
+  const {t} = useTranslation();
+  const {id: userId, activeCallId} = useCurrentUser();
+  const {data, error, retry} = useCollection('dialerLeads', {where: [['agentId', '==', userId]]});
+  const lead = data?.find(({sessionId, state}) => sessionId === status.id && state === 'reserved');
+  if (!lead && error) {
+    return <ErrorBanner error={error} onRetry={retry} />;
+  }
+  if (!lead && (status.wait || activeCallId !== null)) {
+    return <WaitBanner status={status} />;
+  }
+  return (
+    <Section title={t('dialer.preview.title')}>
+      {lead ? <LeadCard key={lead.id} lead={lead} /> : <CardSkeleton height={200} />}
+    </Section>
+  );
+}

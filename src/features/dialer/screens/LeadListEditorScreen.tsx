@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+
+import {useDocument} from '@core/data';
+import type {RouteProps} from '@core/registry';
+import type {LeadList} from '@domain';
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  FormSkeleton,
+  QueryView,
+  Screen,
+  useDiscardGuard,
+} from '@shared/components';
+import {FormTextField} from '@shared/forms';
+
+import {LeadSourceFields} from '../components/LeadSourceFields';
+import {useLeadListForm} from '../hooks/useLeadListForm';
+
+function LeadListEditor({leadList, tag}: {leadList?: LeadList; tag?: string}) {
+  const {t} = useTranslation();
+  const form = useLeadListForm(leadList, tag);
+  const {data: session} = useDocument('dialerSessions', leadList?.latestSessionId);
+  useDiscardGuard(form.hasUnsavedChanges);
+
+  return (
+    <Screen
+      title={t(leadList ? 'dialer.lists.editTitle' : 'dialer.lists.create')}
+      backButton="close"
+      footer={
+        <>
+          <ErrorBanner error={form.submitError} />
+          <Button
+            label={t(leadList ? 'common.save' : 'dialer.lists.submit')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }>
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          type="name"
+          label={t('dialer.lists.name')}
+          placeholder={t('dialer.lists.namePlaceholder')}
+        />
+      </Card>
+      {session && session.state !== 'finished' ? (
+        <Banner icon="lock-outline" message={t('dialer.lists.membersLocked')} />
+      ) : (
+        <LeadSourceFields form={form} />
+      )}
+    </Screen>
+  );
+}
+
+export function LeadListEditorScreen({route}: RouteProps<'LeadListEditor'>) {
+  const {t} = useTranslation();
+  const {leadListId, tag} = route.params;
+  const query = useDocument('leadLists', leadListId);
+  if (query.data || !leadListId) {
+    return <LeadListEditor key={leadListId ?? tag} leadList={query.data ?? undefined} tag={tag} />;
+  }
+  return (
+    <Screen title={t('dialer.lists.editTitle')} backButton="close">
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
