@@ -2,6 +2,7 @@ import type {CarrierControlClient} from '@dev/carrier/CarrierControlClient';
 
 import {AUDIBLE_DBFS, expect, INAUDIBLE_DBFS, test, type Phone} from '../support';
 import {addSupportQueue, answerCall, chooseStatus, endCall} from '../support/agentSteps';
+import {openCallsSegment} from '../support/supervisorSteps';
 
 const CUSTOMER_PHONE = '+493023125101';
 const CUSTOMER_TONE_HZ = 1300;
@@ -116,12 +117,11 @@ test(
     await page.getByRole('button', {name: 'Save and take next call'}).click();
 
     await expect(page.getByRole('heading', {name: '+49 30 23125102'})).toBeVisible();
-    expect(await workspace.listDocuments('calls')).toContainEqual(
-      expect.objectContaining({
-        state: 'ended',
-        disposition: 'notInterested',
-        note: 'Renewed elsewhere',
-      }),
-    );
+
+    await page.getByRole('button', {name: 'Decline'}).click();
+    await openCallsSegment(phone, 'History');
+    await page.getByRole('button', {name: /\+49 30 23125101.*Not interested/}).click();
+    await expect(page.getByText('Note from Maya: Renewed elsewhere')).toBeVisible();
+    await expect(page.getByText('Not interested').filter({visible: true})).toHaveCount(1);
   },
 );

@@ -1,3 +1,5 @@
+import {sortBy} from 'es-toolkit';
+
 import {joinSegmentTexts, type RuleHit} from './keywordHit';
 import type {KeywordSeverity} from './keywordRule';
 import {isHitInSegment} from './transcriptChunk';
@@ -47,6 +49,7 @@ export function createAlert(
 ): Alert {
   const {id, call, segments, raisedAt} = source;
   const {agentId, agentName} = getHandlingAt(call, hit.startMs);
+  const hitSegments = segments.filter(segment => isHitInSegment(hit, segment));
   return {
     id,
     callId: call.id,
@@ -59,7 +62,7 @@ export function createAlert(
     advice: rule.advice,
     speaker: hit.speaker,
     startMs: hit.startMs,
-    excerpt: joinSegmentTexts(segments.filter(segment => isHitInSegment(hit, segment))),
+    excerpt: joinSegmentTexts(sortBy(hitSegments, ['startMs'])),
     agentId,
     agentName,
     participantIds: [agentId],
