@@ -9,6 +9,7 @@ import {resetEmptyWorkspace} from './steps/resetEmptyWorkspace';
 import {seedAccounts} from './steps/seedAccounts';
 import {seedCallHistory} from './steps/seedCallHistory';
 import {seedContacts} from './steps/seedContacts';
+import {seedDialer} from './steps/seedDialer';
 import {seedInboundExtras} from './steps/seedInboundExtras';
 import {seedInboundRouting} from './steps/seedInboundRouting';
 import {seedIntegrations} from './steps/seedIntegrations';
@@ -33,6 +34,7 @@ const SEED_STEPS: SeedStep[] = [
   seedIntegrations,
   seedInboundExtras,
   seedMessaging,
+  seedDialer,
 ];
 
 export interface SeedOptions {
