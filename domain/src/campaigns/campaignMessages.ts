@@ -95,7 +95,8 @@ export function getDispatchBlock(
   if (!hasSender) {
     return skipMessage('senderUnavailable');
   }
-  if (getDestinationBlock(message.phone, blockedCountries)) {
+  // Parsing a number is slow, and only the blocked countries can differ from the audience's check.
+  if (blockedCountries.length > 0 && getDestinationBlock(message.phone, blockedCountries)) {
     return skipMessage('blocked');
   }
   return checkSendWindow(message.timezones);
