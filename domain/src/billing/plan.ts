@@ -29,3 +29,20 @@ export const TRIAL_PLAN: Plan = {
   features: [...PAID_FEATURES],
   limits: {seatCount: 5, numberCount: 5, dailyCallCount: 100, dailyMessageCount: 200},
 };
+
+/** The number of workspaces that one email address can ever create. */
+export const MAX_TRIAL_COUNT = 3;
+
+export const planOfferSchema = planSchema.extend({
+  monthlyPrice: z.object({
+    minorUnits: z.int().nonnegative(),
+    currency: z.string().regex(/^[A-Z]{3}$/),
+  }),
+});
+export type PlanOffer = z.infer<typeof planOfferSchema>;
+
+export interface PlanCatalog {
+  offers: PlanOffer[];
+  /** Whom to ask for a plan. Null if plans can be purchased in the app. */
+  contactEmail: string | null;
+}

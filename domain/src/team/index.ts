@@ -1,2 +1,3 @@
 export * from './contract';
+export * from './invitation';
 export * from './user';

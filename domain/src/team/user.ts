@@ -21,3 +21,8 @@ export interface User extends AgentPresence {
 export function hasRole(role: Role, minimumRole: Role): boolean {
   return ROLES.indexOf(role) >= ROLES.indexOf(minimumRole);
 }
+
+export function isLastAdmin(userId: string, users: User[]): boolean {
+  const admins = users.filter(({role}) => role === 'admin');
+  return admins.length === 1 && admins[0]?.id === userId;
+}

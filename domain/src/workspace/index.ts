@@ -1,2 +1,4 @@
 export * from './contract';
+export * from './dispositions';
+export * from './settingsSchemas';
 export * from './workspace';

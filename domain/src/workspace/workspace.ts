@@ -42,6 +42,10 @@ export interface WorkspaceSettings {
   recording: {isEnabled: boolean; playsNotice: boolean};
 }
 
+export function buildDefaultHelpText(workspaceName: string): string {
+  return `${workspaceName}: reply here or call this number for help. Reply STOP to opt out.`;
+}
+
 export function buildDefaultSettings(
   workspaceName: string,
   defaultCountry: CountryCode,
@@ -59,7 +63,7 @@ export function buildDefaultSettings(
     ].map(disposition => ({isConversion: false, isArchived: false, ...disposition})),
     blockedCountries: [],
     sendWindow: {startMinute: 8 * 60, endMinute: 20 * 60},
-    helpText: `${workspaceName}: reply here or call this number for help. Reply STOP to opt out.`,
+    helpText: buildDefaultHelpText(workspaceName),
     recording: {isEnabled: true, playsNotice: true},
   };
 }

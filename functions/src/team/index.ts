@@ -1,3 +1,20 @@
 import type {ServerFeature} from '../server';
+import {leaveWorkspace, removeMember, setMemberRole} from './members';
+import {acceptInvitation, declineInvitation, listInvitations} from './receivedInvitations';
+import {inviteMember, revokeInvitation} from './sentInvitations';
 
-export const teamFeature: ServerFeature = {};
+export {leaveAllWorkspaces} from './leaveAllWorkspaces';
+export {sendInvitation} from './sentInvitations';
+
+export const teamFeature: ServerFeature = {
+  commandHandlers: {
+    inviteMember,
+    revokeInvitation,
+    listInvitations,
+    acceptInvitation,
+    declineInvitation,
+    setMemberRole,
+    removeMember,
+    leaveWorkspace,
+  },
+};

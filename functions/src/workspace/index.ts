@@ -1,3 +1,8 @@
 import type {ServerFeature} from '../server';
+import {createWorkspace} from './createWorkspace';
+import {deleteWorkspace} from './deleteWorkspace';
+import {saveDisposition, updateWorkspace} from './updateWorkspace';
 
-export const workspaceFeature: ServerFeature = {};
+export const workspaceFeature: ServerFeature = {
+  commandHandlers: {createWorkspace, updateWorkspace, saveDisposition, deleteWorkspace},
+};

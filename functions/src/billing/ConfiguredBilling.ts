@@ -1,0 +1,46 @@
+import {z} from 'zod';
+
+import {
+  CommandError,
+  idSchema,
+  planOfferSchema,
+  planSchema,
+  TRIAL_PLAN,
+  type Plan,
+  type PlanCatalog,
+} from '@domain';
+
+import type {Billing} from './Billing';
+
+const billingConfigSchema = z.strictObject({
+  contactEmail: z.email(),
+  plans: z.array(planOfferSchema.extend({workspaceIds: z.array(idSchema)})),
+});
+
+/** Billing without a vendor: the operator's configuration lists the plans and who has each. */
+export class ConfiguredBilling implements Billing {
+  readonly catalog: PlanCatalog;
+  private readonly config: z.infer<typeof billingConfigSchema>;
+
+  constructor(configJson: string) {
+    this.config = billingConfigSchema.parse(JSON.parse(configJson));
+    const {contactEmail, plans} = this.config;
+    // Parsing strips workspaceIds, which must not reach other workspaces.
+    this.catalog = {contactEmail, offers: plans.map(plan => planOfferSchema.parse(plan))};
+  }
+
+  async getPlan(workspaceId: string): Promise<Plan> {
+    const plan = this.config.plans.find(({workspaceIds}) => workspaceIds.includes(workspaceId));
+    return plan ? planSchema.parse(plan) : TRIAL_PLAN;
+  }
+
+  async purchase(_workspaceId: string, planId: string): Promise<Plan> {
+    const {contactEmail} = this.config;
+    const message = `Plan ${planId} can only be assigned in BILLING_CONFIG`;
+    throw new CommandError('purchaseUnavailable', message, {contactEmail});
+  }
+
+  restore(workspaceId: string): Promise<Plan> {
+    return this.getPlan(workspaceId);
+  }
+}

@@ -1,0 +1,66 @@
+import {CommandError} from '@domain';
+
+import {cancelPurchase, rethrowAsCommandError, submitRelease} from '../numbers/carrierOrders';
+import {deleteNumber} from '../numbers/numberDocuments';
+import {changeRoutingConfig} from '../routingConfig';
+import {
+  getCollection,
+  getWorkspaceRef,
+  loadDocuments,
+  type WorkspaceContext,
+  type WorkspaceScope,
+} from '../server';
+import {countMembers} from '../team/seats';
+
+/** The app cannot open a workspace without these, so they are deleted last and in one commit. */
+const SESSION_COLLECTIONS = ['users', 'settings', 'plan'];
+
+export async function assertWorkspaceDeletable(scope: WorkspaceScope): Promise<void> {
+  const [memberCount, liveCalls] = await Promise.all([
+    countMembers(scope),
+    getCollection(scope, 'calls')
+      .where('state', 'in', ['ringing', 'queued', 'active', 'hold'])
+      .limit(1)
+      .get(),
+  ]);
+  if (memberCount > 1) {
+    throw new CommandError('workspaceHasMembers', `memberCount must be 1, received ${memberCount}`);
+  }
+  if (!liveCalls.empty) {
+    throw new CommandError('workspaceHasCalls', `Call ${liveCalls.docs[0]?.id} has not ended`);
+  }
+}
+
+async function releaseAllNumbers(context: WorkspaceContext): Promise<void> {
+  for (const number of await loadDocuments(getCollection(context, 'numbers'))) {
+    if (number.state !== 'failed') {
+      const releaseAtCarrier = number.state === 'active' ? submitRelease : cancelPurchase;
+      await releaseAtCarrier(context, number).catch(rethrowAsCommandError);
+    }
+    await deleteNumber(context, number.id);
+  }
+}
+
+async function deleteAllDocuments(scope: WorkspaceScope): Promise<void> {
+  const workspaceRef = getWorkspaceRef(scope);
+  const finalBatch = scope.firestore.batch().delete(workspaceRef);
+  for (const collection of await workspaceRef.listCollections()) {
+    if (SESSION_COLLECTIONS.includes(collection.id)) {
+      (await collection.listDocuments()).forEach(reference => finalBatch.delete(reference));
+    } else {
+      await scope.firestore.recursiveDelete(collection);
+    }
+  }
+  await finalBatch.commit();
+}
+
+/** Requires that one member remains. After an interruption, that member can run it again. */
+export async function deleteWorkspace(context: WorkspaceContext): Promise<void> {
+  await changeRoutingConfig(context, async batch => {
+    await assertWorkspaceDeletable(context);
+    const invitationRefs = await getCollection(context, 'invitations').listDocuments();
+    invitationRefs.forEach(reference => batch.delete(reference));
+  });
+  await releaseAllNumbers(context);
+  await deleteAllDocuments(context);
+}

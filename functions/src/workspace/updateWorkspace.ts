@@ -1,0 +1,34 @@
+import {buildDefaultHelpText, CURRENT_DOCUMENT_ID, upsertDisposition} from '@domain';
+
+import {changeRoutingConfig} from '../routingConfig';
+import {
+  getCollection,
+  getWorkspaceRef,
+  loadSettings,
+  loadWorkspace,
+  type CommandHandler,
+} from '../server';
+
+/** A help text that the admin has not edited follows the workspace's name. */
+export const updateWorkspace: CommandHandler<'updateWorkspace'> = (context, input) =>
+  changeRoutingConfig(context, async batch => {
+    const [workspace, settings] = await Promise.all([
+      loadWorkspace(context),
+      loadSettings(context),
+    ]);
+    const {name = workspace.name, timezone = workspace.timezone, ...settingChanges} = input;
+    const hasDefaultHelpText = settings.helpText === buildDefaultHelpText(workspace.name);
+    batch.update(getWorkspaceRef(context), {name, timezone});
+    batch.update(getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID), {
+      helpText: hasDefaultHelpText ? buildDefaultHelpText(name) : settings.helpText,
+      ...settingChanges,
+    });
+  });
+
+export const saveDisposition: CommandHandler<'saveDisposition'> = (context, disposition) =>
+  changeRoutingConfig(context, async batch => {
+    const {dispositions} = await loadSettings(context);
+    batch.update(getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID), {
+      dispositions: upsertDisposition(dispositions, disposition),
+    });
+  });
