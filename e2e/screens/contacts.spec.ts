@@ -50,11 +50,11 @@ test('contact states', async ({workspace, openPhone}) => {
   await captureScreen(page, 'contacts/list-long-name');
 
   await getButton(page, /Maximiliane/).click();
-  await expect(page.getByText('No calls yet').last()).toBeVisible();
+  await expect(page.getByText('Calls that you take or make')).toBeVisible();
   await phone.setAirplaneMode(true);
   await captureScreen(page, 'contacts/detail-offline');
   await phone.setAirplaneMode(false);
-  await page.getByRole('switch', {name: 'Do not call'}).scrollIntoViewIfNeeded();
+  await page.getByText('Only a supervisor').scrollIntoViewIfNeeded();
   await captureScreen(page, 'contacts/detail-restricted');
 
   await getButton(page, 'Edit contact').click();

@@ -36,7 +36,7 @@ function FieldRow({field, options, value, onChange}: FieldRowProps) {
 
   return (
     <View>
-      <ListRow title={title} value={formatList(labels, 1) || emptyLabel} onPress={sheet.open} />
+      <ListRow title={title} value={formatList(labels) || emptyLabel} onPress={sheet.open} />
       {MULTI_COLUMN_FIELDS.includes(field) ? (
         <MultiOptionSheet
           {...sheetProps}

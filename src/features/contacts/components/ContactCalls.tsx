@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {QueryFilter} from '@core/backend';
@@ -5,6 +6,7 @@ import {usePagedCollection} from '@core/data';
 import {useHasRole, useSession} from '@core/session';
 import {useWorkspace, useWorkspaceSettings} from '@core/workspace';
 import type {Call} from '@domain';
+import {describeCallResult} from '@features/history';
 import {
   Badge,
   Card,
@@ -20,48 +22,24 @@ import {formatDayAndTime, formatDuration, joinDetails} from '@shared/utils';
 
 const PAGE_SIZE = 5;
 
-const CALL_KIND_STYLES = {
-  inbound: {icon: 'phone-incoming', tone: 'primary'},
-  outbound: {icon: 'phone-outgoing', tone: 'success'},
-  missed: {icon: 'phone-missed', tone: 'danger'},
-  unanswered: {icon: 'phone-outgoing', tone: 'neutral'},
-  voicemail: {icon: 'voicemail', tone: 'warning'},
-} as const;
-
-function getCallKind({direction, voicemail, answeredAt, endedAt}: Call) {
-  if (voicemail) {
-    return 'voicemail';
-  }
-  if (answeredAt !== null || endedAt === null) {
-    return direction;
-  }
-  return direction === 'inbound' ? 'missed' : 'unanswered';
-}
-
 function ContactCallRow({call}: {call: Call}) {
-  const {t} = useTranslation();
+  const navigation = useNavigation();
   const {timezone} = useWorkspace();
+  const {dispositions} = useWorkspaceSettings();
   const now = useNow();
-  const disposition = useWorkspaceSettings().dispositions.find(({id}) => id === call.disposition);
-  const kind = getCallKind(call);
+  const {label, tone, icon, iconTone} = describeCallResult(call, dispositions);
 
   return (
     <ListRow
-      {...CALL_KIND_STYLES[kind]}
-      title={t(`contacts.activity.callKinds.${kind}`)}
+      icon={icon}
+      tone={iconTone}
+      title={formatDayAndTime(call.startedAt, timezone, now)}
       subtitle={joinDetails(
-        formatDayAndTime(call.startedAt, timezone, now),
         call.agentName ?? call.queueName,
         call.durationSeconds > 0 && formatDuration(call.durationSeconds),
       )}
-      trailing={
-        disposition && (
-          <Badge
-            tone={disposition.isConversion ? 'success' : 'neutral'}
-            label={disposition.label}
-          />
-        )
-      }
+      trailing={<Badge tone={tone} label={label} />}
+      onPress={() => navigation.navigate('CallDetail', {callId: call.id})}
     />
   );
 }

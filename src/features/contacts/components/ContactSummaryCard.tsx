@@ -14,7 +14,6 @@ import {
   Row,
   Text,
 } from '@shared/components';
-import {joinDetails} from '@shared/utils';
 
 import {RESTRICTION_ICONS} from './RestrictionIcons';
 import {useLocalTimeText} from '../hooks/useLocalTimeText';
@@ -24,7 +23,7 @@ export function ContactSummaryCard({contact}: {contact: Contact}) {
   const navigation = useNavigation();
   const {placeCall, callingBlock, isPending} = useStartCall();
   const {phone, company, tags} = contact;
-  const details = joinDetails(company, useLocalTimeText(phone, contact));
+  const localTime = useLocalTimeText(phone, contact);
   const restrictions = CONTACT_RESTRICTIONS.filter(restriction => contact[restriction]);
 
   return (
@@ -35,7 +34,12 @@ export function ContactSummaryCard({contact}: {contact: Contact}) {
           <Text role="heading" variant="figure" align="center">
             {getContactLabel(contact)}
           </Text>
-          {details ? <Caption align="center">{details}</Caption> : null}
+          {company && (
+            <Text color="textSecondary" align="center">
+              {company}
+            </Text>
+          )}
+          {localTime && <Caption align="center">{localTime}</Caption>}
         </Column>
         {restrictions.length + tags.length > 0 && (
           <Row gap="xs" justify="center" isWrapping>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useCommand, useDocument} from '@core/data';
 import {useSession} from '@core/session';
 import {getContactLabel, getRestrictionLock, type Contact, type ContactRestriction} from '@domain';
-import {SwitchRow, useConfirm} from '@shared/components';
+import {Badge, ListRow, SwitchRow, useConfirm} from '@shared/components';
 
 interface RestrictionSwitchProps {
   contact: Contact;
@@ -33,12 +33,24 @@ export function RestrictionSwitch({contact, restriction}: RestrictionSwitchProps
     }
   }
 
+  const title = t(`contacts.restrictions.${restriction}.title`);
+  if (lock) {
+    return (
+      <ListRow
+        title={title}
+        subtitle={t(`errors.${lock}`)}
+        trailing={
+          <Badge tone="danger" icon="lock-outline" label={t('contacts.restrictions.locked')} />
+        }
+      />
+    );
+  }
   return (
     <SwitchRow
-      title={t(`contacts.restrictions.${restriction}.title`)}
-      subtitle={lock ? t(`errors.${lock}`) : t(`contacts.restrictions.${restriction}.hint`)}
+      title={title}
+      subtitle={t(`contacts.restrictions.${restriction}.hint`)}
       value={consent?.[restriction] ?? contact[restriction]}
-      isDisabled={consent === undefined || lock !== null || isPending}
+      isDisabled={consent === undefined || isPending}
       onChange={setRestriction}
     />
   );

@@ -65,7 +65,7 @@ export function ContactDetailScreen({route, navigation}: RouteProps<'ContactDeta
             <ContactInfoGroup contact={contact} />
             <CrmCard phone={contact.phone} contactName={getContactName(contact)} />
             <ContactActivity phone={contact.phone} />
-            <Section title={t('contacts.detail.permissions')}>
+            <Section title={t('contacts.detail.consent')}>
               <ListGroup>
                 {CONTACT_RESTRICTIONS.map(restriction => (
                   <RestrictionSwitch

@@ -36,7 +36,7 @@ export function ContactsScreen({route, navigation}: RouteProps<'Contacts'>) {
   } as const;
   const importAction = {
     label: t('contacts.import'),
-    icon: 'file-import-outline',
+    icon: 'tray-arrow-down',
     onPress: () => navigation.navigate('ContactImport'),
   } as const;
 

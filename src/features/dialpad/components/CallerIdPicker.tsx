@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {useHasRole} from '@core/session';
 import {formatPhone} from '@domain';
-import {Banner, Row, Select} from '@shared/components';
+import {Banner, Select} from '@shared/components';
 import {getCountryFlag, getCountryName} from '@shared/utils';
 
 import type {CallerIdState} from '../hooks/useCallerId';
@@ -49,7 +50,7 @@ export function CallerIdPicker({callerId}: {callerId: CallerIdState}) {
     description: getCountryName(country),
   }));
   return (
-    <Row justify="center">
+    <View style={styles.picker}>
       <Select
         variant="pill"
         label={t('dialpad.callerId')}
@@ -58,6 +59,11 @@ export function CallerIdPicker({callerId}: {callerId: CallerIdState}) {
         value={selectedNumber.id}
         onChange={chooseNumber}
       />
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The menu is as wide as the pill, and its selected row also holds a check mark.
+  picker: {alignSelf: 'center', minWidth: 280},
+});

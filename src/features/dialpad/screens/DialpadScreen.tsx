@@ -12,12 +12,18 @@ import {CallerIdPicker} from '../components/CallerIdPicker';
 import {NumberDisplay} from '../components/NumberDisplay';
 import {useDialpad} from '../hooks/useDialpad';
 
+function getKeySize(isSmallScreen: boolean, hasBanner: boolean): number {
+  const size = isSmallScreen ? 54 : 76;
+  return hasBanner ? size - 8 : size;
+}
+
 export function DialpadScreen({route}: RouteProps<'Dialpad'>) {
   const {t} = useTranslation();
   const dialpad = useDialpad(route.params?.phone);
   const contactPicker = useDisclosure();
   const isSmallScreen = useIsSmallScreen();
-  const keySize = isSmallScreen ? 54 : 76;
+  const isCallingBlocked = dialpad.callingBlock !== null && !dialpad.isCalling;
+  const keySize = getKeySize(isSmallScreen, isCallingBlocked || dialpad.callerId.hasNoNumber);
   const {isEmergency} = dialpad.destination;
 
   return (
@@ -32,11 +38,7 @@ export function DialpadScreen({route}: RouteProps<'Dialpad'>) {
         />
       }
       contentStyle={isSmallScreen ? styles.smallContent : styles.content}>
-      {dialpad.callingBlock && !dialpad.isCalling ? (
-        <CallingBlockBanner />
-      ) : (
-        <CallerIdPicker callerId={dialpad.callerId} />
-      )}
+      {isCallingBlocked ? <CallingBlockBanner /> : <CallerIdPicker callerId={dialpad.callerId} />}
       <NumberDisplay dialpad={dialpad} />
       <Keypad hasPlus keySize={keySize} onPressDigit={dialpad.addDigit} />
       <Row gap="xl" justify="center">

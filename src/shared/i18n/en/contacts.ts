@@ -20,7 +20,7 @@ export const contacts = {
   editor: {
     createTitle: 'New contact',
     editTitle: 'Edit contact',
-    phoneHint: 'Without a + and country code, we assume {{country}}.',
+    phoneHint: 'Default country: {{country}}',
     phoneChangeHint: 'The opt-out, do-not-call setting, calls and texts stay with the old number.',
     tagPlaceholder: 'Add a tag',
     automaticTimezone: 'From their number',
@@ -43,7 +43,7 @@ export const contacts = {
     copyPhone: 'Copy number',
     copyEmail: 'Copy email',
     lastCall: 'Last spoke with {{name}}',
-    permissions: 'Permissions',
+    consent: 'Consent',
     deleted: {
       title: 'This contact was deleted',
       message: 'Their calls and texts are still in your history.',
@@ -61,19 +61,12 @@ export const contacts = {
     noOwnCallsMessage: 'Calls that you take or make with this number will show here.',
     noTexts: 'No texts yet',
     noTextsMessage: 'Tap Message to start a conversation.',
-    callKinds: {
-      inbound: 'Incoming call',
-      outbound: 'Outgoing call',
-      missed: 'Missed call',
-      unanswered: 'Not answered',
-      voicemail: 'Voicemail',
-    },
     notDelivered: 'Not delivered',
   },
   restrictions: {
     optOutSms: {
       title: 'Opted out of texts',
-      hint: 'Blocks texts and campaigns to this number.',
+      hint: 'Blocks your team’s texts and campaigns.',
       enableTitle: 'Stop all texts to {{name}}?',
       disableTitle: 'Allow texts to {{name}} again?',
     },
@@ -85,6 +78,7 @@ export const contacts = {
     },
     enableMessage: 'This applies to your whole team. Only a supervisor or an admin can undo it.',
     disableMessage: 'Do this only if they’ve agreed to hear from you.',
+    locked: 'On',
     enableConfirm: 'Block',
     disableConfirm: 'Allow',
   },

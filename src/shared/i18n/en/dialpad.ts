@@ -10,11 +10,11 @@ export const dialpad = {
   viewContact: 'View contact',
   callerId: 'Caller ID',
   from: 'From {{flag}} {{number}}',
-  emergency: 'Emergency number. The call opens in your phone’s own dialer.',
+  emergency: 'Emergency calls use your phone’s own dialer.',
   callEmergency: 'Call with your phone’s dialer',
   noNumber: {
     title: 'Buy a number first',
-    adminMessage: 'It’s what people see when you call.',
+    adminMessage: 'People see it when you call.',
     memberMessage: 'Ask your admin to add one for the team.',
     buy: 'Buy a number',
   },
