@@ -69,7 +69,7 @@ service cloud.firestore {
         && (isSupervisor() || isOwner(resource.data.agentId));
 
       allow read: if collectionName in [
-        'dailyUsage', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions', 'keywordRules'
+        'dailyUsage', 'invitations', 'ivrDailyCounts', 'ivrMenus', 'ivrVersions', 'keywordRules'
       ] && hasAnyRole(['admin']);
     }
 

@@ -41,6 +41,7 @@ const KPI_COLLECTIONS = ['kpiRecords', 'kpiRollups', 'qualityRecords'];
 const SUPERVISOR_COLLECTIONS = ['campaigns', 'transcriptChunks'];
 const ADMIN_COLLECTIONS = [
   'dailyUsage',
+  'invitations',
   'ivrDailyCounts',
   'ivrMenus',
   'ivrVersions',
@@ -53,6 +54,7 @@ const PRIVATE_COLLECTIONS = [
   'heartbeats',
   'integrationAuthorizations',
   'integrationCredentials',
+  'invitationCounts',
   'keywordRuleVersions',
   'pendingAnalyses',
   'routingRevisions',
@@ -61,7 +63,7 @@ const PRIVATE_COLLECTIONS = [
   'senderSchedules',
   'wrapUps',
 ];
-const PRIVATE_ROOT_COLLECTIONS = ['numberRoutes'];
+const PRIVATE_ROOT_COLLECTIONS = ['numberRoutes', 'trialRecords'];
 
 function buildCases(names: string[], readers: Caller[]) {
   return names.map(name => ({collectionPath: `${WORKSPACE_PATH}/${name}`, readers}));
