@@ -16,3 +16,4 @@ export const queuesFeature: AppFeature<QueuesRoutes> = {
     QueueEditor: {component: QueueEditorScreen, access: 'admin', presentation: 'modal'},
   },
 };
+export {MemberSkillsSheet} from './components/MemberSkillsSheet';
