@@ -21,7 +21,7 @@ test(
   async ({workspace, openPhone}) => {
     const phone = await openPhone(await workspace.addMember({role: 'admin'}));
     const page = await openDialpad(phone);
-    await expect(page.getByText('Buy a number first')).toBeVisible();
+    await expect(page.getByRole('status').getByText('Buy a number first')).toBeVisible();
 
     await getButton(page, 'Buy a number').click();
     // Other flows on this stack buy the first offer.

@@ -3,7 +3,7 @@ import {getButton, openDialpad, pressDigits} from '../support/contacts';
 
 test('dialpad without a number', async ({workspace, openPhone}) => {
   const page = await openDialpad(await openPhone(await workspace.addMember({role: 'admin'})));
-  await expect(page.getByText('Buy a number first')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Buy a number first')).toBeVisible();
   await captureScreen(page, 'dialpad/no-number');
 
   await pressDigits(page, '999');

@@ -27,7 +27,9 @@ function splitWords(text: string): string[] {
 const ENGLISH_NAMES = {
   firstNames: splitWords(`
     Aaron Aisha Amelia Andre Bianca Caleb Carmen Connor Dana Elena Eli Fatima Gavin Hannah Imani Ivan
-    Jade Joel Kara Leo Lucy Marcus Mei Nadia Noah Olivia Owen Paige Rosa Ryan Sam Tessa Victor Zoë`),
+    Jade Joel Kara Leo Lucy Marcus Mei Nadia Noah Olivia Owen Paige Rosa Ryan Sam Tessa Victor Zoë
+    Abby Adam Alice Anika Arjun Beth Bruno Chloe Colin Diego Dylan Erin Ethan Felix Freya Gemma Hugo
+    Isla Jamal Julia Keira Liam Mateo Nora Oscar Pablo Rhys Ruby Simon Talia Theo Uma Wendy Yusuf`),
   lastNames: splitWords(`
     Abbott Alvarez Bennett Brooks Chen Clarke Dalton Diaz Ellis Fraser Gupta Hayes Ito Jensen Khan
     Lopez Mercer Murphy Nguyen Novak O’Brien Osei Park Patel Quinn Reid Rossi Silva Turner Walsh`),
@@ -36,7 +38,9 @@ const ENGLISH_NAMES = {
 };
 
 const GERMAN_NAMES = {
-  firstNames: splitWords('Anja Clara Emre Greta Jan Jürgen Katrin Lukas Mia Moritz Sabine Tobias'),
+  firstNames: splitWords(`
+    Anja Bernd Clara Dirk Emre Florian Greta Heike Ines Jan Jürgen Katrin Lukas Mia Moritz Niklas
+    Petra Ralf Sabine Svenja Tobias Ulrike Vera Wolfgang`),
   lastNames: splitWords('Bauer Fischer Hoffmann Koch Krüger Müller Neumann Richter Schäfer Yildiz'),
   companyPrefixes: splitWords('Alpen Elbe Hansa Isar Rhein Spree'),
   companySuffixes: splitWords('Bau Druck Logistik Medien Reisen Technik'),
@@ -78,12 +82,24 @@ function generateTags(random: Random): string[] {
   return [primaryTag, ...otherTags];
 }
 
+function sampleUnusedName(random: Random, names: typeof ENGLISH_NAMES, usedNames: Set<string>) {
+  for (;;) {
+    const firstName = random.sampleItem(names.firstNames);
+    const lastName = random.sampleItem(names.lastNames);
+    const fullName = `${firstName} ${lastName}`;
+    if (!usedNames.has(fullName)) {
+      usedNames.add(fullName);
+      return {firstName, lastName};
+    }
+  }
+}
+
 export function generateContactProfiles(random: Random): ContactProfile[] {
+  const usedNames = new Set<string>();
   return REGIONS.flatMap(({timezone, phones, names = ENGLISH_NAMES}) =>
     phones.map(phone => ({
       id: `contact-${phone.slice(1)}`,
-      firstName: random.sampleItem(names.firstNames),
-      lastName: random.sampleItem(names.lastNames),
+      ...sampleUnusedName(random, names, usedNames),
       phone,
       timezone,
       company: random.sampleBoolean(0.85)
