@@ -86,7 +86,8 @@ export async function simulateCampaign(
   for (const contact of recipients) {
     const timezones = await resolveRecipientTimezones(contact, NORTHWIND_TIMEZONE);
     const message = createCampaignMessage(campaign, contact, {timezones, checkSendWindow, now});
-    messages.push(deliverIfDue(context, message));
+    const isBeforePause = messages.length < (profile.pausedAfterCount ?? Infinity);
+    messages.push(isBeforePause ? deliverIfDue(context, message) : message);
   }
   history.messages.push(...messages);
 
@@ -108,11 +109,10 @@ export async function simulateCampaign(
     [...history.consents].map(([phone, consent]) => updatePhoneConsent(context, phone, consent)),
   );
 
-  const nextDueAt = Math.min(...messages.map(({dueAt}) => dueAt ?? Infinity));
-  const runChange = applyCampaignRunResult(
-    campaign,
-    Number.isFinite(nextDueAt) ? {type: 'idle', nextDueAt} : {type: 'complete'},
-    Math.max(now, ...messages.map(({at}) => at)),
-  );
-  return {...campaign, state: 'sending', exclusions, isAudienceComplete: true, ...runChange};
+  const startedCampaign = {...campaign, exclusions, isAudienceComplete: true};
+  if (profile.pausedAfterCount) {
+    return {...startedCampaign, state: 'paused', nextRunAt: campaign.expiresAt};
+  }
+  const finishedAt = Math.max(now, ...messages.map(({at}) => at)) + MINUTE_MS;
+  return {...startedCampaign, ...applyCampaignRunResult(campaign, {type: 'complete'}, finishedAt)};
 }

@@ -6,6 +6,8 @@ export interface CampaignProfile extends Pick<CampaignContent, 'name' | 'body' |
   startOffsetMs: number;
   /** Each is sent by a different recipient. */
   replies: string[];
+  /** The campaign was paused after this many texts. */
+  pausedAfterCount?: number;
 }
 
 export const HOLIDAY_CAMPAIGN: CampaignProfile = {
@@ -40,9 +42,10 @@ export const RENEWAL_CAMPAIGN: CampaignProfile = {
 export const PRODUCT_CAMPAIGN: CampaignProfile = {
   id: 'product-update',
   name: 'Product update',
-  body: 'Hi {first_name}, same-day delivery is now available for {company}. Northwind. Reply STOP to opt out.',
-  audienceFilter: EMPTY_AUDIENCE_FILTER,
+  body: 'Hi {first_name}, Northwind can now deliver to {company} on the same day. Reply STOP to opt out.',
+  audienceFilter: {...EMPTY_AUDIENCE_FILTER, tags: ['lead']},
   startOffsetMs: -20 * MINUTE_MS,
+  pausedAfterCount: 70,
   replies: ['Great news, what’s the cut-off time?'],
 };
 
