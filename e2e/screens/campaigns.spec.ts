@@ -1,4 +1,5 @@
 import {buildCampaign, buildCampaignTime} from '@dev/builders/campaigns';
+import {HOUR_MS} from '@domain';
 
 import {captureScreen, ensureSeedData, expect, test} from '../support';
 import {openCampaigns} from '../support/messagingSteps';
@@ -46,7 +47,7 @@ test('seeded editor', async ({config, openPhone}) => {
   await captureScreen(page, 'campaigns/audience-sheet');
   await page.getByRole('button', {name: 'Continue'}).click();
 
-  await page.getByText('Estimated finish').scrollIntoViewIfNeeded();
+  await page.getByText('Estimated finish').evaluate(element => element.scrollIntoView());
   await captureScreen(page, 'campaigns/editor-preview');
 
   await page.getByRole('button', {name: 'Send me a test'}).click();
@@ -64,7 +65,7 @@ test('first campaign', async ({workspace, openPhone}) => {
   await captureScreen(page, 'campaigns/empty');
 
   await workspace.updateDocument('plan', 'current', {features: []});
-  await expect(page.getByText('Campaigns aren’t in your plan')).toBeVisible();
+  await expect(page.getByText('Text many people at once')).toBeVisible();
   await captureScreen(page, 'campaigns/locked');
 
   await workspace.updateDocument('plan', 'current', {features: ['campaigns']});
@@ -111,6 +112,23 @@ test('large campaign', async ({workspace, openPhone}) => {
   await page.getByRole('button', {name: campaign.name}).click();
   await expect(page.getByText('Sending continues after midnight')).toBeVisible();
   await captureScreen(page, 'campaigns/results-stalled');
+
+  await workspace.updateDocument('campaigns', campaign.id, {
+    stallReason: null,
+    nextRunAt: Date.now() + 6 * HOUR_MS,
+    counts: {
+      ...campaign.counts,
+      targeted: 1248,
+      queued: 0,
+      held: 452,
+      sent: 790,
+      delivered: 724,
+      failed: 6,
+      unconfirmed: 0,
+    },
+  });
+  await expect(page.getByText('Next texts go out')).toBeVisible();
+  await captureScreen(page, 'campaigns/results-held');
 
   await page.getByRole('button', {name: 'Pause'}).click();
   await expect(page.getByRole('button', {name: 'Resume'})).toBeVisible();

@@ -77,6 +77,7 @@ test('opt-out', async ({workspace, openPhone, carrier}) => {
 
   await page.getByRole('button', {name: 'Edit'}).click();
   await page.getByRole('button', {name: 'Opt them out'}).click();
+  await page.getByRole('button', {name: 'Stop texts'}).click();
   await expect(page.getByText('Opted out of texts')).toBeVisible();
   await captureScreen(page, 'messages/thread-opted-out');
 });

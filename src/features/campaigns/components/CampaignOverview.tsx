@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {findMergeTags, formatPhone, type Campaign, type EpochMs} from '@domain';
-import {Card, DetailRow, HighlightedText, ListGroup, Section} from '@shared/components';
+import {formatPhone, type Campaign, type EpochMs} from '@domain';
+import {Card, DetailRow, ListGroup, Section} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatDayAndTime, formatTimezone, joinDetails} from '@shared/utils';
 
+import {MergeTagText} from './MergeTagText';
 import {useAudienceLabels} from '../hooks/useAudienceOptions';
 import {listExclusionSegments} from '../services/listExclusionSegments';
 
@@ -16,13 +17,13 @@ export function CampaignOverview({campaign}: {campaign: Campaign}) {
   const exclusionText = joinDetails(
     ...listExclusionSegments(campaign.exclusions).map(({label}) => label),
   );
-  const formatTime = (at: EpochMs) => formatDayAndTime(at, timezone, now);
+  const formatEventTime = (at: EpochMs) => formatDayAndTime(at, timezone, now);
 
   return (
     <>
       <Section title={t('campaigns.editor.message')}>
         <Card>
-          <HighlightedText selectable text={body} ranges={findMergeTags(body)} />
+          <MergeTagText body={body} />
         </Card>
       </Section>
       <Section
@@ -37,16 +38,19 @@ export function CampaignOverview({campaign}: {campaign: Campaign}) {
           {exclusionText !== '' && (
             <DetailRow label={t('campaigns.detail.excluded')} value={exclusionText} />
           )}
-          <DetailRow label={t('campaigns.detail.start')} value={formatTime(campaign.scheduledAt)} />
+          <DetailRow
+            label={t('campaigns.detail.start')}
+            value={formatEventTime(campaign.scheduledAt)}
+          />
           {finishedAt === null ? (
             <DetailRow
               label={t('campaigns.schedule.expiry')}
-              value={formatTime(campaign.expiresAt)}
+              value={formatEventTime(campaign.expiresAt)}
             />
           ) : (
             <DetailRow
               label={t(state === 'done' ? 'campaigns.list.finished' : 'campaigns.states.cancelled')}
-              value={formatTime(finishedAt)}
+              value={formatEventTime(finishedAt)}
             />
           )}
         </ListGroup>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Campaign, CampaignCountName} from '@domain';
 import {Card, Column, Row, SegmentedBar, Stat} from '@shared/components';
@@ -11,6 +11,10 @@ import {CampaignRow} from './CampaignRow';
 const MAIN_COUNTS: CampaignCountName[] = ['targeted', 'sent', 'delivered', 'failed'];
 const OTHER_COUNTS: CampaignCountName[] = ['held', 'skipped', 'replied', 'optedOut'];
 
+/** The widths of the longest label and of one character of a figure, at the default text size. */
+const MIN_CELL_WIDTH = 64;
+const DIGIT_WIDTH = 14;
+
 interface CampaignProgressCardProps {
   campaign: Campaign;
   onPress?: () => void;
@@ -21,6 +25,14 @@ interface CampaignProgressCardProps {
 export function CampaignProgressCard({campaign, onPress, onPressCount}: CampaignProgressCardProps) {
   const {t} = useTranslation();
   const {counts} = campaign;
+  const countNames = onPressCount ? [...MAIN_COUNTS, ...OTHER_COUNTS] : MAIN_COUNTS;
+  const {width, fontScale} = useWindowDimensions();
+  const widestCellWidth = Math.max(
+    MIN_CELL_WIDTH,
+    formatCount(counts.targeted).length * DIGIT_WIDTH,
+  );
+  const fitsFourColumns = 4 * widestCellWidth * fontScale <= width - 4 * spacing.lg;
+  const cellStyle = fitsFourColumns ? styles.quarterCell : styles.halfCell;
   const barSegments = [
     {countName: 'delivered', value: counts.delivered, tone: 'success'},
     {countName: 'sent', value: counts.sent - counts.delivered, tone: 'primary'},
@@ -40,20 +52,18 @@ export function CampaignProgressCard({campaign, onPress, onPressCount}: Campaign
             label: `${formatCount(counts[countName])} ${t(`campaigns.counts.${countName}`)}`,
           }))}
         />
-        {(onPressCount ? [MAIN_COUNTS, OTHER_COUNTS] : [MAIN_COUNTS]).map(countNames => (
-          <Row key={countNames[0]} gap="xs" isWrapping>
-            {countNames.map(countName => (
-              <View key={countName} style={styles.stat}>
-                <Stat
-                  align="left"
-                  value={formatCount(counts[countName])}
-                  label={t(`campaigns.counts.${countName}`)}
-                  onPress={onPressCount && (() => onPressCount(countName))}
-                />
-              </View>
-            ))}
-          </Row>
-        ))}
+        <Row gap="none" isWrapping style={styles.grid}>
+          {countNames.map(countName => (
+            <View key={countName} style={cellStyle}>
+              <Stat
+                align="left"
+                value={formatCount(counts[countName])}
+                label={t(`campaigns.counts.${countName}`)}
+                onPress={onPressCount && (() => onPressCount(countName))}
+              />
+            </View>
+          ))}
+        </Row>
       </Column>
     </Card>
   );
@@ -61,6 +71,7 @@ export function CampaignProgressCard({campaign, onPress, onPressCount}: Campaign
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  // The shared minimum aligns the columns of both rows.
-  stat: {flexGrow: 1, minWidth: '23%'},
+  grid: {rowGap: spacing.md},
+  quarterCell: {width: '25%'},
+  halfCell: {width: '50%'},
 });

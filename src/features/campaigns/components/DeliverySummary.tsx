@@ -30,13 +30,16 @@ export function DeliverySummary({
     [body, sample, recipientCount],
   );
   const isSampled = sample.length < recipientCount;
+  const hasUnevenSegments = segmentCount % recipientCount > 0;
 
   function formatEstimate(count: number, isApproximate = isSampled): string {
     return isApproximate ? t('campaigns.estimate.about', {count}) : formatCount(count);
   }
 
   return (
-    <Section title={t('campaigns.estimate.title')}>
+    <Section
+      title={t('campaigns.estimate.title')}
+      hint={hasUnevenSegments ? t('campaigns.estimate.segmentsHint') : undefined}>
       <ListGroup>
         <DetailRow
           label={t('campaigns.estimate.segments')}

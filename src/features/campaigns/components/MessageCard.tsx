@@ -52,7 +52,7 @@ export function MessageCard({control, recipient}: MessageCardProps) {
           lengthAfterCursor.current = Math.max(0, body.length - nativeEvent.selection.end);
         }}
       />
-      <ChipRow isScrollable>
+      <ChipRow>
         {MERGE_TAGS.map(({name, field}) => (
           <Chip
             key={name}

@@ -75,7 +75,7 @@ export function CampaignsPane() {
                     <Banner
                       tone="warning"
                       icon="lock-outline"
-                      title={t('campaigns.locked.title')}
+                      title={t('campaigns.title')}
                       message={getErrorMessage({code: 'featureNotInPlan'})}
                     />
                   )}

@@ -1,9 +1,12 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {Call} from '@domain';
-import {Icon, Row, Text} from '@shared/components';
+import {getHitSlop, Icon, Text, Touchable} from '@shared/components';
 import {createStyles, radii, spacing} from '@shared/theme';
 import {formatTimeOfDay, getDeviceTimezone, joinDetails} from '@shared/utils';
+
+const PILL_HEIGHT = 34;
 
 const CALL_KINDS = {
   inbound: {name: 'phone-incoming', color: 'success'},
@@ -21,10 +24,14 @@ function getCallKind({direction, answeredAt}: Call): keyof typeof CALL_KINDS {
 
 export function CallItem({call}: {call: Call}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
   const kind = getCallKind(call);
   return (
-    <Row accessible gap="xs" style={styles.pill}>
+    <Touchable
+      hitSlop={getHitSlop(PILL_HEIGHT)}
+      onPress={() => navigation.navigate('CallDetail', {callId: call.id})}
+      style={styles.pill}>
       <Icon {...CALL_KINDS[kind]} size={16} />
       <Text variant="caption" weight="medium">
         {joinDetails(
@@ -33,16 +40,20 @@ export function CallItem({call}: {call: Call}) {
           formatTimeOfDay(call.startedAt, getDeviceTimezone()),
         )}
       </Text>
-    </Row>
+    </Touchable>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'center',
+    gap: spacing.xs,
+    minHeight: PILL_HEIGHT,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.bubble,
     borderWidth: 1,
     borderColor: colors.border,

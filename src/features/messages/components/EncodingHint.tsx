@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {convertToPlainPunctuation, type SmsSegments} from '@domain';
 import {Banner} from '@shared/components';
 
-const INVISIBLE_CHARACTER_PATTERN = /^[\s\p{C}]+$/u;
+const CHARACTER_KINDS = [
+  {kind: 'quote', pattern: /[‘’“”]/},
+  {kind: 'dash', pattern: /[–—]/},
+  {kind: 'invisible', pattern: /^[\s\p{C}]+$/u},
+] as const;
 
 interface EncodingHintProps {
   body: string;
@@ -22,6 +26,8 @@ export function EncodingHint({body, segments, onChangeBody}: EncodingHintProps) 
   if (!character) {
     return null;
   }
+  const kind = CHARACTER_KINDS.find(({pattern}) => pattern.test(character))?.kind ?? 'other';
+  const subject = t(`messages.composer.characters.${kind}`, {character});
   const convertAction = {
     label: t('messages.composer.usePlainPunctuation'),
     onPress: () => onChangeBody(convertToPlainPunctuation(body)),
@@ -29,11 +35,7 @@ export function EncodingHint({body, segments, onChangeBody}: EncodingHintProps) 
   return (
     <Banner
       icon="format-quote-close"
-      message={
-        INVISIBLE_CHARACTER_PATTERN.test(character)
-          ? t('messages.composer.invisibleCharacterHint')
-          : t('messages.composer.encodingHint', {character})
-      }
+      message={t('messages.composer.encodingHint', {subject})}
       action={irreplaceableCharacter ? undefined : convertAction}
     />
   );

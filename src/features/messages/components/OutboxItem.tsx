@@ -17,6 +17,7 @@ export function OutboxItem({entry: {messageId, phone, body, error}}: {entry: Out
   const isConnected = useConnectionStatus() === 'connected';
   const [draft, setDraft] = useMessageDraft(phone);
   const retryEntry = useAsyncAction(() => dispatch(setOutboxError(messageId, null)));
+  const deleteEntry = useAsyncAction(() => dispatch(removeOutboxEntry(messageId)));
   const editEntry = useAsyncAction(() => {
     setDraft(compact([body, draft]).join('\n'));
     return dispatch(removeOutboxEntry(messageId));
@@ -38,12 +39,22 @@ export function OutboxItem({entry: {messageId, phone, body, error}}: {entry: Out
         }
       />
       <Row justify="flex-end" gap="xl">
-        <LinkButton
-          label={t('common.edit')}
-          icon="pencil-outline"
-          size="small"
-          onPress={() => editEntry.execute()}
-        />
+        {error.code === 'recipientOptedOut' ? (
+          <LinkButton
+            label={t('common.delete')}
+            icon="trash-can-outline"
+            size="small"
+            tone="danger"
+            onPress={() => deleteEntry.execute()}
+          />
+        ) : (
+          <LinkButton
+            label={t('common.edit')}
+            icon="pencil-outline"
+            size="small"
+            onPress={() => editEntry.execute()}
+          />
+        )}
         <LinkButton
           label={t('common.retry')}
           icon="refresh"

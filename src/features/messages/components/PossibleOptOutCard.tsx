@@ -1,11 +1,34 @@
 import {useTranslation} from 'react-i18next';
 
 import {useCommand} from '@core/data';
-import {Button, ButtonRow, Caption, Card, Column, IconTile, Row, Text} from '@shared/components';
+import {
+  Button,
+  ButtonRow,
+  Caption,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Text,
+  useConfirm,
+} from '@shared/components';
 
 export function PossibleOptOutCard({threadId, body}: {threadId: string; body: string}) {
   const {t} = useTranslation();
   const {execute, isPending} = useCommand('resolvePossibleOptOut');
+  const requestConfirmation = useConfirm();
+
+  async function confirmOptOut() {
+    const isConfirmed = await requestConfirmation({
+      title: t('messages.possibleOptOut.confirmTitle'),
+      message: t('messages.optedOut.customer'),
+      confirmLabel: t('messages.possibleOptOut.confirmAction'),
+    });
+    if (isConfirmed) {
+      await execute({threadId, isOptOut: true});
+    }
+  }
+
   return (
     <Card padding="md">
       <Row role="alert" accessible align="flex-start">
@@ -30,7 +53,7 @@ export function PossibleOptOutCard({threadId, body}: {threadId: string; body: st
           label={t('messages.possibleOptOut.confirm')}
           size="small"
           isDisabled={isPending}
-          onPress={() => execute({threadId, isOptOut: true})}
+          onPress={confirmOptOut}
         />
       </ButtonRow>
     </Card>

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 
 import {Spinner, Text} from '@shared/components';
@@ -12,6 +12,8 @@ import type {TimelineItem} from '../services/buildTimeline';
 interface ThreadTimelineProps {
   /** Newest first. */
   items: TimelineItem[];
+  /** Shown after the newest item. */
+  footer: ReactElement | null;
   isLoadingMore: boolean;
   onLoadMore: () => void;
 }
@@ -33,7 +35,7 @@ function renderTimelineItem({item}: {item: TimelineItem}) {
   }
 }
 
-export function ThreadTimeline({items, isLoadingMore, onLoadMore}: ThreadTimelineProps) {
+export function ThreadTimeline({items, footer, isLoadingMore, onLoadMore}: ThreadTimelineProps) {
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const newOutboxKey = items[0]?.type === 'outbox' ? items[0].key : null;
 
@@ -50,6 +52,7 @@ export function ThreadTimeline({items, isLoadingMore, onLoadMore}: ThreadTimelin
       data={items}
       renderItem={renderTimelineItem}
       onEndReached={onLoadMore}
+      ListHeaderComponent={footer}
       ListFooterComponent={isLoadingMore ? <Spinner /> : null}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

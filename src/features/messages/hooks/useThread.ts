@@ -27,6 +27,7 @@ function useRecentCalls(phone: string) {
 export function useThread(phone: string) {
   const now = useNow();
   const outbox = useOutbox();
+  const thread = useDocument('messageThreads', phone).data ?? null;
   const calls = useRecentCalls(phone).data;
   const messages = usePagedCollection('messages', {
     where: [['phone', '==', phone]],
@@ -48,8 +49,8 @@ export function useThread(phone: string) {
   );
 
   return {
-    thread: useDocument('messageThreads', phone).data ?? null,
+    thread,
     timeline: {...messages, data: items},
-    lastNumberId: messages.data?.find(isMessageInThread)?.numberId ?? null,
+    lastNumberId: (thread ?? messages.data?.find(isMessageInThread))?.numberId ?? null,
   };
 }

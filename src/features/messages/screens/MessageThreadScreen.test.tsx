@@ -91,7 +91,7 @@ describe('the composer', () => {
     const {user} = await renderThread();
     fireEvent.changeText(screen.getByLabelText('Write a text'), `It’s ${'a'.repeat(95)}`);
     expect(screen.getByText('100 / 134 · 2 segments')).toBeOnTheScreen();
-    expect(screen.getByText(/The character ’/)).toBeOnTheScreen();
+    expect(screen.getByText(/A curly quote \(’\)/)).toBeOnTheScreen();
 
     await user.press(screen.getByRole('button', {name: 'Use plain punctuation'}));
 
@@ -131,6 +131,20 @@ it('retries a failed text', async () => {
   await user.press(screen.getByRole('button', {name: 'Retry'}));
 
   expect(backend.getCommandInputs('retryMessage')).toEqual([{messageId: message.id}]);
+});
+
+it('opts a customer out only after the member confirms it', async () => {
+  const message = buildMessage({body: 'No more texts'});
+  const thread = buildMessageThread(message, {possibleOptOutBody: message.body});
+  const {backend, user} = await renderThread({messages: [message], messageThreads: [thread]});
+
+  await user.press(screen.getByRole('button', {name: 'Opt them out'}));
+  expect(backend.getCommandInputs('resolvePossibleOptOut')).toEqual([]);
+  await user.press(screen.getByRole('button', {name: 'Stop texts'}));
+
+  expect(backend.getCommandInputs('resolvePossibleOptOut')).toEqual([
+    {threadId: phone, isOptOut: true},
+  ]);
 });
 
 describe('a new text', () => {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {RouteProps} from '@core/registry';
 import {formatPhone} from '@domain';
 import {EmptyView, QueryView, Screen} from '@shared/components';
+import {useIsSmallScreen} from '@shared/hooks';
 
 import {PossibleOptOutCard} from '../components/PossibleOptOutCard';
 import {ThreadActions} from '../components/ThreadActions';
@@ -18,19 +19,16 @@ export function MessageThreadScreen({route}: RouteProps<'MessageThread'>) {
   const {phone} = route.params;
   const {thread, timeline, lastNumberId} = useThread(phone);
   const {contact, name, title} = useThreadName(phone, thread);
+  // A number does not fit in the title of a small phone's header.
+  const isPhoneInSubtitle = useIsSmallScreen() || name !== null;
   useReadTracking(phone, thread);
 
   return (
     <Screen
-      title={title}
-      subtitle={name && formatPhone(phone)}
+      title={isPhoneInSubtitle ? (name ?? t('messages.thread.title')) : title}
+      subtitle={isPhoneInSubtitle && formatPhone(phone)}
       layout="fixed"
       actions={<ThreadActions phone={phone} contact={contact} hasThread={thread !== null} />}
-      toolbar={
-        thread?.possibleOptOutBody && (
-          <PossibleOptOutCard threadId={phone} body={thread.possibleOptOutBody} />
-        )
-      }
       footer={<ThreadFooter phone={phone} lastNumberId={lastNumberId} />}>
       <QueryView
         query={timeline}
@@ -45,6 +43,11 @@ export function MessageThreadScreen({route}: RouteProps<'MessageThread'>) {
         {items => (
           <ThreadTimeline
             items={items}
+            footer={
+              thread?.possibleOptOutBody ? (
+                <PossibleOptOutCard threadId={phone} body={thread.possibleOptOutBody} />
+              ) : null
+            }
             isLoadingMore={timeline.isLoadingMore}
             onLoadMore={timeline.loadMore}
           />

@@ -46,13 +46,13 @@ export const campaigns = {
     },
   },
   locked: {
-    title: 'Campaigns aren’t in your plan',
-    message: 'Schedule one text for many customers and follow its results.',
+    title: 'Text many people at once',
+    message: 'Schedule a campaign and follow its results.',
   },
   summary: {
     edited: 'Edited {{time}}',
-    people_one: '{{count, number}} person',
-    people_other: '{{count, number}} people',
+    people_one: '{{count, number}}\u00a0person',
+    people_other: '{{count, number}}\u00a0people',
     preparing: 'Preparing the texts',
     timeLeft: 'About {{duration}} left',
     almostDone: 'Less than a minute left',
@@ -123,7 +123,7 @@ export const campaigns = {
   audience: {
     title: 'Audience',
     edit: 'Edit audience',
-    hint: 'Contacts who match every filter when sending starts',
+    hint: 'Contacts who match every filter at send time',
     everyone: 'All contacts',
     any: 'Any',
     criteria: {
@@ -165,6 +165,7 @@ export const campaigns = {
     title: 'Delivery',
     about: 'About {{count, number}}',
     segments: 'Total segments',
+    segmentsHint: 'Some texts take an extra segment, because of a long name or a special letter.',
     held: 'Held for quiet hours',
     finish: 'Estimated finish',
     expired_one:

@@ -16,6 +16,7 @@ export const messages = {
     },
   },
   thread: {
+    title: 'Texts',
     emptyTitle: 'Start the conversation',
     emptyMessage: 'Write a text below. Replies arrive in the team’s inbox.',
     you: 'You',
@@ -38,8 +39,13 @@ export const messages = {
     length: '{{unitCount, number}} / {{unitCapacity, number}}',
     segments_one: '{{count, number}} segment',
     segments_other: '{{count, number}} segments',
-    encodingHint: 'The character {{character}} cuts each segment from 160 characters to 70.',
-    invisibleCharacterHint: 'A hidden character cuts each segment from 160 characters to 70.',
+    encodingHint: '{{subject}} cuts each segment from 160 characters to 70.',
+    characters: {
+      quote: 'A curly quote ({{character}})',
+      dash: 'A long dash ({{character}})',
+      invisible: 'A hidden character',
+      other: 'The character {{character}}',
+    },
     usePlainPunctuation: 'Use plain punctuation',
   },
   sender: {
@@ -63,6 +69,8 @@ export const messages = {
     quote: '“{{body}}”',
     message: 'Campaigns skip them until you decide.',
     confirm: 'Opt them out',
+    confirmTitle: 'Stop all texts to them?',
+    confirmAction: 'Stop texts',
     dismiss: 'Keep texting',
   },
   states: {
