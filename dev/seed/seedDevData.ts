@@ -14,6 +14,7 @@ import {seedInboundExtras} from './steps/seedInboundExtras';
 import {seedInboundRouting} from './steps/seedInboundRouting';
 import {seedIntegrations} from './steps/seedIntegrations';
 import {seedMessaging} from './steps/seedMessaging';
+import {seedSupervision} from './steps/seedSupervision';
 import {seedWorkspace} from './steps/seedWorkspace';
 import {NORTHWIND_WORKSPACE_ID} from './testLogins';
 import {WorkspaceFixture} from '../builders/WorkspaceFixture';
@@ -29,6 +30,7 @@ const SEED_STEPS: SeedStep[] = [
   seedInboundRouting,
   seedContacts,
   seedCallHistory,
+  seedSupervision,
   markOldVoicemailsHandled,
   resetEmptyWorkspace,
   seedIntegrations,

@@ -39,9 +39,24 @@ export function CallReview({call, startMs}: {call: Call; startMs?: number}) {
   );
   const actions = {onPlayFrom: player.playFrom, onEditComment: setEditedComment};
 
+  function seekToNextHit() {
+    const {hitPositionsMs} = transcript;
+    const nextPositionMs = hitPositionsMs.find(hitMs => hitMs > (player.positionMs ?? -1));
+    setTab('transcript');
+    player.controls.onSeek(nextPositionMs ?? hitPositionsMs[0] ?? 0);
+  }
+
   const blocks = {
-    summary: <CallSummaryCard call={call} transcript={transcript} />,
-    recording: <RecordingCard call={call} player={player} lines={transcript.lines} />,
+    summary: (
+      <CallSummaryCard
+        call={call}
+        transcript={transcript}
+        onPressKeywords={player.playFrom && seekToNextHit}
+      />
+    ),
+    recording: (
+      <RecordingCard call={call} player={player} hitPositionsMs={transcript.hitPositionsMs} />
+    ),
     panel: (
       <>
         <SegmentedControl

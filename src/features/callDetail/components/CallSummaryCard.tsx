@@ -15,7 +15,13 @@ import {SentimentBadge} from './SentimentBadge';
 import type {CallTranscript} from '../hooks/useCallTranscript';
 import {listNoteRows} from '../services/callMetadata';
 
-export function CallSummaryCard({call, transcript}: {call: Call; transcript: CallTranscript}) {
+interface CallSummaryCardProps {
+  call: Call;
+  transcript: CallTranscript;
+  onPressKeywords?: () => void;
+}
+
+export function CallSummaryCard({call, transcript, onPressKeywords}: CallSummaryCardProps) {
   const {t} = useTranslation();
   const {timezone} = useWorkspace();
   const now = useNow();
@@ -49,6 +55,7 @@ export function CallSummaryCard({call, transcript}: {call: Call; transcript: Cal
             tone="warning"
             icon="alert-outline"
             label={t('callDetail.keywordCount', {count: transcript.hitCount})}
+            onPress={onPressKeywords}
           />
         )}
         {call.flagged && !hasFlagButton && (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useIsOnline} from '@core/data';
 import {MAX_COMMENT_LENGTH} from '@domain';
 import {Caption, Composer} from '@shared/components';
 import {formatCount, joinDetails} from '@shared/utils';
@@ -9,6 +10,7 @@ import {formatPosition} from '../services/buildTranscriptLines';
 
 export function CommentComposer({callId, positionMs}: {callId: string; positionMs: number | null}) {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   const draft = useCommentDraft(callId, positionMs);
   const time = draft.positionMs !== null && formatPosition(draft.positionMs);
   const isTooLong = draft.text.length > MAX_COMMENT_LENGTH;
@@ -21,7 +23,7 @@ export function CommentComposer({callId, positionMs}: {callId: string; positionM
       onChangeText={draft.changeText}
       onSend={draft.sendComment}
       isSending={draft.isSending}
-      isSendDisabled={isTooLong}>
+      isSendDisabled={isTooLong || !isOnline}>
       {draft.text !== '' && (
         <>
           <Caption>

@@ -4,7 +4,6 @@ import type {Call} from '@domain';
 import {Card, ErrorBanner, ListGroup, ListRow, PlayerControls, Spinner} from '@shared/components';
 
 import type {CallPlayer} from '../hooks/useCallPlayer';
-import type {TranscriptLine} from '../services/buildTranscriptLines';
 
 const STATE_STYLES = {
   live: {icon: 'record-circle-outline', tone: 'danger'},
@@ -34,13 +33,13 @@ function getUnplayableState(call: Call): keyof typeof STATE_STYLES {
 interface RecordingCardProps {
   call: Call;
   player: CallPlayer;
-  lines: TranscriptLine[];
+  hitPositionsMs: number[];
 }
 
 export function RecordingCard({
   call,
   player: {controls, error, playFrom},
-  lines,
+  hitPositionsMs,
 }: RecordingCardProps) {
   const {t} = useTranslation();
   if (!playFrom) {
@@ -56,10 +55,9 @@ export function RecordingCard({
       </ListGroup>
     );
   }
-  const hitLines = lines.filter(({highlights}) => highlights.length > 0);
   return (
     <Card>
-      <PlayerControls {...controls} markerTimes={hitLines.map(({positionMs}) => positionMs)} />
+      <PlayerControls {...controls} markerTimes={hitPositionsMs} />
       <ErrorBanner error={error} onRetry={controls.onTogglePlay} />
     </Card>
   );

@@ -33,7 +33,13 @@ export function useCallTranscript(call: Call) {
     () => (content ? buildTranscriptLines(call, content) : buildVoicemailLines(call)),
     [call, content],
   );
-  return {query, pendingStage, lines, hitCount: content?.keywordHits.length ?? 0};
+  return {
+    query,
+    pendingStage,
+    lines,
+    hitCount: content?.keywordHits.length ?? 0,
+    hitPositionsMs: lines.flatMap(line => (line.highlights.length > 0 ? line.positionMs : [])),
+  };
 }
 
 export type CallTranscript = ReturnType<typeof useCallTranscript>;

@@ -51,6 +51,14 @@ it('selects the line at the playback position', async () => {
   expect(screen.getByRole('button', {name: /I guarantee it/})).toBeSelected();
 });
 
+it('seeks to a hit from the keyword badge', async () => {
+  const {user} = await renderCall();
+
+  await user.press(screen.getByRole('button', {name: '1 keyword'}));
+
+  expect(screen.getByRole('button', {name: /I guarantee it/})).toBeSelected();
+});
+
 it('saves a comment at the position where typing began', async () => {
   const {user, backend, services} = await renderCall();
   await user.press(screen.getByRole('button', {name: /Will it work/}));
@@ -97,7 +105,7 @@ it('shares the details without the transcript', async () => {
 
   await user.press(screen.getByRole('button', {name: 'Share'}));
 
-  const text = services.files.sharedTexts[0]?.text;
+  const text = services.files.sharedTexts[0];
   expect(text).toContain('Agent: Maya Okafor\nWait: 0:00\nTalk time: 1:00\nOutcome: Resolved');
   expect(text).not.toContain('guarantee');
 });

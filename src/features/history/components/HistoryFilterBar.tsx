@@ -1,8 +1,9 @@
+import {uniqBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 import {useHasRole} from '@core/session';
 import {useUsers, useWorkspaceSettings} from '@core/workspace';
-import {NO_DISPOSITION_ID} from '@domain';
+import {NO_DISPOSITION_ID, type Call} from '@domain';
 import {Chip, ChipRow, FilterChip} from '@shared/components';
 
 import {PeriodChip} from './PeriodChip';
@@ -14,22 +15,28 @@ const DIRECTIONS = ['inbound', 'outbound'] as const;
 interface HistoryFilterBarProps {
   filter: HistoryFilter;
   onChange: (change: Partial<HistoryFilter>) => void;
+  /** Their agents are the options while the member list is unavailable, as it is offline. */
+  listedCalls?: Call[];
 }
 
-function AgentChip({filter, onChange}: HistoryFilterBarProps) {
+function AgentChip({filter, onChange, listedCalls = []}: HistoryFilterBarProps) {
   const {t} = useTranslation();
-  const {data: users = []} = useUsers();
+  const options =
+    useUsers().data?.map(({id, name}) => ({value: id, label: name})) ??
+    listedCalls.flatMap(({agentId, agentName}) =>
+      agentId && agentName ? {value: agentId, label: agentName} : [],
+    );
   return (
     <FilterChip
       label={t('history.filters.agent')}
-      options={users.map(({id, name}) => ({value: id, label: name}))}
+      options={uniqBy(options, ({value}) => value)}
       value={filter.agentId}
       onChange={agentId => onChange({agentId})}
     />
   );
 }
 
-export function HistoryFilterBar({filter, onChange}: HistoryFilterBarProps) {
+export function HistoryFilterBar({filter, onChange, listedCalls}: HistoryFilterBarProps) {
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
   const {dispositions} = useWorkspaceSettings();
@@ -53,7 +60,7 @@ export function HistoryFilterBar({filter, onChange}: HistoryFilterBarProps) {
         value={filter.direction}
         onChange={direction => onChange({direction})}
       />
-      {isSupervisor && <AgentChip filter={filter} onChange={onChange} />}
+      {isSupervisor && <AgentChip filter={filter} onChange={onChange} listedCalls={listedCalls} />}
       <PeriodChip value={filter.period} onChange={period => onChange({period})} />
       <FilterChip
         label={t('history.filters.disposition')}

@@ -56,7 +56,11 @@ export function HistoryPane() {
 
   const toolbar = (
     <>
-      <HistoryFilterBar filter={filter} onChange={change => setFilter({...filter, ...change})} />
+      <HistoryFilterBar
+        filter={filter}
+        listedCalls={history.data}
+        onChange={change => setFilter({...filter, ...change})}
+      />
       {history.syncedAt !== null && <SyncTimeNotice syncedAt={history.syncedAt} />}
     </>
   );

@@ -1,4 +1,5 @@
 import {
+  DO_NOT_CALL_DISPOSITION_ID,
   NO_DISPOSITION_ID,
   SECOND_MS,
   type Call,
@@ -22,6 +23,11 @@ const DIRECTION_STYLES = {
   inbound: {icon: 'phone-incoming', iconTone: 'primary'},
   outbound: {icon: 'phone-outgoing', iconTone: 'success'},
 } as const;
+
+const DISPOSITION_TONES: Record<string, Tone> = {
+  followUp: 'primary',
+  [DO_NOT_CALL_DISPOSITION_ID]: 'warning',
+};
 
 const UNANSWERED_STYLES = {
   voicemail: {icon: 'voicemail', tone: 'warning'},
@@ -61,11 +67,8 @@ export function getDispositionLabel(dispositions: Disposition[], dispositionId: 
 }
 
 function getDispositionTone(dispositions: Disposition[], dispositionId: string): Tone {
-  const disposition = dispositions.find(({id}) => id === dispositionId);
-  if (!disposition) {
-    return 'neutral';
-  }
-  return disposition.isConversion ? 'success' : 'primary';
+  const isConversion = dispositions.find(({id}) => id === dispositionId)?.isConversion;
+  return isConversion ? 'success' : (DISPOSITION_TONES[dispositionId] ?? 'neutral');
 }
 
 function getUnansweredResult({voicemail, endReason, direction}: Call): UnansweredResult {

@@ -70,7 +70,7 @@ export const callDetail = {
       negative: 'The customer’s words were mostly negative.',
     },
     languageNote:
-      'Greeting, closing and mood are detected in English only, and left out of other calls’ scores. Mood is a rough guess, so it counts for little.',
+      'Greeting, closing and mood are detected in English only. Calls in other languages are scored without them. Mood is a rough guess, so it counts for little.',
     flagReasons: {
       lowScore: 'Flagged for its low score',
       criticalKeyword: 'Flagged for a critical keyword',
