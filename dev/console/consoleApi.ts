@@ -1,6 +1,8 @@
 import type {NumberCapabilities} from '@domain';
 
 import type {LegSnapshot} from '../carrier/CarrierControlClient';
+import type {AuthLink} from '../mail/authLinks';
+import type {SentMail} from '../mail/FakeMailer';
 import type {TrafficStatus} from '../traffic/TrafficSimulator';
 
 export interface OwnedNumber {
@@ -31,6 +33,8 @@ export interface LiveCall {
 export interface ConsoleApi {
   listOwnedNumbers(): Promise<OwnedNumber[]>;
   listLiveCalls(): Promise<LiveCall[]>;
+  listInboxItems(): Promise<SentMail[]>;
+  listAuthLinks(): Promise<AuthLink[]>;
   getTrafficStatus(): Promise<TrafficStatus>;
   setTrafficEnabled(isEnabled: boolean): Promise<void>;
   resetEmptyWorkspace(): Promise<void>;

@@ -7,6 +7,8 @@ import {createServer} from '@functions/createServer';
 import type {ConsoleApi} from './consoleApi';
 import {LOOPBACK_HOST} from '../devConfig';
 import {bundlePage} from './server/bundlePage';
+import {listAuthLinks} from '../mail/authLinks';
+import {listInboxItems} from './server/listInboxItems';
 import {listLiveCalls} from './server/listLiveCalls';
 import {listOwnedNumbers} from './server/listOwnedNumbers';
 import {resetEmptyWorkspace} from '../seed/steps/resetEmptyWorkspace';
@@ -37,6 +39,8 @@ export async function startConsole(options: TrafficOptions): Promise<RunningServ
   const api: ConsoleApi = {
     listOwnedNumbers: () => listOwnedNumbers(dependencies.firestore),
     listLiveCalls: () => listLiveCalls(dependencies.firestore, carrier),
+    listInboxItems: () => listInboxItems(options),
+    listAuthLinks: () => listAuthLinks(config),
     getTrafficStatus: async () => traffic.getStatus(),
     setTrafficEnabled: async isEnabled => (isEnabled ? traffic.start() : traffic.stop()),
     resetEmptyWorkspace: () => resetEmptyWorkspace(createServer(dependencies).context),

@@ -9,6 +9,7 @@ import {startConsole} from '../console/startConsole';
 import {startFakeCrm} from '../crm/startFakeCrm';
 import {DEV_CARRIER_CREDENTIALS, getFunctionUrl, LOOPBACK_HOST} from '../devConfig';
 import {seedDevData} from '../seed/seedDevData';
+import {startOpenIdProvider} from '../sso/startOpenIdProvider';
 
 const startCarrier: DevService = ({config, bindHost, publicHost, carrierSpeech}) =>
   startCarrierServer({
@@ -33,6 +34,7 @@ const startSeedService: DevService = context => {
 /** Started in the stack's own process, in parallel, once the emulators are ready. */
 export const DEV_SERVICES: DevService[] = [
   startFakeCrm,
+  startOpenIdProvider,
   startCarrier,
   startTimerService,
   startSeedService,

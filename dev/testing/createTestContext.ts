@@ -17,6 +17,7 @@ import {createServer} from '@functions/createServer';
 import type {ServerDependencies, Timer, WorkspaceContext} from '@functions/server';
 
 import {ManualClock} from './ManualClock';
+import {FakeBilling} from '../billing/FakeBilling';
 import {TEST_TIME} from '../builders/workspace';
 import {createWorkspaceFixture, type WorkspaceFixtureOptions} from '../builders/WorkspaceFixture';
 import {FakeTelephony} from '../carrier/FakeTelephony';
@@ -67,6 +68,8 @@ export async function createTestContext(options: TestContextOptions = {}) {
     clock,
     telephony,
     mailer,
+    getSignInConfig: () => ({ssoProviders: []}),
+    billing: new FakeBilling(firestore),
     crmTransport: new FakeCrm(),
     timerScheduler: {
       async scheduleTimer(timer) {

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 
+import {listAuthLinks, openAuthLink, type AuthLink} from '@dev/mail/authLinks';
 import {FakeMailer, type SentMail} from '@dev/mail/FakeMailer';
-import {listAuthLinks, type AuthLink} from '@dev/mail/listAuthLinks';
 import {getAdminServices} from '@dev/stack/adminServices';
 import {readDevConfig} from '@dev/stack/environment';
 
@@ -12,20 +12,19 @@ export async function waitForMail(email: string): Promise<SentMail> {
   return (await listMail())[0]!;
 }
 
-async function openAuthLink(email: string, requestType: AuthLink['requestType'], query = {}) {
+async function waitForAuthLink(email: string, requestType: AuthLink['requestType']) {
   const findLink = async () =>
     (await listAuthLinks(readDevConfig())).find(
       link => link.email === email && link.requestType === requestType,
     );
   await expect.poll(findLink, `${requestType} link for ${email}`).toBeDefined();
-  const response = await fetch(`${(await findLink())!.oobLink}&${new URLSearchParams(query)}`);
-  expect(response.status).toBe(200);
+  return (await findLink())!;
 }
 
-export function openVerificationLink(email: string): Promise<void> {
-  return openAuthLink(email, 'VERIFY_EMAIL');
+export async function openVerificationLink(email: string): Promise<void> {
+  await openAuthLink(await waitForAuthLink(email, 'VERIFY_EMAIL'));
 }
 
-export function openPasswordResetLink(email: string, newPassword: string): Promise<void> {
-  return openAuthLink(email, 'PASSWORD_RESET', {newPassword});
+export async function openPasswordResetLink(email: string, newPassword: string): Promise<void> {
+  await openAuthLink(await waitForAuthLink(email, 'PASSWORD_RESET'), {newPassword});
 }

@@ -5,6 +5,7 @@ import {CustomerPanel} from './panels/CustomerPanel';
 import {EmptyWorkspacePanel} from './panels/EmptyWorkspacePanel';
 import {LiveCallsPanel} from './panels/LiveCallsPanel';
 import {LoginsPanel} from './panels/LoginsPanel';
+import {MailPanel} from './panels/MailPanel';
 import {TrafficPanel} from './panels/TrafficPanel';
 import {Phone} from './phone/Phone';
 
@@ -25,6 +26,7 @@ export function ConsolePage() {
         </header>
         <CustomerPanel calls={calls} />
         <LiveCallsPanel calls={calls} />
+        <MailPanel />
         <TrafficPanel />
         <EmptyWorkspacePanel />
         <LoginsPanel />

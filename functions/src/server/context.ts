@@ -3,6 +3,8 @@ import type {Firestore} from 'firebase-admin/firestore';
 
 import type {Clock} from './Clock';
 import type {TimerScheduler} from './TimerScheduler';
+import type {SignInConfig} from '../accounts/signInConfig';
+import type {Billing} from '../billing/Billing';
 import type {CallObserver} from '../calls/CallObserver';
 import type {CrmTransport} from '../integrations/engine/CrmTransport';
 import type {Mailer} from '../mail/Mailer';
@@ -19,7 +21,10 @@ export interface ServerDependencies {
   auth: Auth;
   telephony: Telephony;
   crmTransport: CrmTransport;
+  billing: Billing;
   mailer: Mailer;
+  /** Read on use, so that an invalid configuration fails sign-in but no call. */
+  getSignInConfig: () => SignInConfig;
   timerScheduler: TimerScheduler;
   clock: Clock;
   logger: Logger;

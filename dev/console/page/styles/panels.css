@@ -81,7 +81,8 @@
   font-size: 16px;
 }
 
-.parties {
+.parties,
+.inbox {
   border: 1px solid var(--colors-border);
   border-radius: 12px;
 
@@ -90,6 +91,20 @@
   }
   li + li {
     border-top: inherit;
+  }
+}
+
+.inbox {
+  max-height: 280px;
+  overflow-y: auto;
+  overflow-wrap: anywhere;
+  scrollbar-width: thin;
+
+  .mail-text {
+    margin-top: 4px;
+    font-size: 13px;
+    line-height: 18px;
+    white-space: pre-wrap;
   }
 }
 

@@ -14,3 +14,13 @@ export async function listAuthLinks({urls}: DevConfig): Promise<AuthLink[]> {
   const {oobCodes}: {oobCodes: AuthLink[]} = await response.json();
   return oobCodes.reverse();
 }
+
+export async function openAuthLink(
+  {oobLink}: AuthLink,
+  query: Record<string, string> = {},
+): Promise<void> {
+  const response = await fetch(`${oobLink}&${new URLSearchParams(query)}`);
+  if (!response.ok) {
+    throw new Error(`oobLink returned ${response.status}: ${await response.text()}`);
+  }
+}
