@@ -4,7 +4,7 @@ import {useServices} from '@core/services';
 import {useAccount} from '@core/session';
 import {useAppSelector} from '@core/store';
 import {WorkspaceProvider} from '@core/workspace';
-import {WorkspaceLoadingScreen} from '@features/auth';
+import {VerifyEmailScreen, WorkspaceLoadingScreen} from '@features/auth';
 
 import {FeatureStack} from './FeatureStack';
 import {ScreenBoundary} from './ScreenBoundary';
@@ -14,6 +14,9 @@ function SessionNavigator() {
   const account = useAccount();
   const claims = useAppSelector(state => state.session.claims);
 
+  if (account && !account.isEmailVerified) {
+    return <VerifyEmailScreen />;
+  }
   if (!account || !claims) {
     const access = account ? 'signedIn' : 'signedOut';
     return <FeatureStack key={access} access={access} />;

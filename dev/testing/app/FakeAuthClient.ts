@@ -9,6 +9,10 @@ export const FAKE_PASSWORD = 'correct-password';
 export class FakeAuthClient implements AuthClient {
   readonly currentAccount: ObservableValue<Account | null>;
   claims: WorkspaceClaims | null = null;
+  password = FAKE_PASSWORD;
+  signInTime = 0;
+  verificationEmailCount = 0;
+  readonly passwordResetEmails: string[] = [];
 
   constructor(
     public account: Account,
@@ -23,14 +27,44 @@ export class FakeAuthClient implements AuthClient {
   }
 
   async signInWithPassword(email: string, password: string) {
-    if (email !== this.account.email || password !== FAKE_PASSWORD) {
+    if (email !== this.account.email || password !== this.password) {
       throw new ClientError('invalidCredentials', `Wrong password or unknown email ${email}`);
     }
-    this.currentAccount.setValue(this.account);
+    this.startSession();
   }
 
   async signInWithCustomToken() {
-    this.currentAccount.setValue(this.account);
+    this.startSession();
+  }
+
+  async createAccount({email, password}: {email: string; password: string}) {
+    if (email === this.account.email) {
+      throw new ClientError('emailAlreadyInUse', `email ${email} has an account`);
+    }
+    this.account = {id: 'new-account', email, isEmailVerified: false};
+    this.password = password;
+    this.claims = null;
+    this.startSession();
+  }
+
+  async sendVerificationEmail() {
+    this.verificationEmailCount += 1;
+  }
+
+  async sendPasswordResetEmail(email: string) {
+    this.passwordResetEmails.push(email);
+  }
+
+  async updatePassword(password: string) {
+    this.password = password;
+  }
+
+  reloadAccount() {
+    return this.refreshIdToken();
+  }
+
+  async getSignInTime() {
+    return this.signInTime;
   }
 
   async getClaims() {
@@ -43,5 +77,10 @@ export class FakeAuthClient implements AuthClient {
 
   async signOut() {
     this.currentAccount.setValue(null);
+  }
+
+  private startSession() {
+    this.signInTime = Date.now();
+    this.currentAccount.setValue(this.account);
   }
 }

@@ -1,5 +1,5 @@
 import type {Listener, Unsubscribe} from '@core/observable';
-import type {CommandRequest, CommandResponse, WorkspaceClaims} from '@domain';
+import type {CommandRequest, CommandResponse, EpochMs, WorkspaceClaims} from '@domain';
 
 import type {UntypedQuery} from './query';
 
@@ -14,6 +14,17 @@ export interface AuthClient {
   subscribeToAccount(listener: Listener<Account | null>): Unsubscribe;
   signInWithPassword(email: string, password: string): Promise<void>;
   signInWithCustomToken(customToken: string): Promise<void>;
+  /** Also signs in. The account's email starts unverified. */
+  createAccount(details: {name: string; email: string; password: string}): Promise<void>;
+  sendVerificationEmail(): Promise<void>;
+  /** Resolves whether or not an account has this email. */
+  sendPasswordResetEmail(email: string): Promise<void>;
+  /** Requires a recent sign-in, and ends the sessions of other devices. */
+  updatePassword(password: string): Promise<void>;
+  /** Fetches the account from the server and passes it to the subscribeToAccount listeners. */
+  reloadAccount(): Promise<void>;
+  /** Returns when the user last entered a credential. A token refresh does not change it. */
+  getSignInTime(): Promise<EpochMs>;
   /** Returns the workspace claims of the current ID token, or null if it has none. */
   getClaims(): Promise<WorkspaceClaims | null>;
   refreshIdToken(): Promise<void>;

@@ -8,19 +8,23 @@ import type {AppErrorCode} from '@shared/i18n';
 /** Keyed by the Firebase code without its "auth/" or "functions/" prefix. */
 const APP_ERROR_CODES: Record<string, AppErrorCode> = {
   'deadline-exceeded': 'timeout',
+  'email-already-in-use': 'emailAlreadyInUse',
   // The Functions SDK reports a network failure and an unhandled server error with the same code.
   internal: 'serverUnavailable',
   'invalid-credential': 'invalidCredentials',
   'invalid-email': 'invalidCredentials',
   'network-request-failed': 'offline',
   'not-found': 'notFound',
+  'password-does-not-meet-requirements': 'weakPassword',
   'permission-denied': 'permissionDenied',
+  'requires-recent-login': 'recentSignInRequired',
   'too-many-requests': 'tooManySignInAttempts',
   unauthenticated: 'unauthenticated',
   unavailable: 'offline',
   'user-disabled': 'accountDisabled',
   'user-not-found': 'invalidCredentials',
   'user-token-expired': 'unauthenticated',
+  'weak-password': 'weakPassword',
   'wrong-password': 'invalidCredentials',
 };
 

@@ -52,3 +52,14 @@ it('times out after 15 s and signs in on Retry', async () => {
   await user.press(screen.getByRole('button', {name: 'Retry'}));
   expect(backend.auth.currentAccount.getValue()?.id).toBe('maya');
 });
+
+it('carries the typed email to the next screen', async () => {
+  const {user, openedRoutes} = await renderSignIn();
+
+  await user.paste(screen.getByLabelText('Work email'), 'maya@northwind.example');
+  await user.press(screen.getByRole('button', {name: 'Forgot password?'}));
+
+  expect(openedRoutes).toEqual([
+    {name: 'ResetPassword', params: {email: 'maya@northwind.example'}},
+  ]);
+});

@@ -1,38 +1,68 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button, Column, ErrorBanner} from '@shared/components';
+import type {RouteProps} from '@core/registry';
+import {Button, Column, LinkButton} from '@shared/components';
 import {FormTextField} from '@shared/forms';
 
+import type {AddressType} from '../components/AddressForm';
 import {AuthLayout} from '../components/AuthLayout';
+import {PasswordlessMenu} from '../components/PasswordlessMenu';
+import {PromptRow} from '../components/PromptRow';
+import {SubmitControls} from '../components/SubmitControls';
 import {useSignInForm} from '../hooks/useSignInForm';
 
-export function SignInScreen() {
+export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const {t} = useTranslation();
-  const {control, submit, submitError, isSubmitting, canRetry, setFocus} = useSignInForm();
+  const form = useSignInForm();
+
+  function openWithEmail(routeName: 'SignUp' | 'ResetPassword' | 'SsoSignIn'): void {
+    navigation.navigate(routeName, {email: form.getValues('email')});
+  }
+
+  function openCodeSignIn(addressType: AddressType): void {
+    const address = addressType === 'email' ? form.getValues('email') : '';
+    navigation.navigate('CodeSignIn', {addressType, address});
+  }
 
   return (
     <AuthLayout title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')}>
       <Column gap="lg">
         <FormTextField
-          control={control}
+          control={form.control}
           name="email"
           type="email"
-          label={t('auth.signIn.email')}
+          label={t('auth.address.email')}
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+          onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField
-          control={control}
+          control={form.control}
           name="password"
           type="password"
           label={t('auth.signIn.password')}
           returnKeyType="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={form.submit}
         />
-        <ErrorBanner error={submitError} onRetry={canRetry ? submit : undefined} />
+        <LinkButton
+          label={t('auth.signIn.forgotPassword')}
+          align="flex-end"
+          onPress={() => openWithEmail('ResetPassword')}
+        />
+        <SubmitControls label={t('auth.signIn.submit')} form={form} />
+        <Button
+          variant="outline"
+          icon="domain"
+          label={t('auth.signIn.sso')}
+          onPress={() => openWithEmail('SsoSignIn')}
+        />
       </Column>
-      <Button label={t('auth.signIn.submit')} isLoading={isSubmitting} onPress={submit} />
+      <Column gap="xl">
+        <PasswordlessMenu onChooseCode={openCodeSignIn} />
+        <PromptRow prompt={t('auth.signIn.newUser')}>
+          <LinkButton label={t('auth.signIn.signUp')} onPress={() => openWithEmail('SignUp')} />
+        </PromptRow>
+      </Column>
     </AuthLayout>
   );
 }

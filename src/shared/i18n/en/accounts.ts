@@ -1,1 +1,76 @@
-export const accounts = {} as const;
+export const accounts = {
+  methods: {
+    title: 'Sign-in methods',
+    emailSection: 'Email and password',
+    emailHint: 'These use {{email}}.',
+    emailedCode: 'Emailed code',
+    sso: 'Company SSO',
+    enabled: 'On',
+  },
+  password: {
+    change: 'Change password',
+    set: 'Set a password',
+    subtitle: 'Your other devices will be signed out.',
+    label: 'New password',
+    submit: 'Save password',
+    saved: 'Password saved',
+  },
+  phone: {
+    section: 'Texted code',
+    hint: 'Only used for sign-in codes. Your team and customers never see it.',
+    add: 'Add a mobile number',
+    subtitle: 'We’ll text you a code to check that it’s yours.',
+    codeSent: 'Enter the code we texted to {{phone}}.',
+    verify: 'Verify number',
+    verified: 'Verified',
+    added: 'Number added',
+    removeLabel: 'Remove {{name}}',
+    removeTitle: 'Remove this number?',
+    removeMessage: 'You’ll no longer be able to sign in with a code texted to {{name}}.',
+    removed: 'Number removed',
+  },
+  passkey: {
+    section: 'Passkeys',
+    hint: 'Sign in with your face, fingerprint or screen lock.',
+    add: 'Add a passkey',
+    added: 'Passkey added',
+    addedOn: 'Added {{date}}',
+    usedOn: 'Last used {{date}}',
+    removeLabel: 'Remove passkey {{name}}',
+    removeTitle: 'Remove this passkey?',
+    removeMessage: 'The passkey created on {{name}} will no longer sign you in.',
+    removed: 'Passkey removed',
+  },
+  confirm: {
+    title: 'Confirm it’s you',
+    password: 'Current password',
+    explanation: 'To keep your account safe, we’ll email you a code before you make this change.',
+    submit: 'Confirm',
+    codeSent: 'Enter the code that we just emailed you.',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'Delete your Dialtide account?',
+    signIn: {
+      title: 'Your sign-in is erased',
+      description: 'That includes your password, mobile number and passkeys.',
+    },
+    workspaces: {
+      title: 'You leave every workspace',
+      description: 'If you’re a team’s only admin, make someone else an admin first.',
+    },
+    soleWorkspaces: {
+      title: 'Workspaces with only you are deleted',
+      description: 'Their numbers are released, and their contacts, calls and texts are erased.',
+    },
+    history: {
+      title: 'Your team keeps its history',
+      description: 'Calls, recordings, notes and texts that you handled stay with the workspace.',
+    },
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account for good?',
+    confirmMessage:
+      'Any workspace where you’re the only member is deleted too. This can’t be undone.',
+    done: 'Your account has been deleted',
+  },
+} as const;

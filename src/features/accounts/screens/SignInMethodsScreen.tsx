@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCommandQuery} from '@core/data';
+import type {RouteProps} from '@core/registry';
+import {ListGroup, ListRow, ListSkeleton, QueryView, Screen} from '@shared/components';
+
+import {ConfirmIdentitySheet} from '../components/ConfirmIdentitySheet';
+import {EmailSection} from '../components/EmailSection';
+import {PasskeySection} from '../components/PasskeySection';
+import {PhoneSection} from '../components/PhoneSection';
+import {useIdentityConfirmation} from '../hooks/useIdentityConfirmation';
+
+export function SignInMethodsScreen({navigation}: RouteProps<'SignInMethods'>) {
+  const {t} = useTranslation();
+  const query = useCommandQuery('getSignInMethods', {});
+  const {runAfterConfirmation, sheetProps} = useIdentityConfirmation();
+  const actions = {runAfterConfirmation, onChanged: query.retry};
+
+  return (
+    <Screen title={t('accounts.methods.title')} onRefresh={query.retry}>
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={4} leading="tile" />}>
+        {methods => (
+          <>
+            <EmailSection methods={methods} {...actions} />
+            <PhoneSection methods={methods} {...actions} />
+            <PasskeySection methods={methods} {...actions} />
+            <ListGroup>
+              <ListRow
+                icon="account-remove-outline"
+                title={t('accounts.deletion.title')}
+                isDestructive
+                hasChevron
+                onPress={() => navigation.navigate('DeleteAccount')}
+              />
+            </ListGroup>
+            <ConfirmIdentitySheet {...sheetProps} hasPassword={methods.hasPassword} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+
+import type {RouteProps} from '@core/registry';
+import {MIN_PASSWORD_LENGTH} from '@domain';
+import {Column, LinkButton, useDiscardGuard} from '@shared/components';
+import {FormTextField} from '@shared/forms';
+
+import {AuthLayout} from '../components/AuthLayout';
+import {PromptRow} from '../components/PromptRow';
+import {SubmitControls} from '../components/SubmitControls';
+import {useSignUpForm} from '../hooks/useSignUpForm';
+
+export function SignUpScreen({route, navigation}: RouteProps<'SignUp'>) {
+  const {t} = useTranslation();
+  const form = useSignUpForm(route.params.email);
+  useDiscardGuard(form.hasUnsavedChanges);
+
+  return (
+    <AuthLayout
+      icon="account-plus-outline"
+      title={t('auth.signUp.title')}
+      subtitle={t('auth.signUp.subtitle')}>
+      <Column gap="lg">
+        <FormTextField
+          control={form.control}
+          name="name"
+          type="name"
+          autoComplete="name"
+          label={t('auth.signUp.name')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <FormTextField
+          control={form.control}
+          name="email"
+          type="email"
+          label={t('auth.address.email')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormTextField
+          control={form.control}
+          name="password"
+          type="newPassword"
+          label={t('auth.signIn.password')}
+          hint={t('auth.signUp.passwordHint', {length: MIN_PASSWORD_LENGTH})}
+          returnKeyType="go"
+          onSubmitEditing={form.submit}
+        />
+        <SubmitControls label={t('auth.signUp.submit')} form={form} />
+      </Column>
+      <PromptRow prompt={t('auth.signUp.existingUser')}>
+        <LinkButton label={t('auth.signIn.submit')} onPress={() => navigation.goBack()} />
+      </PromptRow>
+    </AuthLayout>
+  );
+}
