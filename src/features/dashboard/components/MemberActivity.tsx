@@ -7,10 +7,16 @@ import {ElapsedTime} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatRelativeTime} from '@shared/utils';
 
-import {formatMemberActivity} from '../services/teamStatus';
+import {formatMemberActivity, formatStatusGroup, getStatusGroup} from '../services/teamStatus';
+
+interface MemberActivityProps {
+  user: User;
+  /** Leaves out an activity that would only repeat the badge. */
+  hasStatusBadge?: boolean;
+}
 
 /** "With Lena Weber · 3:27" or "Away · 12:05". Render it inside a Text. */
-export function MemberActivity({user}: {user: User}) {
+export function MemberActivity({user, hasStatusBadge}: MemberActivityProps) {
   const {t} = useTranslation();
   const now = useNow();
   const call = useLiveCalls().data?.find(({agentId}) => agentId === user.id);
@@ -20,9 +26,10 @@ export function MemberActivity({user}: {user: User}) {
   const activity = call
     ? t('dashboard.team.withCustomer', {name: getCustomerName(call)})
     : formatMemberActivity(user);
+  const isRedundant = hasStatusBadge && activity === formatStatusGroup(getStatusGroup(user));
   return (
     <>
-      {`${activity} · `}
+      {isRedundant ? `${t('dashboard.team.durationPrefix')} ` : `${activity} · `}
       <ElapsedTime since={user.statusSince} />
     </>
   );

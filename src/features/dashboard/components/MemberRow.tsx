@@ -44,7 +44,7 @@ export function MemberRow({user}: {user: User}) {
     <ListRow
       leading={<Avatar name={user.name} />}
       title={user.name}
-      subtitle={<MemberActivity user={user} />}
+      subtitle={<MemberActivity user={user} hasStatusBadge />}
       action={<MemberAction key={user.id} user={user} />}
       onPress={() => navigation.navigate('AgentDetail', {userId: user.id})}
     />

@@ -40,7 +40,7 @@ export function ChartSurface({
     <>
       {reading ? (
         <Caption role="status" numberOfLines={1} adjustsFontSizeToFit>
-          {`${reading.label}  `}
+          {`${reading.label} · `}
           <Text color="text" weight="semibold">
             {reading.valueText}
           </Text>

@@ -1,8 +1,8 @@
-import {range as listIndexes} from 'es-toolkit';
+import {partition, range as listIndexes} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 import type {Queue} from '@domain';
-import {Badge, Banner, ListGroup, ListRow, Section, Text} from '@shared/components';
+import {Badge, Banner, Caption, ListGroup, ListRow, Section, Text} from '@shared/components';
 import {
   formatCount,
   formatDuration,
@@ -67,7 +67,7 @@ function StaffingRow({estimate}: {estimate: QueueStaffingEstimate}) {
       }
       subtitle={joinDetails(
         t('insights.staffing.callsPerHour', {value: formatCount(estimate.callsPerHour)}),
-        t('insights.staffing.handleTime', {duration: formatDuration(averageHandleSeconds)}),
+        t('insights.handleTime', {duration: formatDuration(averageHandleSeconds)}),
         t('insights.staffing.measured', {share: formatPercent(estimate.measuredServiceLevel)}),
       )}
       trailing={
@@ -89,6 +89,29 @@ export function QueueStaffing({
 }) {
   const {t} = useTranslation();
   const topAdvice = selectTopAdvice(estimates);
+  const [understaffedHours, staffedHours] = partition(
+    estimates,
+    ({additionalAgentCount}) => additionalAgentCount > 0,
+  );
+
+  function renderSection(name: 'understaffed' | 'staffed', hours: QueueStaffingEstimate[]) {
+    const title = t(`insights.staffing.${name}`, {
+      share: formatPercent(queue.serviceLevelTarget),
+      duration: formatDurationUnits(queue.serviceLevelSeconds),
+    });
+    return (
+      hours.length > 0 && (
+        <Section title={title}>
+          <ListGroup>
+            {hours.map(estimate => (
+              <StaffingRow key={estimate.hour} estimate={estimate} />
+            ))}
+          </ListGroup>
+        </Section>
+      )
+    );
+  }
+
   return (
     <>
       {topAdvice ? (
@@ -97,18 +120,9 @@ export function QueueStaffing({
         <Banner tone="success" title={t('insights.staffing.onTarget')} />
       )}
       <StaffingChart key={queue.id} estimates={estimates} />
-      <Section
-        title={t('insights.staffing.target', {
-          share: formatPercent(queue.serviceLevelTarget),
-          duration: formatDurationUnits(queue.serviceLevelSeconds),
-        })}
-        hint={t('insights.staffing.method')}>
-        <ListGroup>
-          {estimates.map(estimate => (
-            <StaffingRow key={estimate.hour} estimate={estimate} />
-          ))}
-        </ListGroup>
-      </Section>
+      {renderSection('understaffed', understaffedHours)}
+      {renderSection('staffed', staffedHours)}
+      <Caption>{t('insights.staffing.method')}</Caption>
     </>
   );
 }

@@ -49,7 +49,7 @@ function TodayKpiCard({report, definition}: {report: KpiReport; definition: Card
   const hourlyValues = sumKpisByHour(report.days).map(({counters}) => getValue(counters));
   return (
     <Card
-      gap="none"
+      gap="xxs"
       aria-label={`${t(labelKey)}, ${valueText}`}
       onPress={() => openCalls({category})}
       style={styles.card}>

@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -38,14 +39,18 @@ function getSortLabel(key: SortKey): string {
   return i18n.t(isMetric(key) ? `insights.metrics.${key}.label` : `insights.comparison.${key}`);
 }
 
-function formatRowSummary({counters}: BreakdownRow): string {
+/** Names two figures other than the one that the row already shows. */
+function formatRowSummary({counters}: BreakdownRow, sortKey: SortKey): string {
   const {answerRate, averageHandleSeconds} = computeKpis(counters);
-  return joinDetails(
-    i18n.t('insights.callCount', {count: getCallCount(counters)}),
-    answerRate !== null &&
+  const figures = compact([
+    sortKey !== 'callCount' && i18n.t('insights.callCount', {count: getCallCount(counters)}),
+    sortKey !== 'answerRate' &&
+      answerRate !== null &&
       i18n.t('insights.comparison.answeredShare', {share: formatPercent(answerRate)}),
-    averageHandleSeconds !== null && formatDuration(averageHandleSeconds),
-  );
+    averageHandleSeconds !== null &&
+      i18n.t('insights.handleTime', {duration: formatDuration(averageHandleSeconds)}),
+  ]);
+  return joinDetails(...figures.slice(0, 2));
 }
 
 function hasCalls({days}: BreakdownRow): boolean {
@@ -81,7 +86,7 @@ export function KpiComparisonScreen({route, navigation}: RouteProps<'KpiComparis
         }
         title={row.name}
         value={isMetric(sortKey) ? formatMetric(sortKey, value) : formatCount(value)}
-        subtitle={formatRowSummary(row)}
+        subtitle={formatRowSummary(row, sortKey)}
         ratio={value ? value / maxValue : 0}
         onPress={row.isRemoved ? undefined : () => applyRowFilter(row)}
       />

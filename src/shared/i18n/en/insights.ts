@@ -27,7 +27,7 @@ export const insights = {
       label: 'Answer rate',
       title: 'Answer rate',
       formula: 'Answered calls ÷ offered calls',
-      explanation: 'A call is offered once it enters a queue or rings someone.',
+      explanation: 'Offered: entered a queue or rang someone.',
     },
     serviceLevel: {
       label: 'Service level',
@@ -51,7 +51,7 @@ export const insights = {
       label: 'Handle time',
       title: 'Average handle time',
       formula: 'Talk and wrap-up time ÷ connected calls',
-      explanation: 'Hold counts as talk. Inbound {{inbound}}, outbound {{outbound}}.',
+      explanation: 'Inbound {{inbound}}, outbound {{outbound}}. Time on hold counts as talk time.',
     },
     conversionCount: {
       label: 'Conversions',
@@ -78,6 +78,7 @@ export const insights = {
     previousValue: 'was {{value}}',
     noCalls: 'No calls',
   },
+  handleTime: '{{duration}} each',
   callCount_one: '{{count, number}} call',
   callCount_other: '{{count, number}} calls',
   volume: {
@@ -89,7 +90,7 @@ export const insights = {
     unanswered: 'Not answered',
     reading: '{{answeredCount, number}} of {{offeredCount, number}} answered',
   },
-  heatMap: {title: 'Busiest times', hint: 'Stronger colour means more calls'},
+  heatMap: {title: 'Busiest times', hint: 'A stronger blue means more calls'},
   results: {
     title: 'Offered calls',
     unofferedTitle: 'Other calls',
@@ -123,7 +124,10 @@ export const insights = {
   calls: {
     callBack: 'Call back',
     callBackName: 'Call back {{name}}',
-    waited: 'waited {{duration}}',
+    waited: 'Waited\u00A0{{duration}}',
+    handled: 'Took\u00A0{{duration}}',
+    endedAfter: '{{label}} after\u00A0{{duration}}',
+    reached: 'Reached {{time}}',
     emptyTitle: 'No calls here',
     emptyMessage: 'Calls show up the moment they count toward this figure.',
   },
@@ -149,14 +153,14 @@ export const insights = {
     advice_other: 'Add {{count}} agents, {{hours}}',
     effect: 'Could lift {{queueName}} from {{measured}} to {{estimated}}',
     chartTitle: 'Agents needed',
-    target: 'Target {{share}} in {{duration}}',
+    understaffed: 'Under the target of {{share}} in {{duration}}',
+    staffed: 'Met the target of {{share}} in {{duration}}',
     covered: 'Covered',
     additional: 'To add',
     agentCount_one: '{{count}} agent',
     agentCount_other: '{{count}} agents',
     additionalCount: 'Add {{count}}',
     callsPerHour: '{{value}} calls/h',
-    handleTime: '{{duration}} each',
     measured: '{{share}} in time',
     method:
       'An Erlang C estimate from each hour’s average calls and inbound handle time. It counts agents who take only this queue’s calls, with no breaks.',
