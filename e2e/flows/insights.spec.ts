@@ -87,7 +87,7 @@ test('queue and agent filters combine in comparisons and drill-downs', async ({
   const {agent} = await addSupportQueue(workspace);
   const supervisor = await workspace.addMember({name: 'Sofia Marchetti', role: 'supervisor'});
   await storeKpiDocuments(workspace, [
-    buildCallWithVisits([buildAnsweredVisit({}, {agentId: agent.id})]),
+    buildCallWithVisits([buildAnsweredVisit({enqueuedAt: Date.now()}, {agentId: agent.id})]),
   ]);
   const phone = await openPhone(supervisor);
   const {page} = phone;
