@@ -1,6 +1,6 @@
 import type {CallEvent} from '@domain';
 
-import {routeWaitingCalls} from '../routing';
+import {findUncontestedAgent, routeWaitingCalls} from '../routing';
 import {waitForAll, type WorkspaceContext} from '../server';
 import {commitCallEvent, type CallCommit, type CommitOptions} from './commit/commitCallEvent';
 import {runCallEffects} from './effects/runCallEffects';
@@ -22,7 +22,10 @@ export async function dispatchCallEvent(
   event: CallEvent,
   options?: CommitOptions,
 ): Promise<CallCommit> {
-  const commit = await commitCallEvent(context, callId, event, options);
+  const commit = await commitCallEvent(context, callId, event, {
+    ...options,
+    findAgent: findUncontestedAgent,
+  });
   await completeCallCommit(context, commit);
   return commit;
 }

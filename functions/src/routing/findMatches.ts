@@ -22,7 +22,10 @@ export interface MatchResult {
   waitingCount: number;
 }
 
-function queryWaitingEntries(scope: WorkspaceScope, queueIds: string[] = []): Query<QueueEntry> {
+export function queryWaitingEntries(
+  scope: WorkspaceScope,
+  queueIds: string[] = [],
+): Query<QueueEntry> {
   const entries = getCollection(scope, 'queueEntries')
     .where('state', '==', 'waiting')
     .orderBy('priority', 'desc')
@@ -65,7 +68,10 @@ async function loadCandidates<Candidate>(
   return {snapshots, candidates};
 }
 
-async function matchAllEntries(scope: WorkspaceScope, entries: QueueEntry[]): Promise<MatchResult> {
+export async function matchAllEntries(
+  scope: WorkspaceScope,
+  entries: QueueEntry[],
+): Promise<MatchResult> {
   const {snapshots, candidates} = await loadCandidates(
     queueIds => queryIdleAgents(scope, queueIds),
     agents => {

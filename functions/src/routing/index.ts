@@ -1,1 +1,2 @@
+export {findUncontestedAgent} from './findUncontestedAgent';
 export {routeWaitingCalls} from './routeWaitingCalls';

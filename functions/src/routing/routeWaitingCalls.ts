@@ -17,6 +17,8 @@ async function executeRun(
   triggers: RoutingTrigger[],
 ): Promise<RoutingRun> {
   const run: RoutingRun = {unmatchedCount: 0, publications: []};
+  const state = getRouterState(context);
+  state.activeOperationCount += 1;
   try {
     run.unmatchedCount = await retryOnConflict(() =>
       offerWaitingCalls(context, triggers, (match, change) => {
@@ -27,6 +29,7 @@ async function executeRun(
   } catch (error) {
     context.logger.error(`Routing failed in workspace ${context.workspaceId}`, error);
   }
+  state.activeOperationCount -= 1;
   return run;
 }
 

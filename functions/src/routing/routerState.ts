@@ -15,6 +15,8 @@ interface RouterState {
   /** A run that has not started reading, and will therefore see every commit made so far. */
   pendingRun: Promise<RoutingRun> | null;
   pendingTriggers: RoutingTrigger[];
+  /** The runs and findUncontestedAgent lookups in progress. */
+  activeOperationCount: number;
   overdueCheckedAt: EpochMs;
 }
 
@@ -23,6 +25,7 @@ export const getRouterState = defineInstanceState<WorkspaceContext, RouterState>
     latestRun: Promise.resolve(),
     pendingRun: null,
     pendingTriggers: [],
+    activeOperationCount: 0,
     overdueCheckedAt: 0,
   }),
   ({workspaceId}) => workspaceId,

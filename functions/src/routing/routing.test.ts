@@ -33,6 +33,20 @@ describe('serving order', () => {
     expect((await driver.getUser(maya)).activeCallId).toBe(firstCallId);
   });
 
+  it('does not let a new caller take an agent who is idle before routing has run', async () => {
+    const {driver, workspace, clock} = await createQueueTestContext({agent: {status: 'away'}});
+    const firstCallId = await driver.receiveCall();
+    await workspace.updateDocument('users', 'maya', {
+      status: 'available',
+      requestedStatus: 'available',
+      idleSince: clock.now(),
+    });
+
+    await driver.receiveCall();
+
+    expect(await driver.getRingingAgentId(firstCallId)).toBe('maya');
+  });
+
   it('serves a higher-priority queue before a longer wait', async () => {
     const {driver, maya} = await createQueueTestContext({agent: {status: 'away'}});
     await driver.addQueueWithNumber({id: 'vip', priority: 5, memberIds: ['maya']}, SECOND_NUMBER);

@@ -11,7 +11,7 @@ import {
   type RoutingTrigger,
 } from '@domain';
 
-import {computeTransition} from './computeTransition';
+import {computeTransitionWithOffer, type AgentFinder} from './computeTransition';
 import {
   addCallbackWrites,
   addPresenceWrites,
@@ -40,6 +40,8 @@ export interface CommitOptions {
   newCall?: Call;
   /** Reads for the first attempt. */
   snapshots?: SnapshotCache;
+  /** Lets the first attempt ring an agent in the commit that queues the caller. */
+  findAgent?: AgentFinder;
 }
 
 /** Both are read in one request, so the call's precondition guards the outbox too. */
@@ -65,7 +67,7 @@ export async function attemptCallCommit(
   context: WorkspaceContext,
   callId: string,
   event: CallEvent,
-  {newCall, snapshots = new SnapshotCache(context)}: CommitOptions,
+  {newCall, findAgent, snapshots = new SnapshotCache(context)}: CommitOptions,
 ): Promise<CallCommit> {
   const [callRef, outboxRef] = getCallRefs(context, callId);
   await snapshots.preloadSnapshots([callRef, outboxRef]);
@@ -77,7 +79,12 @@ export async function attemptCallCommit(
   }
 
   const now = context.clock.now();
-  const transition = await computeTransition({context, snapshots, call: baseCall}, event, {now});
+  const transition = await computeTransitionWithOffer(
+    {context, snapshots, call: baseCall},
+    event,
+    {now},
+    findAgent,
+  );
   const {call} = transition;
   if (isEqual(storedCall, call)) {
     return {call, change: null, outbox: null, routingTriggers: []};

@@ -1,3 +1,5 @@
+import type {DocumentSnapshot} from 'firebase-admin/firestore';
+
 import {
   applyCallEvent,
   canRingAgent,
@@ -10,10 +12,17 @@ import {
   type CallLookups,
   type CallTransition,
   type LookupName,
+  type QueueEntry,
+  type User,
 } from '@domain';
 
 import type {SnapshotCache} from './SnapshotCache';
 import {getCollection, type WorkspaceContext} from '../../server';
+
+export type AgentFinder = (
+  context: WorkspaceContext,
+  entry: QueueEntry,
+) => Promise<DocumentSnapshot<User> | null>;
 
 interface LookupScope {
   context: WorkspaceContext;
@@ -67,7 +76,7 @@ const LOOKUP_LOADERS: {
 };
 
 /** Runs the state machine, loading each value that it asks for. */
-export async function computeTransition(
+async function computeTransition(
   scope: LookupScope,
   event: CallEvent,
   config: CallConfig,
@@ -83,4 +92,27 @@ export async function computeTransition(
     const table = new Map<string, unknown>(config[lookupName]).set(id, value);
     return computeTransition(scope, event, {...config, [lookupName]: table});
   }
+}
+
+/** If the event queues the caller and findAgent returns an agent, the transition also rings them. */
+export async function computeTransitionWithOffer(
+  scope: LookupScope,
+  event: CallEvent,
+  config: CallConfig,
+  findAgent: AgentFinder | undefined,
+): Promise<CallTransition> {
+  const transition = await computeTransition(scope, event, config);
+  const entry = getQueueEntry(scope.call) ? null : getQueueEntry(transition.call);
+  const agentSnapshot = entry && (await findAgent?.(scope.context, entry));
+  if (!agentSnapshot) {
+    return transition;
+  }
+  scope.snapshots.addSnapshots([agentSnapshot]);
+  const offerEvent = {type: 'agentMatched', userId: agentSnapshot.id} as const;
+  const offer = await computeTransition({...scope, call: transition.call}, offerEvent, config);
+  return {
+    call: offer.call,
+    commands: [...transition.commands, ...offer.commands],
+    callbackActions: [...transition.callbackActions, ...offer.callbackActions],
+  };
 }

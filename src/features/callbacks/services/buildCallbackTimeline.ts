@@ -7,12 +7,12 @@ import {formatDayAndTime, formatRelativeTime, getDeviceTimezone, joinDetails} fr
 
 import {isUndialable} from './formatCallback';
 
-function formatTime(at: EpochMs | null, now: EpochMs): string | undefined {
+function formatStepInstant(at: EpochMs | null, now: EpochMs): string | undefined {
   return at === null ? undefined : formatDayAndTime(at, getDeviceTimezone(), now);
 }
 
 function buildOriginItem(callback: Callback, now: EpochMs): TimelineItem {
-  const subtitle = joinDetails(formatTime(callback.requestedAt, now), callback.queueName);
+  const subtitle = joinDetails(formatStepInstant(callback.requestedAt, now), callback.queueName);
   if (callback.kind === 'queue') {
     return {title: i18n.t('callbacks.timeline.requested'), subtitle, icon: 'phone-incoming'};
   }
@@ -53,7 +53,7 @@ function buildPendingItem(callback: Callback, now: EpochMs): TimelineItem {
     title: i18n.t(`callbacks.timeline.${attemptCount > 0 && dueAt > now ? 'retry' : 'due'}`, {
       time,
     }),
-    subtitle: formatTime(dueAt, now),
+    subtitle: formatStepInstant(dueAt, now),
     icon: 'phone-clock',
     tone: 'accent',
   };
@@ -61,7 +61,7 @@ function buildPendingItem(callback: Callback, now: EpochMs): TimelineItem {
 
 function buildStateItem(callback: Callback, now: EpochMs): TimelineItem {
   const name = callback.claimedByName ?? '';
-  const subtitle = formatTime(callback.closedAt, now);
+  const subtitle = formatStepInstant(callback.closedAt, now);
   switch (callback.state) {
     case 'pending':
       return buildPendingItem(callback, now);
