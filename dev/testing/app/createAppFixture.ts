@@ -57,6 +57,7 @@ function createBackend(options: AppFixtureOptions): InMemoryBackend {
     }
   }
   backend.commandHandlers.listMemberships = () => [{...claims, workspaceName: workspace.name}];
+  backend.commandHandlers.listInvitations = () => [];
   Object.assign(backend.commandHandlers, options.commands);
   return backend;
 }

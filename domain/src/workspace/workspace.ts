@@ -28,6 +28,8 @@ export interface DailyWindow {
   endMinute: number;
 }
 
+export const DEFAULT_SEND_WINDOW: DailyWindow = {startMinute: 8 * 60, endMinute: 20 * 60};
+
 /** The id of the only document in the settings and plan collections. */
 export const CURRENT_DOCUMENT_ID = 'current';
 
@@ -62,7 +64,7 @@ export function buildDefaultSettings(
       {id: DO_NOT_CALL_DISPOSITION_ID, label: 'Do not call'},
     ].map(disposition => ({isConversion: false, isArchived: false, ...disposition})),
     blockedCountries: [],
-    sendWindow: {startMinute: 8 * 60, endMinute: 20 * 60},
+    sendWindow: DEFAULT_SEND_WINDOW,
     helpText: buildDefaultHelpText(workspaceName),
     recording: {isEnabled: true, playsNotice: true},
   };

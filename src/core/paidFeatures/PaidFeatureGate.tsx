@@ -1,9 +1,12 @@
 import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {usePlan} from '@core/workspace';
 import type {PaidFeature} from '@domain';
 import {EmptyView} from '@shared/components';
 import {getErrorMessage} from '@shared/i18n';
+
+import {usePlanAction} from './usePlanAction';
 
 interface PaidFeatureGateProps extends PropsWithChildren {
   /** Any one of several features suffices. */
@@ -16,15 +19,19 @@ interface PaidFeatureGateProps extends PropsWithChildren {
 
 /** Renders children if the plan has the feature, and a locked view otherwise. */
 export function PaidFeatureGate({feature, message, children, ...viewProps}: PaidFeatureGateProps) {
+  const {t} = useTranslation();
   const {features} = usePlan();
+  const planAction = usePlanAction();
   if ([feature].flat().some(candidate => features.includes(candidate))) {
     return children;
   }
+  const reason = planAction ? t('plan.notIncluded') : getErrorMessage({code: 'featureNotInPlan'});
   return (
     <EmptyView
       {...viewProps}
       illustration="locked"
-      message={`${message} ${getErrorMessage({code: 'featureNotInPlan'})}`}
+      message={`${message} ${reason}`}
+      action={planAction}
     />
   );
 }

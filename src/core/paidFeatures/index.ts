@@ -1,1 +1,2 @@
 export * from './PaidFeatureGate';
+export * from './usePlanAction';

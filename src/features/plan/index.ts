@@ -1,5 +1,22 @@
 import type {AppFeature} from '@core/registry';
 
-export type PlanRoutes = {};
+import {PlanScreen} from './screens/PlanScreen';
 
-export const planFeature: AppFeature<PlanRoutes> = {};
+export {UsageMeter} from './components/UsageMeter';
+
+export type PlanRoutes = {Plan: undefined};
+
+export const planFeature: AppFeature<PlanRoutes> = {
+  screens: {
+    Plan: {
+      component: PlanScreen,
+      access: 'admin',
+      settingsRow: {
+        section: 'workspace',
+        labelKey: 'plan.title',
+        icon: 'star-four-points-outline',
+        tone: 'warning',
+      },
+    },
+  },
+};

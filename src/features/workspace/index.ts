@@ -1,5 +1,40 @@
 import type {AppFeature} from '@core/registry';
 
-export type WorkspaceRoutes = {};
+import {CreateWorkspaceScreen} from './screens/CreateWorkspaceScreen';
+import {DispositionsScreen} from './screens/DispositionsScreen';
+import {WorkspaceSettingsScreen} from './screens/WorkspaceSettingsScreen';
 
-export const workspaceFeature: AppFeature<WorkspaceRoutes> = {};
+export {InvitationBanner} from './components/InvitationBanner';
+export {LeaveWorkspaceRow} from './components/LeaveWorkspaceRow';
+
+export type WorkspaceRoutes = {
+  CreateWorkspace: undefined;
+  WorkspaceSettings: undefined;
+  Dispositions: undefined;
+};
+
+export const workspaceFeature: AppFeature<WorkspaceRoutes> = {
+  screens: {
+    CreateWorkspace: {component: CreateWorkspaceScreen, access: 'signedIn', presentation: 'modal'},
+    WorkspaceSettings: {
+      component: WorkspaceSettingsScreen,
+      access: 'admin',
+      settingsRow: {
+        section: 'workspace',
+        labelKey: 'workspace.title',
+        icon: 'domain',
+        tone: 'primary',
+      },
+    },
+    Dispositions: {
+      component: DispositionsScreen,
+      access: 'admin',
+      settingsRow: {
+        section: 'callHandling',
+        labelKey: 'workspace.dispositions.title',
+        icon: 'clipboard-check-outline',
+        tone: 'success',
+      },
+    },
+  },
+};

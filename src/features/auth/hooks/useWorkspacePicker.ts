@@ -25,6 +25,7 @@ export function useWorkspacePicker() {
   const dispatch = useAppDispatch();
   const {claims, lostWorkspace} = useAppSelector(state => state.session);
   const memberships = useCommandQuery('listMemberships', {});
+  const invitations = useCommandQuery('listInvitations', {});
   const removedWorkspaceName = useRemovedWorkspaceName(memberships.data);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // After losing a workspace the user must see why, even if exactly one remains.
@@ -47,14 +48,25 @@ export function useWorkspacePicker() {
     }
   }, [execute, onlyMembership]);
 
+  function refreshLists() {
+    memberships.retry();
+    invitations.retry();
+  }
+
+  const isLoading = !memberships.data || (memberships.data.length === 0 && invitations.isLoading);
   return {
     memberships,
+    invitations: invitations.data ?? [],
     removedWorkspaceName,
     currentId: claims?.workspaceId ?? null,
     openingId: isPending ? selectedId : null,
     /** True until it is known that the user has to choose. */
-    isResolving: !claims && !error && (!memberships.data || Boolean(onlyMembership)),
-    openError: error,
+    isResolving: !claims && !error && (isLoading || Boolean(onlyMembership)),
+    isRefreshing: memberships.isRefreshing || invitations.isRefreshing,
+    error: error ?? invitations.error,
     openMembership: execute,
+    refreshLists,
   };
 }
+
+export type WorkspacePicker = ReturnType<typeof useWorkspacePicker>;

@@ -1,66 +1,55 @@
 import {useTranslation} from 'react-i18next';
 
 import {useAccount} from '@core/session';
-import {Banner, Button, ErrorBanner, ListGroup, QueryView, Screen} from '@shared/components';
+import {Banner, ErrorBanner, Screen} from '@shared/components';
 
 import {WorkspaceLoadingScreen} from './WorkspaceLoadingScreen';
 import {AuthLayout} from '../components/AuthLayout';
-import {MembershipRow} from '../components/MembershipRow';
+import {NoWorkspaceOptions} from '../components/NoWorkspaceOptions';
 import {SignOutLink} from '../components/SignOutLink';
+import {WorkspaceOptions} from '../components/WorkspaceOptions';
 import {useWorkspacePicker} from '../hooks/useWorkspacePicker';
 
 export function WorkspacePickerScreen() {
   const {t} = useTranslation();
   const email = useAccount()?.email ?? '';
-  const {memberships, currentId, openingId, removedWorkspaceName, ...picker} = useWorkspacePicker();
+  const picker = useWorkspacePicker();
+  const {memberships, removedWorkspaceName, refreshLists} = picker;
 
   if (picker.isResolving) {
-    return <WorkspaceLoadingScreen error={memberships.error} onRetry={memberships.retry} />;
+    return <WorkspaceLoadingScreen error={memberships.error} onRetry={refreshLists} />;
+  }
+  if (picker.currentId) {
+    return (
+      <Screen title={t('auth.workspaces.switchTitle')} onRefresh={refreshLists}>
+        <ErrorBanner error={picker.error} />
+        <WorkspaceOptions picker={picker} />
+      </Screen>
+    );
   }
 
-  const content = (
-    <>
-      <ErrorBanner error={picker.openError} />
-      <QueryView
-        query={memberships}
-        empty={
-          <Button
-            label={t('auth.workspaces.checkAgain')}
-            icon="refresh"
-            variant="outline"
-            isLoading={memberships.isRefreshing}
-            onPress={memberships.retry}
-          />
-        }>
-        {membershipList => (
-          <ListGroup variant={currentId ? 'raised' : 'outlined'}>
-            {membershipList.map(membership => (
-              <MembershipRow
-                key={membership.workspaceId}
-                membership={membership}
-                isCurrent={membership.workspaceId === currentId}
-                isOpening={membership.workspaceId === openingId}
-                onPress={() => picker.openMembership(membership)}
-              />
-            ))}
-          </ListGroup>
-        )}
-      </QueryView>
-    </>
-  );
-
-  if (currentId) {
-    return <Screen title={t('auth.workspaces.switchTitle')}>{content}</Screen>;
-  }
-  const variant = memberships.data?.length === 0 ? 'none' : 'choose';
+  const hasMemberships = Boolean(memberships.data?.length);
+  const isEmpty = !hasMemberships && picker.invitations.length === 0;
+  const listTitle = hasMemberships
+    ? t('auth.workspaces.choose.title')
+    : t('workspace.picker.invitedTitle');
   return (
     <AuthLayout
-      title={t(`auth.workspaces.${variant}.title`)}
-      subtitle={t(`auth.workspaces.${variant}.subtitle`, {email})}>
+      title={isEmpty ? t('workspace.picker.emptyTitle') : listTitle}
+      subtitle={
+        isEmpty
+          ? t('workspace.picker.emptySubtitle')
+          : t('auth.workspaces.choose.subtitle', {email})
+      }>
       {removedWorkspaceName && (
         <Banner tone="warning" title={t('auth.workspaces.removed', {name: removedWorkspaceName})} />
       )}
-      {content}
+      <ErrorBanner error={picker.error} />
+      {isEmpty ? (
+        <NoWorkspaceOptions isRefreshing={picker.isRefreshing} onRefresh={refreshLists} />
+      ) : (
+        <WorkspaceOptions picker={picker} />
+      )}
       <SignOutLink />
     </AuthLayout>
   );

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {usePlanAction} from '@core/paidFeatures';
 import {useHasPaidFeature} from '@core/workspace';
 import {Banner, GroupedList, NoResultsView, QueryView, Screen} from '@shared/components';
 
@@ -15,12 +16,18 @@ export function IntegrationsScreen() {
   const {t} = useTranslation();
   const integrationsQuery = useActiveIntegrations();
   const isInPlan = useHasPaidFeature('integrations');
+  const planAction = usePlanAction();
   const [filter, setFilter] = useState(NO_FILTER);
 
   function renderBanner() {
     if (!isInPlan) {
       return (
-        <Banner tone="warning" icon="lock-outline" message={t('integrations.catalog.notInPlan')} />
+        <Banner
+          tone="warning"
+          icon="lock-outline"
+          message={t('integrations.catalog.notInPlan')}
+          action={planAction}
+        />
       );
     }
     const isIntroVisible =

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {combineResults, useCollection, type QueryResult} from '@core/data';
 import type {RouteLink} from '@core/registry';
 import {usePhoneNumbers, useQueues, useUsers, useWorkspace} from '@core/workspace';
-import {formatPhone, listHeldNumbers} from '@domain';
+import {formatPhone, isInvitationPending, listHeldNumbers} from '@domain';
+import {useNow} from '@shared/hooks';
 import {formatList, formatTimezone, joinDetails} from '@shared/utils';
 
 export interface SetupStep {
@@ -25,17 +26,21 @@ export interface SetupProgress {
 export function useSetupProgress(): QueryResult<SetupProgress> {
   const {t} = useTranslation();
   const workspace = useWorkspace();
+  const now = useNow();
   const result = combineResults({
     numbers: usePhoneNumbers(),
     queues: useQueues(),
     users: useUsers(),
+    invitations: useCollection('invitations', {}),
     contacts: useCollection('contacts', {limit: 1}),
   });
   if (!result.data) {
     return {...result, data: undefined};
   }
 
-  const {queues, users, contacts} = result.data;
+  const {queues, users, invitations, contacts} = result.data;
+  const hasPendingInvitation = invitations.some(invitation => isInvitationPending(invitation, now));
+  const invitationSummary = hasPendingInvitation ? t('onboarding.invited') : '';
   const numbers = listHeldNumbers(result.data.numbers);
   const steps: SetupStep[] = [
     {name: 'workspace', summary: joinDetails(workspace.name, formatTimezone(workspace.timezone))},
@@ -54,7 +59,9 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
     },
     {
       name: 'team',
-      summary: users.length > 1 ? t('onboarding.teamSize', {size: users.length}) : '',
+      summary:
+        users.length > 1 ? t('onboarding.teamSize', {size: users.length}) : invitationSummary,
+      link: {name: users.length > 1 || hasPendingInvitation ? 'Team' : 'InviteMember'},
     },
     {
       name: 'contacts',

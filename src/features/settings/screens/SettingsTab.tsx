@@ -1,28 +1,26 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCurrentUser} from '@core/workspace';
+import {useServices} from '@core/services';
 import {SignOutRow} from '@features/auth';
-import {Avatar, Badge, ListGroup, ListRow, Screen} from '@shared/components';
+import {InvitationBanner, LeaveWorkspaceRow} from '@features/workspace';
+import {Caption, ListGroup, Screen} from '@shared/components';
 
+import {ProfileCard} from '../components/ProfileCard';
 import {SettingsSections} from '../components/SettingsSections';
 
 export function SettingsTab() {
   const {t} = useTranslation();
-  const {name, email, role} = useCurrentUser();
+  const {appVersion, buildNumber} = useServices().device.details;
   return (
     <Screen title={t('shell.tabs.Settings')}>
-      <ListGroup>
-        <ListRow
-          leading={<Avatar name={name} size={52} />}
-          title={name}
-          subtitle={email}
-          trailing={<Badge tone="primary" label={t(`common.roles.${role}`)} />}
-        />
-      </ListGroup>
+      <ProfileCard />
+      <InvitationBanner />
       <SettingsSections />
       <ListGroup>
+        <LeaveWorkspaceRow />
         <SignOutRow />
       </ListGroup>
+      <Caption align="center">{t('settings.version', {appVersion, buildNumber})}</Caption>
     </Screen>
   );
 }

@@ -1,1 +1,65 @@
-export const team = {} as const;
+export const team = {
+  title: 'Team',
+  members: 'Members',
+  invitations: 'Invited',
+  search: 'Search by name, email or skill',
+  you: 'You',
+  seats: 'Seats',
+  role: 'Role',
+  roleDescriptions: {
+    agent: 'Takes calls and texts',
+    supervisor: 'Also monitors, coaches and sees all reports',
+    admin: 'Also manages numbers, the team and the plan',
+  },
+  routing: 'Calls they take',
+  queues: 'Queues',
+  noQueues: 'No queues yet',
+  createQueue: 'Create a queue',
+  skills: 'Skills',
+  missingSkills: 'Won’t ring them without {{skills}}',
+  skillPlaceholder: 'Add a skill, such as French',
+  invite: {
+    title: 'Invite someone',
+    email: 'Their email',
+    emailHint: 'Only this address can accept, within {{dayCount}} days.',
+    submit: 'Send invitation',
+    sent: 'Invitation sent to {{email}}',
+    mailFailedTitle: 'Invited, but the email didn’t go out',
+    mailFailedMessage:
+      'Ask them to sign in to Dialtide with {{email}}. The invitation is waiting there.',
+    fullTitle: 'Every seat is taken',
+    fullMessage_one:
+      'The {{planName}} plan has {{count, number}} seat. Change your plan to invite someone.',
+    fullMessage_other:
+      'The {{planName}} plan has {{count, number}} seats. Remove someone, withdraw an invitation or change your plan.',
+    firstTitle: 'It’s just you so far',
+    firstMessage: 'Invite agents to take calls and supervisors to coach them.',
+  },
+  invitation: {
+    expires: 'expires {{date}}',
+    expired: 'Expired',
+    resend: 'Send again',
+    resendHint: 'Gives them another {{dayCount}} days',
+    revoke: 'Withdraw invitation',
+    revoked: 'Invitation withdrawn',
+  },
+  member: {
+    title: 'Team member',
+    missing: 'No longer on the team',
+    joined: 'Joined {{date}}',
+    performance: 'Status and performance',
+    lastAdminHint: 'A workspace needs an admin. Make someone else an admin before changing this.',
+    roleTitle: 'Change {{name}}’s role to {{role}}?',
+    ownRoleTitle: 'Change your role to {{role}}?',
+    roleMessage: 'Their access changes straight away.',
+    ownRoleMessage:
+      'You’ll lose the admin settings straight away. Only another admin can give them back.',
+    changeRole: 'Change role',
+    remove: 'Remove from team',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'They lose access straight away. Their calls, notes and figures stay.',
+    removeDuringCallMessage:
+      'They’re on a call and will be cut off straight away. Their calls, notes and figures stay.',
+    removed: '{{name}} was removed',
+  },
+} as const;

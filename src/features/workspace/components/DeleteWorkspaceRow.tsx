@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+
+import {useSendCommand} from '@core/data';
+import {useUsers, useWorkspace} from '@core/workspace';
+import {Banner, Button, ErrorBanner, ListRow, Sheet} from '@shared/components';
+import {FormTextField, useSchemaForm} from '@shared/forms';
+import {useDisclosure} from '@shared/hooks';
+import {getErrorMessage} from '@shared/i18n';
+
+export function DeleteWorkspaceRow() {
+  const {t} = useTranslation();
+  const {name} = useWorkspace();
+  const hasOtherMembers = (useUsers().data?.length ?? 0) > 1;
+  const sheet = useDisclosure();
+  const sendCommand = useSendCommand();
+  const form = useSchemaForm({
+    schema: z.object({
+      name: z
+        .string()
+        .trim()
+        .refine(text => text === name, 'workspace.delete.mismatch'),
+    }),
+    defaultValues: {name: ''},
+    onSubmit: () => sendCommand('deleteWorkspace', {}),
+  });
+
+  return (
+    <>
+      <ListRow
+        icon="delete-outline"
+        title={t('workspace.delete.action')}
+        subtitle={hasOtherMembers && getErrorMessage({code: 'workspaceHasMembers'})}
+        isDestructive
+        isDisabled={hasOtherMembers}
+        onPress={sheet.open}
+      />
+      <Sheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        onClosed={() => form.reset()}
+        title={t('workspace.delete.action')}
+        footer={
+          <>
+            <ErrorBanner error={form.submitError} />
+            <Button
+              variant="danger"
+              label={t('workspace.delete.submit')}
+              isLoading={form.isSubmitting}
+              onPress={form.submit}
+            />
+          </>
+        }>
+        <Banner tone="danger" message={t('workspace.delete.warning')} />
+        <FormTextField
+          control={form.control}
+          name="name"
+          autoCorrect={false}
+          label={t('workspace.delete.label', {name})}
+        />
+      </Sheet>
+    </>
+  );
+}
