@@ -47,8 +47,9 @@ export const acceptInvitation: CommandHandler<'acceptInvitation'> = async (
   const userRef = getCollection(scope, 'users').doc(context.idToken.uid);
 
   await changeRoutingConfig(scope, async batch => {
-    // In this order, a concurrent acceptance cannot make both reads miss.
-    const invitation = (await invitationRef.get()).data();
+    const [snapshot, memberCount] = await Promise.all([invitationRef.get(), countMembers(scope)]);
+    const invitation = snapshot.data();
+    // Read last, to detect a duplicate request whose commit the reads above have seen.
     if ((await userRef.get()).exists) {
       return;
     }
@@ -58,8 +59,7 @@ export const acceptInvitation: CommandHandler<'acceptInvitation'> = async (
         `${invitationRef.path} is missing or expired`,
       );
     }
-    const [memberCount, plan, queues] = await Promise.all([
-      countMembers(scope),
+    const [plan, queues] = await Promise.all([
       loadPlan(scope),
       loadDocumentsById(scope, 'queues', invitation.queueIds),
     ]);

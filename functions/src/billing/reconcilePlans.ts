@@ -1,0 +1,29 @@
+import {isEqual} from 'es-toolkit';
+
+import {HOUR_MS, type EpochMs} from '@domain';
+
+import {getCollectionGroup, getParentWorkspaceId, waitForAll, type ServerContext} from '../server';
+import {syncPlan} from './syncPlan';
+
+/** A pass reads one document per workspace. A deployment starts a new instance, which runs one. */
+const RECONCILE_INTERVAL_MS = HOUR_MS;
+
+const nextRunTimes = new WeakMap<object, EpochMs>();
+
+/** Applies plan changes that were made outside the app. */
+export async function reconcilePlans(context: ServerContext): Promise<void> {
+  const {billing, clock, firestore, instanceKey} = context;
+  if (clock.now() < (nextRunTimes.get(instanceKey) ?? 0)) {
+    return;
+  }
+  const {docs} = await getCollectionGroup(firestore, 'plan').get();
+  await waitForAll(
+    docs.map(async snapshot => {
+      const workspaceId = getParentWorkspaceId(snapshot.ref);
+      if (!isEqual(await billing.getPlan(workspaceId), snapshot.data())) {
+        await syncPlan({...context, workspaceId});
+      }
+    }),
+  );
+  nextRunTimes.set(instanceKey, clock.now() + RECONCILE_INTERVAL_MS);
+}

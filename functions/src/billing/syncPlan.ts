@@ -1,0 +1,20 @@
+import {isEqual} from 'es-toolkit';
+
+import {CURRENT_DOCUMENT_ID, type Plan} from '@domain';
+
+import {getCollection, retryOnConflict, type WorkspaceContext} from '../server';
+
+/**
+ * Copies the workspace's plan from Billing to the document that handlers enforce. The precondition
+ * keeps an older answer from overwriting a newer one.
+ */
+export function syncPlan(context: WorkspaceContext): Promise<Plan> {
+  return retryOnConflict(async () => {
+    const snapshot = await getCollection(context, 'plan').doc(CURRENT_DOCUMENT_ID).get();
+    const plan = await context.billing.getPlan(context.workspaceId);
+    if (snapshot.exists && !isEqual(plan, snapshot.data())) {
+      await snapshot.ref.update(plan, {lastUpdateTime: snapshot.updateTime});
+    }
+    return plan;
+  });
+}

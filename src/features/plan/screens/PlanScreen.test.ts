@@ -1,0 +1,33 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildPlan} from '@dev/builders/workspace';
+import {renderScreen} from '@dev/testing/app';
+
+import {PlanScreen} from './PlanScreen';
+
+function renderPlanScreen(contactEmail: string | null) {
+  const offer = {
+    ...buildPlan({id: 'starter', name: 'Starter', features: []}),
+    monthlyPrice: {minorUnits: 4900, currency: 'USD'},
+  };
+  return renderScreen(PlanScreen, {
+    member: {role: 'admin'},
+    plan: {features: ['dialer']},
+    commands: {getPlanCatalog: () => ({offers: [offer], contactEmail})},
+  });
+}
+
+it('names the features that a downgrade removes', async () => {
+  const {user} = await renderPlanScreen(null);
+
+  await user.press(screen.getByRole('button', {name: 'Choose Starter'}));
+
+  expect(screen.getByText(/You’ll lose: Auto dialer. Nothing is deleted./)).toBeOnTheScreen();
+});
+
+it('names the operator in place of a purchase button', async () => {
+  await renderPlanScreen('plans@operator.example');
+
+  expect(screen.getByText('Ask plans@operator.example.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Choose Starter'})).toBeNull();
+});

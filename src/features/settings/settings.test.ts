@@ -1,0 +1,52 @@
+import {screen} from '@testing-library/react-native';
+
+import {advanceTime, applyChange, renderScreen} from '@dev/testing/app';
+
+import {AudioSettingsScreen} from './screens/AudioSettingsScreen';
+import {DiagnosticsScreen} from './screens/DiagnosticsScreen';
+
+describe('the microphone test', () => {
+  async function startMicrophoneTest() {
+    const result = await renderScreen(AudioSettingsScreen);
+    await result.user.press(screen.getByRole('button', {name: 'Test microphone'}));
+    return result;
+  }
+
+  it('confirms a speech level', async () => {
+    const {services} = await startMicrophoneTest();
+
+    await applyChange(() => services.microphoneMeter.levels.emit(0.6));
+
+    expect(screen.getByText('We can hear you')).toBeOnTheScreen();
+  });
+
+  it('reports silence after 10 seconds', async () => {
+    await startMicrophoneTest();
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText(/We didn’t hear anything/)).toBeOnTheScreen();
+  });
+
+  it('releases the microphone when a call rings', async () => {
+    const {backend, services} = await startMicrophoneTest();
+    expect(services.microphoneMeter.isMetering).toBe(true);
+
+    await applyChange(() => backend.updateDocument('users', 'maya', {activeCallId: 'call'}));
+
+    expect(services.microphoneMeter.isMetering).toBe(false);
+  });
+});
+
+it('shares the diagnostics log without the device name', async () => {
+  const {user, services} = await renderScreen(DiagnosticsScreen);
+
+  await user.press(screen.getByRole('button', {name: 'Share log'}));
+
+  expect(services.files.sharedTexts).toEqual([
+    {
+      title: 'Dialtide diagnostics',
+      text: 'Dialtide 1.0.0 (1), Pixel 9, Android 16\n2027-01-12T15:00:00.000Z appStarted',
+    },
+  ]);
+});
