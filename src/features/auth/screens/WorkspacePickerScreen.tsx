@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
+import type {RouteProps} from '@core/registry';
 import {useAccount} from '@core/session';
-import {Banner, ErrorBanner, Screen} from '@shared/components';
+import {Banner, ErrorBanner, LinkButton, Row, Screen} from '@shared/components';
 
 import {WorkspaceLoadingScreen} from './WorkspaceLoadingScreen';
 import {AuthLayout} from '../components/AuthLayout';
@@ -10,7 +11,7 @@ import {SignOutLink} from '../components/SignOutLink';
 import {WorkspaceOptions} from '../components/WorkspaceOptions';
 import {useWorkspacePicker} from '../hooks/useWorkspacePicker';
 
-export function WorkspacePickerScreen() {
+export function WorkspacePickerScreen({navigation}: RouteProps<'WorkspacePicker'>) {
   const {t} = useTranslation();
   const email = useAccount()?.email ?? '';
   const picker = useWorkspacePicker();
@@ -50,7 +51,16 @@ export function WorkspacePickerScreen() {
       ) : (
         <WorkspaceOptions picker={picker} />
       )}
-      <SignOutLink />
+      <Row justify="center" gap="xxl">
+        <SignOutLink />
+        {!hasMemberships && (
+          <LinkButton
+            tone="danger"
+            label={t('workspace.picker.deleteAccount')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
+      </Row>
     </AuthLayout>
   );
 }
