@@ -13,6 +13,7 @@ import {seedDialer} from './steps/seedDialer';
 import {seedInboundExtras} from './steps/seedInboundExtras';
 import {seedInboundRouting} from './steps/seedInboundRouting';
 import {seedIntegrations} from './steps/seedIntegrations';
+import {seedInvitations} from './steps/seedInvitations';
 import {seedMessaging} from './steps/seedMessaging';
 import {seedSupervision} from './steps/seedSupervision';
 import {seedWorkspace} from './steps/seedWorkspace';
@@ -37,6 +38,7 @@ const SEED_STEPS: SeedStep[] = [
   seedInboundExtras,
   seedMessaging,
   seedDialer,
+  seedInvitations,
 ];
 
 export interface SeedOptions {
