@@ -66,7 +66,7 @@ test('lead lists and set-up', async ({workspace, admin, openPhone}) => {
   await captureScreen(page, 'dialer/sessions');
 
   await workspace.updateDocument('plan', 'current', {features: []});
-  await expect(page.getByText('Work through your leads faster')).toBeVisible();
+  await expect(page.getByText('Reach more leads')).toBeVisible();
   await captureScreen(page, 'dialer/locked');
 });
 

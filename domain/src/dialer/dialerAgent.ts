@@ -1,5 +1,5 @@
 import type {EpochMs} from '../common';
-import type {DialerMode} from './dialerSession';
+import {isSessionFinished, type DialerMode, type DialerSession} from './dialerSession';
 import {isAgentIdle} from '../presence/presence';
 import type {User} from '../team/user';
 
@@ -29,6 +29,15 @@ export interface DialerParticipant {
   agent: DialerAgent;
   /** Null for a removed member. */
   user: User | null;
+}
+
+/** An active agent also drains once the session has finished or changed its mode. */
+export function getDialerAgentState(
+  agent: DialerAgent,
+  session: DialerSession,
+): DialerAgent['state'] {
+  const isSuperseded = isSessionFinished(session) || agent.mode !== session.mode;
+  return agent.state === 'active' && isSuperseded ? 'draining' : agent.state;
 }
 
 /** True if an answered lead can be joined to the agent's standing leg. */

@@ -52,6 +52,11 @@ export interface DialerSession extends DialerSettings {
   finishedAt: EpochMs | null;
 }
 
+/** Also true between the closing of the last lead and the run that stores the state. */
+export function isSessionFinished(session: DialerSession): boolean {
+  return session.state === 'finished' || countOpenLeads(session) === 0;
+}
+
 export function countOpenLeads({openLeadCounts}: DialerSession): number {
   return sum(Object.values(openLeadCounts));
 }

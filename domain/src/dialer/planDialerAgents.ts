@@ -2,10 +2,15 @@ import {partition} from 'es-toolkit';
 
 import type {EpochMs} from '../common';
 import {LEAD_RESERVATION_TIMEOUT_MS} from './dialer.config';
-import {canConnectLead, type DialerAgent, type DialerParticipant} from './dialerAgent';
+import {
+  canConnectLead,
+  getDialerAgentState,
+  type DialerAgent,
+  type DialerParticipant,
+} from './dialerAgent';
 import {parseTimezoneKey, type DialerLead} from './dialerLead';
 import {getCallCapacity} from './dialerPacing';
-import {countOpenLeads, type DialerSession, type DialerSessionState} from './dialerSession';
+import {isSessionFinished, type DialerSession, type DialerSessionState} from './dialerSession';
 import {CALLING_WINDOW, isWithinDailyWindow} from '../compliance/dailyWindow';
 import {isAgentIdle} from '../presence/presence';
 import {isAgentEligible} from '../routing/matchCallsToAgents';
@@ -47,16 +52,10 @@ export function isWithinCallingHours(timezoneKey: string, at: EpochMs): boolean 
   return isWithinDailyWindow(CALLING_WINDOW, parseTimezoneKey(timezoneKey), at);
 }
 
-function isSessionFinished(session: DialerSession): boolean {
-  return session.state === 'finished' || countOpenLeads(session) === 0;
-}
-
 function isActive({session, limits}: DialerRunState, {agent, user}: DialerParticipant): boolean {
   return (
     limits.isInPlan &&
-    !isSessionFinished(session) &&
-    agent.state === 'active' &&
-    agent.mode === session.mode &&
+    getDialerAgentState(agent, session) === 'active' &&
     user?.requestedStatus === 'available' &&
     user.status !== 'offline'
   );

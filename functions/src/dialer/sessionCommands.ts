@@ -102,6 +102,8 @@ export const deleteDialerSession: CommandHandler<'deleteDialerSession'> = async 
   context,
   {sessionId},
 ) => {
+  // A finished session is not refreshed, so an expired reservation may remain.
+  await runDialer(context, sessionId);
   const [session, agents, activeLeads] = await Promise.all([
     findSession(context, sessionId),
     queryAgents(context, sessionId).get(),

@@ -29,19 +29,21 @@ export function AutoDialerCard({agent, status}: {agent: DialerAgent; status: Dia
   const iconSize = useIsSmallScreen() ? 52 : 72;
   const stage = getStage(agent, status);
   return (
-    <Card gap="xs">
-      <Column accessible role="status" aria-live="polite" align="center" gap="sm">
-        <IconTile {...STAGE_STYLES[stage]} size={iconSize} isRound />
-        <Text variant="header" align="center">
-          {t(`dialer.auto.${stage}.title`, {count: status.inFlightCount})}
-        </Text>
-        <Caption align="center">{t(`dialer.auto.${stage}.message`)}</Caption>
-      </Column>
+    <>
+      <Card padding="xl">
+        <Column accessible role="status" aria-live="polite" align="center" gap="sm">
+          <IconTile {...STAGE_STYLES[stage]} size={iconSize} isRound />
+          <Text variant="header" align="center">
+            {t(`dialer.auto.${stage}.title`, {count: status.inFlightCount})}
+          </Text>
+          <Caption align="center">{t(`dialer.auto.${stage}.message`)}</Caption>
+        </Column>
+      </Card>
       {isConnected && (
         <Row justify="center">
           <AudioRouteControl />
         </Row>
       )}
-    </Card>
+    </>
   );
 }

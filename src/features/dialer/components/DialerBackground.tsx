@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 
-import {useCommand} from '@core/data';
-import {useCurrentUser} from '@core/workspace';
+import {useCommand, useDocument} from '@core/data';
+import {useSession} from '@core/session';
 
 import {useDialerAgent} from '../hooks/useDialerAgent';
 import {useStandingLeg} from '../hooks/useStandingLeg';
@@ -9,10 +9,11 @@ import {useStandingLeg} from '../hooks/useStandingLeg';
 /** Holds the standing leg, and leaves the session when the user is no longer available. */
 export function DialerBackground() {
   const agent = useDialerAgent();
-  const {requestedStatus} = useCurrentUser();
+  // After a restart, useCurrentUser reports the user as offline until their first snapshot.
+  const {data: user = null} = useDocument('users', useSession().userId);
   // After a failure, the server's next run removes the agent instead.
   const {execute: pauseDialing} = useCommand('pauseDialing', {errorDisplay: 'inline'});
-  const mustLeave = agent !== null && requestedStatus !== 'available';
+  const mustLeave = agent !== null && user !== null && user.requestedStatus !== 'available';
 
   useStandingLeg(agent);
 

@@ -21,7 +21,7 @@ import {
   Section,
   Text,
 } from '@shared/components';
-import {useNow} from '@shared/hooks';
+import {useIsSmallScreen, useNow} from '@shared/hooks';
 import {formatPercent, formatTimeOfDay, getTimezoneCity, joinDetails} from '@shared/utils';
 
 import {WaitBanner} from './PacingBanners';
@@ -30,6 +30,7 @@ import {describePrediction} from '../services/describePrediction';
 function LeadHeader({lead}: {lead: DialerLead}) {
   const {t} = useTranslation();
   const now = useNow();
+  const isSmallScreen = useIsSmallScreen();
   const {name, phone, prediction} = lead;
   const {data: contact = null} = useContactByPhone(phone);
   const timezone = getCustomerTimezone(phone, contact);
@@ -42,7 +43,7 @@ function LeadHeader({lead}: {lead: DialerLead}) {
   const attempt = t('dialer.preview.attempt', {count: countDialAttempts(lead) + 1, ordinal: true});
   return (
     <Row>
-      <Avatar name={name} size={52} />
+      {!isSmallScreen && <Avatar name={name} size={52} />}
       <Column flex={1} gap="xxs">
         <Text role="heading" variant="header" weight="semibold">
           {name ?? formatPhone(phone)}

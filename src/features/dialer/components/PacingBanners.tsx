@@ -6,7 +6,6 @@ import {usePhoneNumbers, useWorkspace} from '@core/workspace';
 import {
   canPlaceCalls,
   countConnectionsUntilFullRatio,
-  getAbandonRate,
   getEffectiveDialRatio,
   MAX_ABANDON_RATE,
   MINUTE_MS,
@@ -95,7 +94,8 @@ export function SlowdownBanner({session}: {session: DialerSession}) {
       icon="speedometer-slow"
       title={t('dialer.waits.slowed')}
       message={t('dialer.waits.slowedMessage', {
-        rate: formatPercent(getAbandonRate(counters), 2),
+        abandoned: counters.abandoned,
+        answered: counters.abandoned + counters.connected,
         limit: formatPercent(MAX_ABANDON_RATE, 1),
         ratio: dialRatio,
         count: countConnectionsUntilFullRatio(counters),

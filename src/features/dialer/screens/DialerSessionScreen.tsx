@@ -4,7 +4,12 @@ import {combineResults, useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import {useHasRole} from '@core/session';
 import {useHasPaidFeature} from '@core/workspace';
-import type {DialerAgent, DialerSession, DialerStatus} from '@domain';
+import {
+  getDialerAgentState,
+  type DialerAgent,
+  type DialerSession,
+  type DialerStatus,
+} from '@domain';
 import {CardSkeleton, QueryView, Screen, StatsSkeleton} from '@shared/components';
 import {useIsSmallScreen} from '@shared/hooks';
 
@@ -47,12 +52,15 @@ export function DialerSessionScreen({route}: RouteProps<'DialerSession'>) {
   const {sessionId} = route.params;
   const isInPlan = useHasPaidFeature('dialer');
   const ownAgent = useDialerAgent();
-  const agent = ownAgent?.sessionId === sessionId ? ownAgent : null;
   const query = combineResults({
     session: useDocument('dialerSessions', sessionId),
     status: useDocument('dialerStatuses', sessionId),
   });
   const {session, status} = query.data ?? {};
+  const agent =
+    session && ownAgent?.sessionId === sessionId
+      ? {...ownAgent, state: getDialerAgentState(ownAgent, session)}
+      : null;
   const hasButton = agent !== null || (isInPlan && session?.state !== 'finished');
   const skeleton = (
     <>

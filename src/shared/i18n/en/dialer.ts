@@ -1,6 +1,6 @@
 export const dialer = {
   title: 'Dialer',
-  lockedTitle: 'Work through your leads faster',
+  lockedTitle: 'Reach more leads',
   lockedMessage: 'The dialer calls a list and matches each lead to the agent most likely to close.',
   modes: {preview: 'Preview', auto: 'Auto'},
   states: {draft: 'Ready', running: 'Running', paused: 'Paused', finished: 'Finished'},
@@ -79,7 +79,7 @@ export const dialer = {
     },
     waiting: {title: 'You’re ready', message: 'Stay on. Dialing carries on by itself.'},
     draining: {
-      title: 'Pausing…',
+      title: 'Finishing up…',
       message: 'Calls are still ringing. Stay on so that no one answers to an empty line.',
     },
   },
@@ -108,9 +108,9 @@ export const dialer = {
     },
     slowed: 'Slowed to 1 call per agent',
     slowedMessage_one:
-      '{{rate}} of people who answered got no agent, over the {{limit}} limit. Back to {{ratio}}× after {{count, number}} more connected call.',
+      '{{abandoned, number}} of {{answered, number}} people who answered got no agent, over the {{limit}} limit. Back to {{ratio}}× after {{count, number}} more connected call.',
     slowedMessage_other:
-      '{{rate}} of people who answered got no agent, over the {{limit}} limit. Back to {{ratio}}× after {{count, number}} more connected calls.',
+      '{{abandoned, number}} of {{answered, number}} people who answered got no agent, over the {{limit}} limit. Back to {{ratio}}× after {{count, number}} more connected calls.',
   },
   prediction: {
     label: 'Chance of a sale',
@@ -132,7 +132,7 @@ export const dialer = {
     teamNegative: {title: 'A harder sale', message: 'Sales are less likely with {{leads}}.'},
     leads: {
       all: 'leads like this',
-      tag: '“{{value}}” leads',
+      tag: '{{value}} leads',
       country: 'leads in {{value}}',
       lastDisposition: 'leads last marked “{{value}}”',
       firstCall: 'first-time leads',
@@ -188,15 +188,15 @@ export const dialer = {
     listInUse: 'Already has an open session',
     mode: 'Mode',
     modeHints: {
-      preview: 'Agents see each lead, then call or skip.',
-      auto: 'Calls are placed for your agents. Each answer goes to the one most likely to close.',
+      preview: 'Agents call or skip each lead.',
+      auto: 'Each answered call goes to the agent most likely to close.',
     },
     pace: 'Pace',
     dialRatio: 'Calls per agent',
     dialRatioHint: 'Drops to 1× while more than {{limit}} of people who answer get no agent.',
     maxAttempts: 'Tries per lead',
     retryDelay: 'Time between tries',
-    hoursHint: 'Leads are only called {{start}}–{{end}} in their own time zone.',
+    hoursHint: 'Leads are called {{start}}–{{end}}, their time.',
   },
   lists: {
     title: 'Lead lists',
