@@ -31,8 +31,6 @@ const PORT_OFFSETS = {
   carrier: 20,
   timers: 21,
   seed: 22,
-  mailInbox: 30,
-  smtp: 31,
   openIdProvider: 32,
   crm: 33,
 };

@@ -63,7 +63,14 @@ const PRIVATE_COLLECTIONS = [
   'senderSchedules',
   'wrapUps',
 ];
-const PRIVATE_ROOT_COLLECTIONS = ['numberRoutes', 'trialRecords'];
+const PRIVATE_ROOT_COLLECTIONS = [
+  'numberRoutes',
+  'passkeys',
+  'signInChallenges',
+  'signInCodes',
+  'signInRateLimits',
+  'trialRecords',
+];
 
 function buildCases(names: string[], readers: Caller[]) {
   return names.map(name => ({collectionPath: `${WORKSPACE_PATH}/${name}`, readers}));
