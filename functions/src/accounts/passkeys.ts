@@ -1,4 +1,5 @@
 import type {AuthenticationResponseJSON, RegistrationResponseJSON} from '@simplewebauthn/server';
+import {isUndefined, omitBy} from 'es-toolkit';
 
 import {CommandError, MAX_PASSKEY_COUNT} from '@domain';
 
@@ -19,6 +20,11 @@ function getRelyingParty(context: ServerContext) {
 function getExpectedValues(context: ServerContext, challenge: string) {
   const {domain, origins} = getRelyingParty(context);
   return {expectedChallenge: challenge, expectedRPID: domain, expectedOrigin: origins};
+}
+
+/** The callable protocol turns undefined into null, which WebAuthn clients reject. */
+function serializeOptions(options: object): Record<string, unknown> {
+  return omitBy({...options}, isUndefined);
 }
 
 function throwPasskeyRefused(reason: unknown): never {
@@ -56,7 +62,7 @@ export const startPasskeyRegistration: CommandHandler<
     challenge: options.challenge,
     userId,
   });
-  return {requestId, options: {...options}};
+  return {requestId, options: serializeOptions(options)};
 };
 
 export const finishPasskeyRegistration: CommandHandler<'finishPasskeyRegistration'> = async (
@@ -110,7 +116,7 @@ export const startPasskeySignIn: CommandHandler<'startPasskeySignIn'> = async co
   });
   const {challenge} = options;
   const requestId = await storeChallenge(context, {purpose: 'passkeySignIn', challenge});
-  return {requestId, options: {...options}};
+  return {requestId, options: serializeOptions(options)};
 };
 
 export const finishPasskeySignIn: CommandHandler<'finishPasskeySignIn'> = async (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@core/services';
-import {ActionMenu, LinkButton} from '@shared/components';
+import {ActionMenu, ErrorBanner, LinkButton} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
 
 import type {AddressType} from './AddressForm';
@@ -15,6 +15,7 @@ export function PasswordlessMenu({onChooseCode}: {onChooseCode: (type: AddressTy
 
   return (
     <>
+      <ErrorBanner error={passkeySignIn.error} onRetry={passkeySignIn.execute} />
       <LinkButton
         label={t('auth.signIn.otherMethods')}
         align="center"

@@ -15,7 +15,7 @@ export function usePasskeySignIn() {
   const sendCommand = useSendCommand();
   const finishSignIn = useFinishSignIn();
 
-  return useAsyncAction(async () => {
+  async function signInWithPasskey(): Promise<void> {
     const {requestId, options} = await runAuthRequest(() => sendCommand('startPasskeySignIn', {}));
     // The system prompt waits for the user, so it is outside the timeout.
     const credential = await passkeys.getCredential(options).catch((error: unknown) => {
@@ -26,5 +26,7 @@ export function usePasskeySignIn() {
     } else {
       toast.showInfo(t('auth.methods.passkey.notUsed'));
     }
-  });
+  }
+
+  return useAsyncAction(signInWithPasskey, {errorDisplay: 'inline'});
 }
