@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Campaign, CampaignCountName} from '@domain';
-import {Card, Column, Row, SegmentedBar, Stat} from '@shared/components';
+import {Card, Column, SegmentedBar, Stat} from '@shared/components';
 import {spacing} from '@shared/theme';
 import {formatCount} from '@shared/utils';
 
@@ -52,7 +52,7 @@ export function CampaignProgressCard({campaign, onPress, onPressCount}: Campaign
             label: `${formatCount(counts[countName])} ${t(`campaigns.counts.${countName}`)}`,
           }))}
         />
-        <Row gap="none" isWrapping style={styles.grid}>
+        <View style={styles.grid}>
           {countNames.map(countName => (
             <View key={countName} style={cellStyle}>
               <Stat
@@ -63,7 +63,7 @@ export function CampaignProgressCard({campaign, onPress, onPressCount}: Campaign
               />
             </View>
           ))}
-        </Row>
+        </View>
       </Column>
     </Card>
   );
@@ -71,7 +71,7 @@ export function CampaignProgressCard({campaign, onPress, onPressCount}: Campaign
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  grid: {rowGap: spacing.md},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md},
   quarterCell: {width: '25%'},
   halfCell: {width: '50%'},
 });
