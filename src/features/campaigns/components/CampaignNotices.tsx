@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {usePlanAction} from '@core/paidFeatures';
 import type {Campaign, CampaignCountName} from '@domain';
 import {Banner} from '@shared/components';
 import {useNow} from '@shared/hooks';
@@ -15,6 +16,7 @@ interface CampaignNoticesProps {
 /** Explains why a campaign is not sending, and what its unconfirmed count means. */
 export function CampaignNotices({campaign, onPressCount}: CampaignNoticesProps) {
   const {t} = useTranslation();
+  const planAction = usePlanAction();
   const now = useNow();
   const {state, counts, stallReason, workerId, nextRunAt, expiresAt} = campaign;
   const isIdle = workerId === null && counts.queued === 0 && !stallReason;
@@ -31,6 +33,7 @@ export function CampaignNotices({campaign, onPressCount}: CampaignNoticesProps) 
           tone="warning"
           title={t(`campaigns.stalls.${stallReason}.title`)}
           message={t(`campaigns.stalls.${stallReason}.message`)}
+          action={stallReason === 'carrierBusy' ? undefined : planAction}
         />
       )}
       {state === 'paused' && (

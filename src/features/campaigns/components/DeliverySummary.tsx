@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {usePlanAction} from '@core/paidFeatures';
 import {usePlan} from '@core/workspace';
 import {
   estimateTotalSegments,
@@ -22,6 +23,7 @@ export function DeliverySummary({
   preview: {recipientCount, sample, delivery},
 }: DeliverySummaryProps) {
   const {t} = useTranslation();
+  const planAction = usePlanAction();
   const now = useNow();
   const {dailyMessageCount} = usePlan().limits;
   const body = useDebouncedValue(content.body);
@@ -70,6 +72,7 @@ export function DeliverySummary({
         <Banner
           tone="warning"
           message={t('campaigns.estimate.dailyLimit', {limit: dailyMessageCount})}
+          action={planAction}
         />
       )}
     </Section>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {usePlanAction} from '@core/paidFeatures';
 import {useHasRole} from '@core/session';
 import {useHasPaidFeature} from '@core/workspace';
 import type {CampaignDocument} from '@domain';
@@ -27,6 +28,7 @@ function hasNoCampaigns({active, upcoming, finished}: CampaignGroups): boolean {
 
 export function CampaignsPane() {
   const {t} = useTranslation();
+  const planAction = usePlanAction();
   const navigation = useNavigation();
   const isAdmin = useHasRole('admin');
   const isInPlan = useHasPaidFeature('campaigns');
@@ -77,6 +79,7 @@ export function CampaignsPane() {
                       icon="lock-outline"
                       title={t('campaigns.title')}
                       message={getErrorMessage({code: 'featureNotInPlan'})}
+                      action={planAction}
                     />
                   )}
                   {active.map(campaign => (
