@@ -1,3 +1,5 @@
+import {createStackWorkspace} from '@dev/stack/StackWorkspace';
+
 import {expect, test} from '../support';
 import {
   addAdmin,
@@ -32,6 +34,31 @@ test('a member loses access as soon as an admin demotes or removes them', async 
 
   await expect(memberPhone.page.getByText('You no longer have access to Northwind')).toBeVisible();
   await expect(page.getByText('1 of 500')).toBeVisible();
+});
+
+test('a member joins a second workspace from Settings and leaves it', async ({
+  workspace,
+  openPhone,
+  runCommand,
+}) => {
+  const member = await workspace.addMember();
+  const inviter = await addAdmin(await createStackWorkspace({workspace: {name: 'Contoso'}}));
+  await runCommand(inviter, 'inviteMember', {
+    email: member.email,
+    role: 'agent',
+    skills: [],
+    queueIds: [],
+  });
+  const phone = await openPhone(member);
+  const {page} = phone;
+
+  await openSettingsRow(phone, 'View');
+  await pressButton(page, 'Join Contoso');
+  await expect(page.getByRole('heading', {name: 'Contoso'})).toBeVisible();
+  await openSettingsRow(phone, 'Leave workspace');
+  await pressButton(page, 'Leave');
+
+  await expect(page.getByText('You no longer have access to Contoso')).toBeVisible();
 });
 
 test('an admin changes workspace settings', async ({workspace, openPhone}) => {

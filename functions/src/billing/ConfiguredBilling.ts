@@ -19,14 +19,20 @@ const billingConfigSchema = z.strictObject({
 
 /** Billing without a vendor: the operator's configuration lists the plans and who has each. */
 export class ConfiguredBilling implements Billing {
-  readonly catalog: PlanCatalog;
-  private readonly config: z.infer<typeof billingConfigSchema>;
+  private parsedConfig?: z.infer<typeof billingConfigSchema>;
 
-  constructor(configJson: string) {
-    this.config = billingConfigSchema.parse(JSON.parse(configJson));
+  constructor(private readonly configJson: string) {}
+
+  /** Parsed on first use, so that an invalid configJson fails billing only, and never a call. */
+  private get config() {
+    this.parsedConfig ??= billingConfigSchema.parse(JSON.parse(this.configJson));
+    return this.parsedConfig;
+  }
+
+  get catalog(): PlanCatalog {
     const {contactEmail, plans} = this.config;
     // Parsing strips workspaceIds, which must not reach other workspaces.
-    this.catalog = {contactEmail, offers: plans.map(plan => planOfferSchema.parse(plan))};
+    return {contactEmail, offers: plans.map(plan => planOfferSchema.parse(plan))};
   }
 
   async getPlan(workspaceId: string): Promise<Plan> {

@@ -98,7 +98,12 @@ describe('ConfiguredBilling', () => {
     },
   );
 
-  it('names the invalid field of a configuration', () => {
-    expect(() => new ConfiguredBilling('{"plans": []}')).toThrow(/contactEmail/);
+  it('keeps the stored plan and names the field if the configuration is invalid', async () => {
+    const billing = new ConfiguredBilling('{"plans": []}');
+    const {workspace, server} = await createAdminTestContext({dependencies: {billing}});
+
+    await expect(server.reconcileState()).rejects.toThrow(/contactEmail/);
+
+    expect((await workspace.getDocument('plan', 'current'))?.id).toBe('business');
   });
 });

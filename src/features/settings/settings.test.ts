@@ -44,9 +44,6 @@ it('shares the diagnostics log without the device name', async () => {
   await user.press(screen.getByRole('button', {name: 'Share log'}));
 
   expect(services.files.sharedTexts).toEqual([
-    {
-      title: 'Dialtide diagnostics',
-      text: 'Dialtide 1.0.0 (1), Pixel 9, Android 16\n2027-01-12T15:00:00.000Z appStarted',
-    },
+    'Dialtide 1.0.0 (1), Pixel 9, Android 16\n2027-01-12T15:00:00.000Z appStarted',
   ]);
 });

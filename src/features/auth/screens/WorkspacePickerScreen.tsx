@@ -56,7 +56,7 @@ export function WorkspacePickerScreen({navigation}: RouteProps<'WorkspacePicker'
         {!hasMemberships && (
           <LinkButton
             tone="danger"
-            label={t('workspace.picker.deleteAccount')}
+            label={t('accounts.deletion.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         )}

@@ -46,7 +46,7 @@ export function BuyNumberScreen({navigation}: RouteProps<'BuyNumber'>) {
           illustration="locked"
           title={t('numbers.buy.limitTitle')}
           message={t('numbers.buy.limitMessage', {count: limit, planName: plan.name})}
-          action={{label: t('numbers.buy.seePlans'), onPress: () => navigation.navigate('Plan')}}
+          action={{label: t('plan.seePlans'), onPress: () => navigation.navigate('Plan')}}
         />
       </Screen>
     );

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useSession} from '@core/session';
 import type {User} from '@domain';
-import {Avatar, Badge, ListRow} from '@shared/components';
-import {joinDetails} from '@shared/utils';
+import {Avatar, ListRow, Text} from '@shared/components';
 
 import {ROLE_STYLES} from '../roleStyles';
 
@@ -16,14 +15,16 @@ export function TeamMemberRow({user: {id, name, email, role}}: {user: User}) {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={joinDetails(isSelf && t('team.you'), email)}
-      subtitleLineCount={1}
-      trailing={
-        <Badge
-          tone={role === 'agent' ? 'neutral' : ROLE_STYLES[role].tone}
-          label={t(`common.roles.${role}`)}
-        />
+      subtitle={
+        <>
+          <Text weight="medium" color={role === 'agent' ? 'textSecondary' : ROLE_STYLES[role].tone}>
+            {t(`common.roles.${role}`)}
+          </Text>
+          {` · ${email}`}
+        </>
       }
+      subtitleLineCount={1}
+      value={isSelf ? t('team.you') : undefined}
       onPress={() => navigation.navigate('MemberDetail', {userId: id})}
     />
   );

@@ -90,13 +90,15 @@ export function TeamScreen({navigation}: RouteProps<'Team'>) {
             empty={<NoResultsView onClear={() => setSearchText('')} />}
             footer={
               isAlone && (
-                <EmptyView
-                  isCompact
-                  illustration="team"
-                  title={t('team.invite.firstTitle')}
-                  message={t('team.invite.firstMessage')}
-                  action={inviteAction}
-                />
+                <Card padding="none">
+                  <EmptyView
+                    isCompact
+                    illustration="team"
+                    title={t('team.invite.firstTitle')}
+                    message={t('team.invite.firstMessage')}
+                    action={inviteAction}
+                  />
+                </Card>
               )
             }
           />

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {useCommandQuery} from '@core/data';
+import {useCommandQuery, useIsOnline} from '@core/data';
 import {Banner} from '@shared/components';
 import {useIsScreenFocused} from '@shared/hooks';
 
@@ -9,7 +9,10 @@ import {useIsScreenFocused} from '@shared/hooks';
 export function InvitationBanner() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const invitation = useCommandQuery('listInvitations', useIsScreenFocused() ? {} : null).data?.[0];
+  const isFocused = useIsScreenFocused();
+  const isOnline = useIsOnline();
+  const invitation = useCommandQuery('listInvitations', isFocused && isOnline ? {} : null)
+    .data?.[0];
   if (!invitation) {
     return null;
   }

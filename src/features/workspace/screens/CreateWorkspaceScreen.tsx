@@ -7,7 +7,8 @@ import {openWorkspace} from '@core/session';
 import {useAppDispatch} from '@core/store';
 import {newWorkspaceSchema, TRIAL_PLAN} from '@domain';
 import {
-  Banner,
+  ListGroup,
+  ListRow,
   Button,
   Card,
   ErrorBanner,
@@ -80,12 +81,13 @@ export function CreateWorkspaceScreen() {
           hint={t('workspace.create.countryHint')}
         />
       </Card>
-      <Banner
-        tone="primary"
-        icon="star-four-points-outline"
-        title={t('workspace.create.trialTitle')}
-        message={t('workspace.create.trialMessage', TRIAL_PLAN.limits)}
-      />
+      <ListGroup>
+        <ListRow
+          icon="star-four-points-outline"
+          title={t('workspace.create.trialTitle')}
+          subtitle={t('workspace.create.trialMessage', TRIAL_PLAN.limits)}
+        />
+      </ListGroup>
     </Screen>
   );
 }

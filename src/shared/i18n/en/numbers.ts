@@ -35,7 +35,6 @@ export const numbers = {
     limitMessage_one: 'The {{planName}} plan includes one number. Release it or change your plan.',
     limitMessage_other:
       'The {{planName}} plan includes {{count, number}} numbers. Release one or change your plan.',
-    seePlans: 'See plans',
   },
   detail: {
     title: 'Number',

@@ -8,8 +8,8 @@ export const team = {
   role: 'Role',
   roleDescriptions: {
     agent: 'Takes calls and texts',
-    supervisor: 'Also monitors, coaches and sees all reports',
-    admin: 'Also manages numbers, the team and the plan',
+    supervisor: 'Also monitors and coaches',
+    admin: 'Also manages the workspace',
   },
   routing: 'Calls they take',
   queues: 'Queues',
@@ -33,7 +33,7 @@ export const team = {
     fullMessage_other:
       'The {{planName}} plan has {{count, number}} seats. Remove someone, withdraw an invitation or change your plan.',
     firstTitle: 'It’s just you so far',
-    firstMessage: 'Invite agents to take calls and supervisors to coach them.',
+    firstMessage: 'Invite the people who will answer your calls.',
   },
   invitation: {
     expires: 'expires {{date}}',

@@ -16,7 +16,6 @@ export const workspace = {
     viewInvitation: 'View',
     emptyTitle: 'Set up your\ncall center',
     emptySubtitle: 'A workspace holds your numbers, your team and your calls.',
-    deleteAccount: 'Delete account',
     joinTitle: 'Joining a team?',
   },
   create: {
