@@ -29,7 +29,7 @@ export const billingExamples = {
       },
     ],
     emptyResponse: {data: {customers: {edges: []}}},
-    url: 'https://www.braintreegateway.com/merchants/A1/customers/7',
+    url: null,
   },
   chargebee: {
     request: 'GET https://acme.chargebee.com/api/v2/customers?phone[is]=+14155550132',
@@ -50,7 +50,7 @@ export const billingExamples = {
     headers: BEARER_TOKEN,
     responses: [[{id: '7', firstname: 'Ana', lastname: 'Ruiz', phone: PHONE}]],
     emptyResponse: [],
-    url: 'https://moneybird.com/A1/contacts/7',
+    url: null,
   },
   stripe: {
     request:
@@ -59,5 +59,14 @@ export const billingExamples = {
     responses: [{data: [{id: '7', name: NAME, email: null, phone: PHONE}]}],
     emptyResponse: {data: []},
     url: 'https://dashboard.stripe.com/customers/7',
+  },
+  invoiceNinja: {
+    request: 'GET https://crm.example/api/v1/clients?filter=4155550132&status=active',
+    headers: {'X-API-TOKEN': 'token', 'X-Requested-With': 'XMLHttpRequest'},
+    responses: [
+      {data: [{id: 'c3', name: 'Acme', contacts: [{id: '7', ...SNAKE_CASE_NAME, phone: PHONE}]}]},
+    ],
+    emptyResponse: {data: []},
+    url: 'https://crm.example/#/clients/c3',
   },
 } satisfies Record<string, LookupExample>;

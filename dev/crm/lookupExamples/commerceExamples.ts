@@ -29,14 +29,24 @@ export const commerceExamples = {
       },
     ],
     emptyResponse: {data: {customers: {edges: []}}},
-    url: null,
+    url: 'https://crm.example/dashboard/customers/7',
   },
   shopify: {
-    request:
-      'GET https://acme.myshopify.com/admin/api/2026-07/customers/search.json?query=phone:"+14155550132"',
+    request: 'POST https://acme.myshopify.com/admin/api/2026-07/graphql.json',
     headers: {'X-Shopify-Access-Token': 'oauth-token'},
-    responses: [{customers: [{id: 7, ...SNAKE_CASE_NAME, phone: PHONE, addresses: []}]}],
-    emptyResponse: {customers: []},
+    json: {variables: {phoneNumber: PHONE}},
+    responses: [
+      {
+        data: {
+          customer: {
+            legacyResourceId: '7',
+            ...CAMEL_CASE_NAME,
+            defaultPhoneNumber: {phoneNumber: PHONE},
+          },
+        },
+      },
+    ],
+    emptyResponse: {data: {customer: null}},
     url: 'https://acme.myshopify.com/admin/customers/7',
   },
   shopware: {

@@ -30,7 +30,7 @@ export const fullFeaturedExamples = {
       },
     ],
     emptyResponse: {total: 0, results: []},
-    url: 'https://app-eu1.hubspot.com/contacts/42/record/0-1/7',
+    url: 'https://app-eu1.hubspot.com/contacts/42/contact/7',
   },
   pipedrive: {
     account: {companyDomain: 'acme'},
@@ -55,12 +55,19 @@ export const fullFeaturedExamples = {
     responses: [
       {
         searchRecords: [
-          {Id: '7', FirstName: 'Ana', LastName: 'Ruiz', Phone: FORMATTED_PHONE, Account: null},
+          {
+            attributes: {type: 'Contact'},
+            Id: '7',
+            FirstName: 'Ana',
+            LastName: 'Ruiz',
+            Phone: FORMATTED_PHONE,
+            Account: null,
+          },
         ],
       },
     ],
     emptyResponse: {searchRecords: []},
-    url: 'https://crm.example/7',
+    url: 'https://crm.example/lightning/r/Contact/7/view',
   },
   zendesk: {
     request: 'GET https://acme.zendesk.com/api/v2/users/search?query=+14155550132',
@@ -70,7 +77,7 @@ export const fullFeaturedExamples = {
     url: 'https://acme.zendesk.com/agent/users/7',
   },
   zohoCrm: {
-    account: {organizationId: '42'},
+    account: {domainName: 'org42'},
     request:
       'GET https://www.zohoapis.eu/crm/v8/Contacts/search?phone=4155550132&fields=First_Name,Last_Name,Account_Name,Email,Phone,Mobile',
     headers: {Authorization: 'Zoho-oauthtoken oauth-token'},

@@ -57,23 +57,6 @@ export const hostedCrmExamples = {
     emptyResponse: {result: []},
     url: 'https://crm.example/crm/contact/details/7/',
   },
-  capsule: {
-    request: 'GET https://api.capsulecrm.com/api/v2/parties/search?q=4155550132',
-    headers: BEARER_TOKEN,
-    responses: [{parties: [{id: 7, ...CAMEL_CASE_NAME, phoneNumbers: [{number: '415-555-0132'}]}]}],
-    emptyResponse: {parties: []},
-    url: 'https://acme.capsulecrm.com/party/7',
-  },
-  close: {
-    request:
-      'GET https://api.close.com/api/v1/lead/?query=phone:"+14155550132"&_fields=id,display_name,contacts',
-    headers: {Authorization: 'Basic key:'},
-    responses: [
-      {data: [{id: 'lead_1', contacts: [{id: '7', name: NAME, phones: [{phone: PHONE}]}]}]},
-    ],
-    emptyResponse: {data: []},
-    url: 'https://app.close.com/lead/lead_1/',
-  },
   copper: {
     account: {id: '42'},
     request: 'POST https://api.copper.com/developer_api/v1/people/search',
@@ -138,7 +121,7 @@ export const hostedCrmExamples = {
       },
     ],
     emptyResponse: 204,
-    url: 'https://acme.kommo.com/contacts/detail/7',
+    url: null,
   },
   onePageCrm: {
     request: 'GET https://app.onepagecrm.com/api/v3/contacts?phone=4155550132',
@@ -154,14 +137,14 @@ export const hostedCrmExamples = {
     headers: {'X-Api-Key': 'key'},
     responses: [{customers: [{id: 7, ...CAMEL_CASE_NAME, phones: [{number: PHONE}]}]}],
     emptyResponse: {customers: []},
-    url: 'https://crm.example/customers/7',
+    url: null,
   },
   salesflare: {
     request: 'GET https://api.salesflare.com/contacts?phone_number=+14155550132',
     headers: BEARER_KEY,
     responses: [[{id: 7, name: NAME, account: null, phone_numbers: [{number: PHONE}]}]],
     emptyResponse: [],
-    url: null,
+    url: 'https://app.salesflare.com/#/contacts/customers/7',
   },
   teamleader: {
     request: 'POST https://api.focus.teamleader.eu/contacts.list',
@@ -181,5 +164,13 @@ export const hostedCrmExamples = {
     ],
     emptyResponse: {data: []},
     url: 'https://focus.teamleader.eu/contact_detail.php?id=7',
+  },
+  engageBay: {
+    request:
+      'GET https://app.engagebay.com/dev/api/search?q=+14155550132&type=Subscriber&page_size=20',
+    headers: {Authorization: 'key'},
+    responses: [[{id: 7, fullname: NAME, properties: [{name: 'phone', value: PHONE}]}]],
+    emptyResponse: [],
+    url: 'https://acme.engagebay.com/home#list/0/subscriber/7',
   },
 } satisfies Record<string, LookupExample>;

@@ -2,6 +2,7 @@ import {
   BEARER_KEY,
   CAMEL_CASE_NAME,
   FORMATTED_PHONE,
+  NAME,
   PHONE,
   SNAKE_CASE_NAME,
   SPELLINGS,
@@ -49,5 +50,12 @@ export const marketingExamples = {
     ],
     emptyResponse: 404,
     url: null,
+  },
+  rapidPro: {
+    request: 'GET https://crm.example/api/v2/contacts.json?urn=tel:+14155550132',
+    headers: {Authorization: 'Token token'},
+    responses: [{results: [{uuid: '7', name: NAME, urns: [`tel:${PHONE}`]}]}],
+    emptyResponse: {results: []},
+    url: 'https://crm.example/contact/read/7/',
   },
 } satisfies Record<string, LookupExample>;

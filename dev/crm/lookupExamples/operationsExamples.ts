@@ -13,8 +13,7 @@ import {
 
 export const operationsExamples = {
   airtable: {
-    request:
-      'GET https://api.airtable.com/v0/A1/T1?filterByFormula=FIND("4155550132", REGEX_REPLACE({Phone}, "[^0-9]", ""))',
+    request: 'GET https://api.airtable.com/v0/A1/T1?filterByFormula={Phone} = "+14155550132"',
     headers: BEARER_TOKEN,
     responses: [{records: [{id: '7', fields: {Name: NAME, Phone: FORMATTED_PHONE, Seats: 4}}]}],
     emptyResponse: {records: []},
@@ -32,7 +31,7 @@ export const operationsExamples = {
     headers: BEARER_OAUTH,
     responses: [{items: [{candidateId: 7, ...CAMEL_CASE_NAME, mobile: PHONE}]}],
     emptyResponse: {items: []},
-    url: 'https://app.jobadder.com/candidates/7',
+    url: null,
   },
   kimai: {
     request: 'GET https://crm.example/api/customers?term=4155550132',
@@ -99,5 +98,32 @@ export const operationsExamples = {
     responses: [[{id: 7, name: NAME, email: false, phone: '+1 415-555-0132'}]],
     emptyResponse: [],
     url: 'https://crm.example/odoo/res.partner/7',
+  },
+  dolibarr: {
+    request: `GET https://crm.example/api/index.php/contacts?sqlfilters=(t.phone:like:'${LIKE_PATTERN}') or (t.phone_perso:like:'${LIKE_PATTERN}') or (t.phone_mobile:like:'${LIKE_PATTERN}')`,
+    headers: {DOLAPIKEY: 'key'},
+    responses: [
+      [{id: '7', firstname: 'Ana', lastname: 'Ruiz', phone_pro: PHONE, phone_mobile: ''}],
+    ],
+    emptyResponse: [],
+    url: 'https://crm.example/contact/card.php?id=7',
+  },
+  moySklad: {
+    request: 'GET https://api.moysklad.ru/api/remap/1.2/entity/counterparty?search=4155550132',
+    headers: {...BEARER_TOKEN, Accept: 'application/json;charset=utf-8', 'Accept-Encoding': 'gzip'},
+    responses: [
+      {
+        rows: [
+          {
+            id: '7',
+            name: NAME,
+            phone: PHONE,
+            meta: {uuidHref: 'https://online.moysklad.ru/app/#company/edit?id=7'},
+          },
+        ],
+      },
+    ],
+    emptyResponse: {rows: []},
+    url: 'https://online.moysklad.ru/app/#company/edit?id=7',
   },
 } satisfies Record<string, LookupExample>;

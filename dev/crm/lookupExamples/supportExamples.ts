@@ -4,6 +4,7 @@ import {
   FORMATTED_PHONE,
   NAME,
   PHONE,
+  SNAKE_CASE_NAME,
   SPELLINGS,
   type LookupExample,
 } from './LookupExample';
@@ -23,14 +24,6 @@ export const supportExamples = {
     emptyResponse: 404,
     url: null,
   },
-  freshdesk: {
-    request:
-      "GET https://acme.freshdesk.com/api/v2/search/contacts?query=\"phone:'+14155550132' OR mobile:'+14155550132' OR phone:'+1 415 555 0132' OR mobile:'+1 415 555 0132' OR phone:'(415) 555-0132' OR mobile:'(415) 555-0132' OR phone:'4155550132' OR mobile:'4155550132' OR phone:'415-555-0132' OR mobile:'415-555-0132'\"",
-    headers: {Authorization: 'Basic key:X'},
-    responses: [{results: [{id: 7, name: NAME, phone: null, mobile: PHONE}]}],
-    emptyResponse: {results: []},
-    url: 'https://acme.freshdesk.com/a/contacts/7',
-  },
   front: {
     request: 'GET https://api2.frontapp.com/contacts/alt:phone:+14155550132',
     headers: BEARER_TOKEN,
@@ -49,7 +42,7 @@ export const supportExamples = {
     },
     responses: [{data: [{id: '7', workspace_id: 'w1', name: NAME, phone: PHONE}]}],
     emptyResponse: {data: []},
-    url: 'https://app.intercom.com/a/apps/w1/users/7',
+    url: 'https://app.intercom.com/a/apps/w1/users/7/all-conversations',
   },
   respondIo: {
     request: 'GET https://api.respond.io/v2/contact/phone:+14155550132',
@@ -74,5 +67,18 @@ export const supportExamples = {
     ],
     emptyResponse: 204,
     url: 'https://desk.zoho.eu/7',
+  },
+  libredesk: {
+    request: 'GET https://crm.example/api/v1/contacts/search?query=4155550132',
+    headers: {Authorization: 'Basic key:secret'},
+    responses: [
+      {
+        data: [
+          {id: 7, ...SNAKE_CASE_NAME, phone_number: '4155550132', phone_number_country_code: 'US'},
+        ],
+      },
+    ],
+    emptyResponse: {data: []},
+    url: 'https://crm.example/contacts/7',
   },
 } satisfies Record<string, LookupExample>;

@@ -5,7 +5,7 @@ function parseSiteUrl(siteUrl: string) {
 }
 
 function parseSubdomain(subdomain: string) {
-  return buildCrmValuesSchema('freshdesk').safeParse({subdomain, apiKey: 'key'});
+  return buildCrmValuesSchema('chargebee').safeParse({subdomain, apiKey: 'key'});
 }
 
 it.each([
@@ -25,7 +25,7 @@ it.each([
   expect(parseSiteUrl(siteUrl).error?.issues[0]?.message).toBe('crmAddressBlocked');
 });
 
-it.each(['acme', 'Acme.freshdesk.com', 'https://acme.freshdesk.com/a/tickets'])(
+it.each(['acme', 'Acme.chargebee.com', 'https://acme.chargebee.com/d/customers'])(
   'reads the subdomain from "%s"',
   subdomain => {
     expect(parseSubdomain(subdomain).data?.subdomain).toBe('acme');

@@ -18,7 +18,7 @@ describe('during a call', () => {
     await driver.receiveCall();
 
     expect((await getLookup())?.record).toEqual(
-      buildCrmRecord({url: 'https://app.hubspot.com/contacts/4242/record/0-1/1'}),
+      buildCrmRecord({url: 'https://app.hubspot.com/contacts/4242/contact/1'}),
     );
   });
 

@@ -12,6 +12,7 @@ const contactSchema = z.object({
 
 export const activeCampaign: Connector<'activeCampaign'> = {
   sources: ['github.com/konfig-sdks/openapi-examples/tree/main/activecampaign'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({subdomain, apiKey}) => ({
     baseUrl: `https://${subdomain}.api-us1.com/api/3`,
     headers: {'Api-Token': apiKey},

@@ -9,6 +9,7 @@ const contactSchema = z.object({
 
 export const agileCrm: Connector<'agileCrm'> = {
   sources: ['github.com/agilecrm/rest-api'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({subdomain, email, apiKey}) => ({
     baseUrl: `https://${subdomain}.agilecrm.com/dev/api`,
     headers: buildBasicHeader(email, apiKey),

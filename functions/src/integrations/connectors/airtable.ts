@@ -4,7 +4,9 @@ import {
   buildBearerHeader,
   optionalText,
   quoteAirtableField,
+  quoteDouble,
   recordId,
+  searchEachTerm,
   unwrapList,
   type Connector,
 } from '../engine';
@@ -15,19 +17,21 @@ const recordSchema = z.object({
 });
 
 export const airtable: Connector<'airtable'> = {
-  sources: ['github.com/Airtable/airtable.js'],
+  sources: ['github.com/Airtable/airtable.js', 'github.com/Airtable/airtable-ruby'],
+  linkSource: 'github.com/Airtable/skills',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.airtable.com/v0',
     headers: buildBearerHeader(accessToken),
   }),
-  async findContacts(api, {nationalNumber}, {accountId, tableId, phoneField, nameField}) {
-    const storedDigits = `REGEX_REPLACE(${quoteAirtableField(phoneField)}, "[^0-9]", "")`;
-    const query = {filterByFormula: `FIND("${nationalNumber}", ${storedDigits})`};
-    const records = await api.getJson(
-      `/${accountId}/${tableId}`,
-      query,
-      unwrapList('records', recordSchema),
-    );
+  async findContacts(api, {spellings}, {accountId, tableId, phoneField, nameField}) {
+    const records = await searchEachTerm(spellings, spelling => {
+      const filterByFormula = `${quoteAirtableField(phoneField)} = ${quoteDouble(spelling)}`;
+      return api.getJson(
+        `/${accountId}/${tableId}`,
+        {filterByFormula},
+        unwrapList('records', recordSchema),
+      );
+    });
     return records.map(({id, fields}) => ({
       id,
       name: fields[nameField],

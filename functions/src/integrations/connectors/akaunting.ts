@@ -19,6 +19,7 @@ const contactSchema = z.object({
 
 export const akaunting: Connector<'akaunting'> = {
   sources: ['github.com/akaunting/akaunting'],
+  linkSource: 'github.com/akaunting/akaunting',
   configureApi: ({siteUrl, accountId, email, password}) => ({
     baseUrl: `${siteUrl}/api`,
     headers: {...buildBasicHeader(email, password), 'X-Company': accountId},

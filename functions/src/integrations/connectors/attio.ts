@@ -26,6 +26,8 @@ export const attio: Connector<'attio'> = {
     'docs.attio.com/rest-api/endpoint-reference/standard-objects/people/list-person-records',
     'docs.attio.com/rest-api/attribute-types/attribute-types-phone-number',
   ],
+  linkSource:
+    'docs.attio.com/rest-api/endpoint-reference/standard-objects/people/list-person-records',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.attio.com/v2',
     headers: buildBearerHeader(accessToken),

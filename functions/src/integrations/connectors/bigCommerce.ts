@@ -13,6 +13,7 @@ const customerSchema = z.object({
 
 export const bigCommerce: Connector<'bigCommerce'> = {
   sources: ['github.com/bigcommerce/docs'],
+  linkSource: 'github.com/d-llon/bcli',
   configureApi: ({accountId, accessToken}) => ({
     baseUrl: `https://api.bigcommerce.com/stores/${accountId}/v3`,
     headers: {'X-Auth-Token': accessToken},

@@ -14,6 +14,7 @@ const contactSchema = z.object({
 
 export const bitrix24: Connector<'bitrix24'> = {
   sources: ['github.com/bitrix24/b24restdocs'],
+  linkSource: 'github.com/bitrix24/b24restdocs',
   configureApi: ({webhookUrl}) => ({baseUrl: webhookUrl}),
   async findContacts(api, {spellings}, {webhookUrl}) {
     const search = {entity_type: 'CONTACT', type: 'PHONE', values: spellings};

@@ -33,7 +33,7 @@ export const braintree: Connector<'braintree'> = {
     baseUrl: 'https://payments.braintree-api.com',
     headers: {...buildBasicHeader(apiKey, apiSecret), 'Braintree-Version': '2018-09-10'},
   }),
-  async findContacts(api, {substrings}, {accountId}) {
+  async findContacts(api, {substrings}) {
     const customers = await searchEachTerm(substrings, term =>
       api.postJson('/graphql', {query: QUERY, variables: {term}}, responseSchema),
     );
@@ -41,7 +41,6 @@ export const braintree: Connector<'braintree'> = {
       ...customer,
       id: legacyId,
       phones: [phoneNumber],
-      url: `https://www.braintreegateway.com/merchants/${accountId}/customers/${legacyId}`,
     }));
   },
 };

@@ -10,6 +10,7 @@ const contactSchema = z.object({
 
 export const brevo: Connector<'brevo'> = {
   sources: ['github.com/getbrevo/brevo-node'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({apiKey}) => ({baseUrl: 'https://api.brevo.com/v3', headers: {'api-key': apiKey}}),
   async findContacts(api, {e164}) {
     const path = `/contacts/${encodeURIComponent(e164)}`;

@@ -21,6 +21,7 @@ const responseSchema = unwrapList('list', z.object({customer: customerSchema}));
 
 export const chargebee: Connector<'chargebee'> = {
   sources: ['github.com/chargebee/chargebee-node'],
+  linkSource: 'github.com/makehaven/makerspace_member_success',
   configureApi: ({subdomain, apiKey}) => ({
     baseUrl: `https://${subdomain}.chargebee.com/api/v2`,
     headers: buildBasicHeader(apiKey, ''),

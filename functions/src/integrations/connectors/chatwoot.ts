@@ -11,6 +11,7 @@ const contactSchema = z.object({
 
 export const chatwoot: Connector<'chatwoot'> = {
   sources: ['github.com/chatwoot/chatwoot'],
+  linkSource: 'github.com/chatwoot/chatwoot',
   configureApi: ({siteUrl, accountId, accessToken}) => ({
     baseUrl: `${siteUrl}/api/v1/accounts/${accountId}`,
     headers: {api_access_token: accessToken},

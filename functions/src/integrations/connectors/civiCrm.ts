@@ -10,6 +10,7 @@ const phoneSchema = z.object({
 
 export const civiCrm: Connector<'civiCrm'> = {
   sources: ['github.com/civicrm/civicrm-core'],
+  linkSource: 'github.com/civicrm/civicrm-core',
   configureApi: ({siteUrl, apiKey}) => ({
     baseUrl: `${siteUrl}/civicrm/ajax/api4`,
     headers: {'X-Civi-Auth': `Bearer ${apiKey}`, 'X-Requested-With': 'XMLHttpRequest'},

@@ -12,6 +12,7 @@ const personSchema = z.object({
 
 export const copper: Connector<'copper'> = {
   sources: ['github.com/konfig-sdks/openapi-examples/tree/main/copper'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({email, apiKey}) => ({
     baseUrl: 'https://api.copper.com/developer_api/v1',
     headers: {

@@ -11,7 +11,11 @@ const contactSchema = z.object({
 });
 
 export const dynamics365: Connector<'dynamics365'> = {
-  sources: ['github.com/microsoft/PowerPlatform-DataverseClient-Python'],
+  sources: [
+    'github.com/microsoft/PowerPlatform-DataverseClient-Python',
+    'github.com/MicrosoftDocs/powerapps-docs',
+  ],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({siteUrl, accountId, clientId, clientSecret}) => ({
     baseUrl: `${siteUrl}/api/data/v9.2`,
     oauth: {

@@ -21,6 +21,7 @@ const contactSchema = z.object({
 
 export const erpNext: Connector<'erpNext'> = {
   sources: ['github.com/frappe/frappe-client', 'github.com/frappe/frappe'],
+  linkSource: 'github.com/frappe/crm',
   configureApi: ({siteUrl, apiKey, apiSecret}) => ({
     baseUrl: `${siteUrl}/api`,
     headers: buildBasicHeader(apiKey, apiSecret),

@@ -11,7 +11,8 @@ const contactSchema = z.object({
 });
 
 export const espoCrm: Connector<'espoCrm'> = {
-  sources: ['github.com/espocrm/documentation'],
+  sources: ['github.com/espocrm/documentation', 'github.com/espocrm/espocrm'],
+  linkSource: 'github.com/espocrm/documentation',
   configureApi: ({siteUrl, apiKey}) => ({
     baseUrl: `${siteUrl}/api/v1`,
     headers: {'X-Api-Key': apiKey},

@@ -14,6 +14,7 @@ const responseSchema = z.object({
 
 export const frappeCrm: Connector<'frappeCrm'> = {
   sources: ['github.com/frappe/crm'],
+  linkSource: 'github.com/frappe/crm',
   configureApi: ({siteUrl, apiKey, apiSecret}) => ({
     baseUrl: `${siteUrl}/api/method`,
     headers: buildBasicHeader(apiKey, apiSecret),

@@ -9,7 +9,7 @@ const contactSchema = z.object({
 });
 
 export const front: Connector<'front'> = {
-  sources: ['github.com/frontapp/front-api-specs'],
+  sources: ['github.com/frontapp/front-api-specs', 'dev.frontapp.com/docs/resource-aliases-1'],
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api2.frontapp.com',
     headers: buildBearerHeader(accessToken),

@@ -14,6 +14,7 @@ const responseSchema = z.object({contact: contactSchema.nullish()});
 
 export const highLevel: Connector<'highLevel'> = {
   sources: ['github.com/GoHighLevel/highlevel-api-docs'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://services.leadconnectorhq.com',
     headers: {...buildBearerHeader(accessToken), Version: '2021-07-28'},

@@ -141,6 +141,7 @@ export const hubspot: Connector<'hubspot'> = {
     'developers.hubspot.com/docs/guides/api/crm/engagements/calls',
     'developers.hubspot.com/docs/api-reference/latest/account/account-information/get-account-details',
   ],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.hubapi.com',
     headers: buildBearerHeader(accessToken),
@@ -153,7 +154,7 @@ export const hubspot: Connector<'hubspot'> = {
     const {uiDomain, portalId} = api.account;
     return results.map(contact => ({
       ...mapContact(contact),
-      url: `https://${uiDomain}/contacts/${portalId}/record/0-1/${contact.id}`,
+      url: `https://${uiDomain}/contacts/${portalId}/contact/${contact.id}`,
     }));
   },
   async loadActivity(api, contactId) {

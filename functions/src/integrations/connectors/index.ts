@@ -10,35 +10,38 @@ import {bigCommerce} from './bigCommerce';
 import {bitrix24} from './bitrix24';
 import {braintree} from './braintree';
 import {brevo} from './brevo';
-import {capsule} from './capsule';
 import {chargebee} from './chargebee';
 import {chatwoot} from './chatwoot';
 import {civiCrm} from './civiCrm';
-import {close} from './close';
 import {copper} from './copper';
 import {dixa} from './dixa';
+import {dolibarr} from './dolibarr';
 import {dynamics365} from './dynamics365';
+import {engageBay} from './engageBay';
 import {erpNext} from './erpNext';
 import {espoCrm} from './espoCrm';
 import {frappeCrm} from './frappeCrm';
-import {freshdesk} from './freshdesk';
 import {front} from './front';
 import {highLevel} from './highLevel';
 import {hubspot} from './hubspot';
 import {intercom} from './intercom';
+import {invoiceNinja} from './invoiceNinja';
 import {invoiceShelf} from './invoiceShelf';
 import {jobAdder} from './jobAdder';
 import {keap} from './keap';
 import {kimai} from './kimai';
 import {klaviyo} from './klaviyo';
 import {kommo} from './kommo';
+import {libredesk} from './libredesk';
 import {mautic} from './mautic';
 import {monday} from './monday';
 import {moneybird} from './moneybird';
+import {moySklad} from './moySklad';
 import {notion} from './notion';
 import {odoo} from './odoo';
 import {onePageCrm} from './onePageCrm';
 import {pipedrive} from './pipedrive';
+import {rapidPro} from './rapidPro';
 import {respondIo} from './respondIo';
 import {retailCrm} from './retailCrm';
 import {saleor} from './saleor';
@@ -69,35 +72,38 @@ const CONNECTORS: {[System in CrmSystem]: Connector<System>} = {
   bitrix24,
   braintree,
   brevo,
-  capsule,
   chargebee,
   chatwoot,
   civiCrm,
-  close,
   copper,
   dixa,
+  dolibarr,
   dynamics365,
+  engageBay,
   erpNext,
   espoCrm,
   frappeCrm,
-  freshdesk,
   front,
   highLevel,
   hubspot,
   intercom,
+  invoiceNinja,
   invoiceShelf,
   jobAdder,
   keap,
   kimai,
   klaviyo,
   kommo,
+  libredesk,
   mautic,
   monday,
   moneybird,
+  moySklad,
   notion,
   odoo,
   onePageCrm,
   pipedrive,
+  rapidPro,
   respondIo,
   retailCrm,
   saleor,

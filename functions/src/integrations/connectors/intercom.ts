@@ -12,6 +12,7 @@ const contactSchema = z.object({
 
 export const intercom: Connector<'intercom'> = {
   sources: ['github.com/intercom/Intercom-OpenAPI'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({region, accessToken}) => ({
     baseUrl: region === 'us' ? 'https://api.intercom.io' : `https://api.${region}.intercom.io`,
     headers: {...buildBearerHeader(accessToken), 'Intercom-Version': '2.14'},
@@ -27,7 +28,7 @@ export const intercom: Connector<'intercom'> = {
     return contacts.map(({workspace_id, phone, ...contact}) => ({
       ...contact,
       phones: [phone],
-      url: `https://app.intercom.com/a/apps/${workspace_id}/users/${contact.id}`,
+      url: `https://app.intercom.com/a/apps/${workspace_id}/users/${contact.id}/all-conversations`,
     }));
   },
 };

@@ -18,6 +18,7 @@ const customerSchema = z.object({
 
 export const invoiceShelf: Connector<'invoiceShelf'> = {
   sources: ['github.com/InvoiceShelf/InvoiceShelf'],
+  linkSource: 'github.com/InvoiceShelf/InvoiceShelf',
   configureApi: ({siteUrl, accountId, accessToken}) => ({
     baseUrl: `${siteUrl}/api/v1`,
     headers: {...buildBearerHeader(accessToken), company: accountId},

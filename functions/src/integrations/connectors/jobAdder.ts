@@ -31,7 +31,6 @@ export const jobAdder: Connector<'jobAdder'> = {
       ...candidate,
       id: candidateId,
       phones: [mobile, phone],
-      url: `https://app.jobadder.com/candidates/${candidateId}`,
     }));
   },
 };

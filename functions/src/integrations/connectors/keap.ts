@@ -22,6 +22,7 @@ const contactSchema = z.object({
 
 export const keap: Connector<'keap'> = {
   sources: ['github.com/infusionsoft/keap-sdk'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({clientId, clientSecret}) => ({
     baseUrl: 'https://api.keap.com/crm/rest/v2',
     oauth: {

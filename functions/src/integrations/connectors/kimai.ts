@@ -11,6 +11,7 @@ const customerSchema = z.object({
 
 export const kimai: Connector<'kimai'> = {
   sources: ['github.com/kimai/kimai'],
+  linkSource: 'github.com/kimai/kimai',
   configureApi: ({siteUrl, accessToken}) => ({
     baseUrl: `${siteUrl}/api`,
     headers: buildBearerHeader(accessToken),

@@ -15,6 +15,7 @@ const profileSchema = z.object({
 
 export const klaviyo: Connector<'klaviyo'> = {
   sources: ['github.com/klaviyo/openapi'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({apiKey}) => ({
     baseUrl: 'https://a.klaviyo.com/api',
     headers: {Authorization: `Klaviyo-API-Key ${apiKey}`, revision: '2026-10-15'},

@@ -24,7 +24,7 @@ export const kommo: Connector<'kommo'> = {
     baseUrl: `https://${subdomain}.kommo.com/api/v4`,
     headers: buildBearerHeader(accessToken),
   }),
-  async findContacts(api, {nationalNumber}, {subdomain}) {
+  async findContacts(api, {nationalNumber}) {
     const response = await api.getJson('/contacts', {query: nationalNumber}, responseSchema);
     return (response?._embedded ?? []).map(({id, name, custom_fields_values}) => {
       const getValues = (fieldCode: string) =>
@@ -34,7 +34,6 @@ export const kommo: Connector<'kommo'> = {
         name,
         email: getValues('EMAIL')[0],
         phones: getValues('PHONE'),
-        url: `https://${subdomain}.kommo.com/contacts/detail/${id}`,
       };
     });
   },

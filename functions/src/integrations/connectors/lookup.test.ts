@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {mapValues} from 'es-toolkit';
+import {compact, mapValues} from 'es-toolkit';
 
 import {buildJsonResponse} from '@dev/crm/fakeCrmAccount';
 import {LOOKUP_EXAMPLES} from '@dev/crm/lookupExamples';
@@ -86,11 +86,17 @@ describe.each(CRM_SYSTEM_IDS)('%s', system => {
     );
   });
 
+  it('has a link only if it has a link source', () => {
+    expect(connector.linkSource !== undefined).toBe(url !== null);
+  });
+
   it('is listed in the manual with its sources', () => {
     const tableRow = manualLines.find(
       line => line.startsWith(`| ${name} `) && line.includes('https://'),
     );
 
-    expect(tableRow?.match(/(?<=\(https:\/\/)[^)]+/g)).toEqual(connector.sources);
+    expect(tableRow?.match(/(?<=\(https:\/\/)[^)]+/g)).toEqual(
+      compact([...connector.sources, connector.linkSource]),
+    );
   });
 });

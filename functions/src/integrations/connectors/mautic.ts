@@ -18,6 +18,7 @@ const responseSchema = z
 
 export const mautic: Connector<'mautic'> = {
   sources: ['github.com/mautic/developer-documentation'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({siteUrl, username, password}) => ({
     baseUrl: `${siteUrl}/api`,
     headers: buildBasicHeader(username, password),

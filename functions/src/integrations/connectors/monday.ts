@@ -27,6 +27,7 @@ const responseSchema = z
 
 export const monday: Connector<'monday'> = {
   sources: ['github.com/mondaycom/monday-graphql-api'],
+  linkSource: 'github.com/mondaycom/monday-graphql-api',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.monday.com',
     headers: {Authorization: accessToken},

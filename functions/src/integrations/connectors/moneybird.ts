@@ -17,7 +17,7 @@ export const moneybird: Connector<'moneybird'> = {
     baseUrl: `https://moneybird.com/api/v2/${accountId}`,
     headers: buildBearerHeader(accessToken),
   }),
-  async findContacts(api, {substrings}, {accountId}) {
+  async findContacts(api, {substrings}) {
     const contacts = await searchEachTerm(substrings, query =>
       api.getJson('/contacts.json', {query}, z.array(contactSchema)),
     );
@@ -27,7 +27,6 @@ export const moneybird: Connector<'moneybird'> = {
       lastName: lastname,
       company: company_name,
       phones: [phone],
-      url: `https://moneybird.com/${accountId}/contacts/${contact.id}`,
     }));
   },
 };

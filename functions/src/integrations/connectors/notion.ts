@@ -18,6 +18,7 @@ const pageSchema = z.object({
 
 export const notion: Connector<'notion'> = {
   sources: ['github.com/makenotion/notion-sdk-js'],
+  linkSource: 'github.com/makenotion/notion-sdk-js',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.notion.com/v1',
     headers: {...buildBearerHeader(accessToken), 'Notion-Version': '2025-09-03'},

@@ -7,7 +7,8 @@ const odooText = optionalText.catch(null);
 const partnerSchema = z.object({id: recordId, name: odooText, email: odooText, phone: odooText});
 
 export const odoo: Connector<'odoo'> = {
-  sources: ['github.com/odoo/documentation'],
+  sources: ['github.com/odoo/documentation', 'github.com/odoo/odoo'],
+  linkSource: 'github.com/odoo/odoo',
   configureApi: ({siteUrl, apiKey}) => ({
     baseUrl: `${siteUrl}/json/2`,
     headers: buildBearerHeader(apiKey),

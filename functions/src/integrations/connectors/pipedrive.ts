@@ -102,6 +102,7 @@ const callLogger: CallLogger = {
 
 export const pipedrive: Connector<'pipedrive'> = {
   sources: ['github.com/pipedrive/client-nodejs'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.pipedrive.com',
     headers: {'x-api-token': accessToken},

@@ -12,6 +12,7 @@ const contactSchema = z.object({
 
 export const respondIo: Connector<'respondIo'> = {
   sources: ['github.com/respond-io/typescript-sdk'],
+  linkSource: 'github.com/jvb2820/Dharma_Agent',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://api.respond.io/v2',
     headers: buildBearerHeader(accessToken),

@@ -16,14 +16,9 @@ export const retailCrm: Connector<'retailCrm'> = {
     baseUrl: `${siteUrl}/api/v5`,
     headers: {'X-Api-Key': apiKey},
   }),
-  async findContacts(api, {nationalNumber}, {siteUrl}) {
+  findContacts(api, {nationalNumber}) {
     // The name filter also matches phone numbers.
     const query = {'filter[name]': nationalNumber};
-    const customers = await api.getJson(
-      '/customers',
-      query,
-      unwrapList('customers', customerSchema),
-    );
-    return customers.map(customer => ({...customer, url: `${siteUrl}/customers/${customer.id}`}));
+    return api.getJson('/customers', query, unwrapList('customers', customerSchema));
   },
 };

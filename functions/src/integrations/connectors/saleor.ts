@@ -28,16 +28,18 @@ const responseSchema = z.object({
 
 export const saleor: Connector<'saleor'> = {
   sources: ['github.com/saleor/saleor'],
+  linkSource: 'github.com/saleor/saleor-dashboard',
   configureApi: ({siteUrl, accessToken}) => ({
     baseUrl: siteUrl,
     headers: buildBearerHeader(accessToken),
   }),
-  async findContacts(api, {e164}) {
+  async findContacts(api, {e164}, {siteUrl}) {
     const body = {query: QUERY, variables: {phone: e164}};
     const {data} = await api.postJson('/graphql/', body, responseSchema);
     return data.customers.map(({node: {addresses, ...customer}}) => ({
       ...customer,
       phones: addresses,
+      url: `${siteUrl}/dashboard/customers/${encodeURIComponent(customer.id)}`,
     }));
   },
 };

@@ -12,6 +12,7 @@ const contactSchema = z.object({
 
 export const salesflare: Connector<'salesflare'> = {
   sources: ['github.com/konfig-sdks/openapi-examples/tree/main/salesflare'],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({apiKey}) => ({
     baseUrl: 'https://api.salesflare.com',
     headers: buildBearerHeader(apiKey),
@@ -22,6 +23,7 @@ export const salesflare: Connector<'salesflare'> = {
       ...contact,
       company: account?.name,
       phones: phone_numbers,
+      url: `https://app.salesflare.com/#/contacts/customers/${contact.id}`,
     }));
   },
 };

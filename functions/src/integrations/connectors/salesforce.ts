@@ -29,6 +29,7 @@ const personSchema = z.object({
   Company: optionalText,
   Account: namedRecordSchema,
 });
+const searchRecordSchema = personSchema.extend({attributes: z.object({type: z.string()})});
 const pageSchema = z.object({records: z.array(personSchema), nextRecordsUrl: optionalText});
 const opportunitySchema = z.object({
   Name: z.string(),
@@ -90,7 +91,13 @@ const callLogger: CallLogger = {
 };
 
 export const salesforce: Connector<'salesforce'> = {
-  sources: ['github.com/jsforce/jsforce'],
+  sources: [
+    'developer.salesforce.com/docs/platform/api-rest/guide/dome-search.md',
+    'developer.salesforce.com/docs/platform/api/guide/sforce-api-calls-search.html',
+    'developer.salesforce.com/docs/atlas.en-us.196.0.sfFieldRef.meta/sfFieldRef/salesforce_field_reference_Task.htm',
+    'github.com/jsforce/jsforce',
+  ],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: ({siteUrl, clientId, clientSecret}) => ({
     baseUrl: `${siteUrl}/services/data/v62.0`,
     oauth: {
@@ -107,9 +114,12 @@ export const salesforce: Connector<'salesforce'> = {
     const people = await api.getJson(
       '/search',
       {q: sosl},
-      unwrapList('searchRecords', personSchema),
+      unwrapList('searchRecords', searchRecordSchema),
     );
-    return people.map(person => ({...mapPerson(person), url: `${siteUrl}/${person.Id}`}));
+    return people.map(person => ({
+      ...mapPerson(person),
+      url: `${siteUrl}/lightning/r/${person.attributes.type}/${person.Id}/view`,
+    }));
   },
   async loadActivity(api, contactId) {
     const quotedId = quoteSingle(contactId);

@@ -12,6 +12,7 @@ const userSchema = z.object({
 
 export const serviceNow: Connector<'serviceNow'> = {
   sources: ['github.com/ServiceNow/PySNC'],
+  linkSource: 'github.com/ServiceNow/ServiceNowDocs',
   configureApi: ({subdomain, username, password}) => ({
     baseUrl: `https://${subdomain}.service-now.com/api/now`,
     headers: buildBasicHeader(username, password),

@@ -1,25 +1,31 @@
 import {z} from 'zod';
 
-import {
-  optionalText,
-  pluckText,
-  quoteDouble,
-  recordId,
-  unwrapList,
-  type Connector,
-} from '../engine';
+import {optionalText, recordId, type Connector} from '../engine';
 
+const QUERY = `query ($phoneNumber: String!) {
+  customer: customerByIdentifier(identifier: {phoneNumber: $phoneNumber}) {
+    legacyResourceId firstName lastName defaultEmailAddress { emailAddress } defaultPhoneNumber { phoneNumber }
+  }
+}`;
 const customerSchema = z.object({
-  id: recordId,
-  first_name: optionalText,
-  last_name: optionalText,
-  email: optionalText,
-  phone: optionalText,
-  addresses: pluckText('phone'),
+  legacyResourceId: recordId,
+  firstName: optionalText,
+  lastName: optionalText,
+  defaultEmailAddress: z.object({emailAddress: optionalText}).nullish(),
+  defaultPhoneNumber: z.object({phoneNumber: optionalText}).nullish(),
+});
+/** A missing access scope also yields a null customer, which only errors distinguishes. */
+const responseSchema = z.object({
+  data: z.object({customer: customerSchema.nullable()}),
+  errors: z.never().optional(),
 });
 
 export const shopify: Connector<'shopify'> = {
-  sources: ['github.com/Shopify/shopify-api-ruby', 'github.com/Shopify/shopify-app-js'],
+  sources: [
+    'shopify.dev/docs/api/admin-graphql/latest/queries/customerByIdentifier',
+    'github.com/Shopify/shopify-app-js',
+  ],
+  linkSource: 'github.com/DeskproApps/shopify',
   configureApi: ({subdomain, clientId, clientSecret}) => ({
     baseUrl: `https://${subdomain}.myshopify.com/admin/api/2026-07`,
     oauth: {
@@ -30,18 +36,20 @@ export const shopify: Connector<'shopify'> = {
     },
   }),
   async findContacts(api, {e164}, {subdomain}) {
-    const query = `phone:${quoteDouble(e164)}`;
-    const customers = await api.getJson(
-      '/customers/search.json',
-      {query},
-      unwrapList('customers', customerSchema),
-    );
-    return customers.map(({first_name, last_name, phone, addresses, ...customer}) => ({
-      ...customer,
-      firstName: first_name,
-      lastName: last_name,
-      phones: [phone, ...addresses],
-      url: `https://${subdomain}.myshopify.com/admin/customers/${customer.id}`,
-    }));
+    const body = {query: QUERY, variables: {phoneNumber: e164}};
+    const {customer} = (await api.postJson('/graphql.json', body, responseSchema)).data;
+    if (!customer) {
+      return [];
+    }
+    return [
+      {
+        id: customer.legacyResourceId,
+        firstName: customer.firstName,
+        lastName: customer.lastName,
+        email: customer.defaultEmailAddress?.emailAddress,
+        phones: [customer.defaultPhoneNumber?.phoneNumber],
+        url: `https://${subdomain}.myshopify.com/admin/customers/${customer.legacyResourceId}`,
+      },
+    ];
   },
 };

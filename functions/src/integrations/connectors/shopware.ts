@@ -12,6 +12,7 @@ const addressSchema = z.object({
 
 export const shopware: Connector<'shopware'> = {
   sources: ['github.com/shopware/admin-api-reference', 'github.com/shopware/docs'],
+  linkSource: 'github.com/shopware/shopware',
   configureApi: ({siteUrl, clientId, clientSecret}) => ({
     baseUrl: `${siteUrl}/api`,
     oauth: {

@@ -15,6 +15,7 @@ const responseSchema = z.object({customers: z.array(customerSchema).default([])}
 
 export const square: Connector<'square'> = {
   sources: ['github.com/square/square-nodejs-sdk'],
+  linkSource: 'github.com/Tribowl-LLC/PGLeagueManagerApp',
   configureApi: ({accessToken}) => ({
     baseUrl: 'https://connect.squareup.com/v2',
     headers: {...buildBearerHeader(accessToken), 'Square-Version': '2026-12-16'},

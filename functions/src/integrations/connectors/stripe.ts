@@ -17,7 +17,8 @@ const customerSchema = z.object({
 });
 
 export const stripe: Connector<'stripe'> = {
-  sources: ['github.com/stripe/stripe-node'],
+  sources: ['github.com/stripe/stripe-node', 'docs.stripe.com/search'],
+  linkSource: 'github.com/zulip/zulip',
   configureApi: ({apiKey}) => ({
     baseUrl: 'https://api.stripe.com/v1',
     headers: buildBearerHeader(apiKey),

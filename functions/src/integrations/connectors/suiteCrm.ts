@@ -14,6 +14,7 @@ const responseSchema = unwrapList('data', z.object({id: recordId, attributes: at
 
 export const suiteCrm: Connector<'suiteCrm'> = {
   sources: ['github.com/salesagility/SuiteCRM'],
+  linkSource: 'github.com/salesagility/SuiteCRM',
   configureApi: ({siteUrl, clientId, clientSecret}) => ({
     baseUrl: `${siteUrl}/Api/V8`,
     oauth: {clientId, clientSecret, tokenUrl: `${siteUrl}/Api/access_token`},

@@ -20,6 +20,7 @@ const contactSchema = z.object({
 
 export const teamleader: Connector<'teamleader'> = {
   sources: ['github.com/teamleadercrm/api'],
+  linkSource: 'github.com/teamleadercrm/api',
   configureApi: ({clientId, clientSecret}) => ({
     baseUrl: 'https://api.focus.teamleader.eu',
     oauth: {

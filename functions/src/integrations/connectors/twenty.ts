@@ -19,6 +19,7 @@ const responseSchema = z.object({data: unwrapList('people', personSchema)});
 
 export const twenty: Connector<'twenty'> = {
   sources: ['github.com/twentyhq/twenty'],
+  linkSource: 'github.com/twentyhq/twenty',
   configureApi: ({siteUrl, apiKey}) => ({
     baseUrl: `${siteUrl}/rest`,
     headers: buildBearerHeader(apiKey),

@@ -19,6 +19,7 @@ const responseSchema = z.object({data: z.object({customers: unwrapList('items', 
 
 export const vendure: Connector<'vendure'> = {
   sources: ['github.com/vendure-ecommerce/vendure'],
+  linkSource: 'github.com/vendure-ecommerce/vendure',
   configureApi: ({siteUrl, apiKey}) => ({baseUrl: siteUrl, headers: {'vendure-api-key': apiKey}}),
   async findContacts(api, {substrings}, {siteUrl}) {
     const filter = {_or: substrings.map(term => ({phoneNumber: {contains: term}}))};

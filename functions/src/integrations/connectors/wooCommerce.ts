@@ -13,7 +13,11 @@ const ordersSchema = z.array(z.object({id: recordId, billing: billingSchema}));
 
 /** Searches orders, because guests have no customer record. The link opens the order. */
 export const wooCommerce: Connector<'wooCommerce'> = {
-  sources: ['github.com/woocommerce/woocommerce-rest-api-docs'],
+  sources: [
+    'github.com/woocommerce/woocommerce-rest-api-docs',
+    'github.com/woocommerce/woocommerce',
+  ],
+  linkSource: 'github.com/woocommerce/woocommerce',
   configureApi: ({siteUrl, apiKey, apiSecret}) => ({
     baseUrl: `${siteUrl}/wp-json/wc/v3`,
     headers: buildBasicHeader(apiKey, apiSecret),

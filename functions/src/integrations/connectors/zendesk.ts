@@ -86,6 +86,7 @@ export const zendesk: Connector<'zendesk'> = {
     'github.com/zendesk/zendesk_api_client_php',
     'developer.zendesk.com/api-reference/ticketing/oauth/grant_type_tokens',
   ],
+  linkSource: 'github.com/mangohealth/desk2zendesk',
   configureApi: ({subdomain, clientId, clientSecret}) => ({
     baseUrl: `https://${subdomain}.zendesk.com/api/v2`,
     oauth: {

@@ -36,7 +36,7 @@ const pageSchema = z
   .object({data: z.array(contactSchema), info: z.object({next_page_token: optionalText})})
   .nullable();
 const organizationSchema = z.object({
-  org: z.tuple([z.object({zgid: recordId, iso_code: z.string()})]),
+  org: z.tuple([z.object({domain_name: z.string(), iso_code: z.string()})]),
 });
 const dealSchema = z.object({
   Deal_Name: z.string(),
@@ -95,10 +95,10 @@ const callLogger: CallLogger = {
       Call_Start_Time: DateTime.fromMillis(call.startedAt, {zone: 'utc'}).toFormat(
         "yyyy-MM-dd'T'HH:mm:ssZZ",
       ),
-      // Zoho refuses a completed call with a zero duration.
-      Call_Duration: Duration.fromObject({seconds: Math.max(call.durationSeconds, 1)}).toFormat(
-        'mm:ss',
-      ),
+      // Call_Duration is mandatory for a completed call, so it is rounded up to at least 1 minute.
+      Call_Duration: Duration.fromObject({
+        minutes: Math.max(Math.ceil(call.durationSeconds / 60), 1),
+      }).toFormat('hh:mm'),
     };
     return (await api.postJson('/Calls', {data: [record]}, createdSchema)).data[0].details.id;
   },
@@ -119,19 +119,23 @@ const callLogger: CallLogger = {
 };
 
 export const zohoCrm: Connector<'zohoCrm'> = {
-  sources: ['github.com/zoho/crm-oas'],
+  sources: [
+    'github.com/zoho/crm-oas',
+    'help.zoho.com/portal/en/community/topic/kaizen-38-calls-api',
+  ],
+  linkSource: 'github.com/verygoodplugins/wp-fusion-lite',
   configureApi: values => ({
     baseUrl: `${getZohoOrigin('www.zohoapis', values.region)}/crm/v8`,
     oauth: buildZohoOAuthConfig(values, SCOPES),
   }),
   async loadAccount(api) {
     const {org} = await api.getJson('/org', {}, organizationSchema);
-    return {organizationId: org[0].zgid, currency: org[0].iso_code};
+    return {domainName: org[0].domain_name, currency: org[0].iso_code};
   },
   async findContacts(api, phone, {region}) {
     const query = {phone: phone.nationalNumber, fields: CONTACT_FIELDS};
     const contacts = await api.getJson('/Contacts/search', query, unwrapZohoList(contactSchema));
-    const organizationUrl = `${getZohoOrigin('crm.zoho', region)}/crm/org${api.account.organizationId}`;
+    const organizationUrl = `${getZohoOrigin('crm.zoho', region)}/crm/${api.account.domainName}`;
     return contacts.map(contact => ({
       ...mapContact(contact),
       url: `${organizationUrl}/tab/Contacts/${contact.id}`,

@@ -16,6 +16,7 @@ const contactSchema = z.object({
 
 export const zohoDesk: Connector<'zohoDesk'> = {
   sources: ['github.com/zoho/zohodesk-oas'],
+  linkSource: 'github.com/zoho/zohodesk-oas',
   configureApi: values => ({
     baseUrl: `${getZohoOrigin('desk.zoho', values.region)}/api/v1`,
     oauth: buildZohoOAuthConfig(values, ['Desk.search.READ', 'Desk.contacts.READ']),

@@ -77,6 +77,8 @@ export type ConnectorValues<System extends CrmSystem> = Record<
 export interface ConnectorDefinition<Values> {
   /** The vendor's API description, SDK, source code or docs that the definition follows. */
   sources: string[];
+  /** The code or docs that show the record URL. Absent if findContacts returns no url. */
+  linkSource?: string;
   configureApi(values: Values): ApiConfig;
   /** Runs once at connect time. The result becomes CrmApi.account. */
   loadAccount?(api: CrmApi): Promise<Record<string, string>>;

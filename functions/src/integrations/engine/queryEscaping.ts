@@ -1,9 +1,9 @@
-/** A string literal in SOQL or in a Freshdesk query. */
+/** A string literal in SOQL. */
 export function quoteSingle(text: string): string {
   return `'${text.replace(/['\\]/g, '\\$&')}'`;
 }
 
-/** A string literal in the search syntax of Stripe, Klaviyo, Shopify, Close or Twenty. */
+/** A string literal in the search syntax of Airtable, Akaunting, Klaviyo, Stripe or Twenty. */
 export function quoteDouble(text: string): string {
   return `"${text.replace(/["\\]/g, '\\$&')}"`;
 }

@@ -16,7 +16,7 @@ it('uses the vendor’s name for a field and says where to find it', async () =>
 });
 
 it('keeps the input when the credentials are refused', async () => {
-  const {user, backend} = await renderForm({system: 'freshdesk', location: {subdomain: 'acme'}});
+  const {user, backend} = await renderForm({system: 'chargebee', location: {subdomain: 'acme'}});
   backend.failCommand('connectIntegration', 'crmAuthFailed');
 
   await user.paste(screen.getByLabelText('API key'), 'key');

@@ -50,7 +50,6 @@ export const integrations = {
     accountId_airtable: 'Base ID',
     accountId_akaunting: 'Company ID',
     accountId_bigCommerce: 'Store hash',
-    accountId_braintree: 'Merchant ID',
     accountId_dynamics365: 'Tenant ID',
     accountId_highLevel: 'Location ID',
     accountId_invoiceShelf: 'Company ID',
