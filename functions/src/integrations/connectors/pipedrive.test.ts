@@ -1,3 +1,4 @@
+import {SAMPLE_DEAL, SAMPLE_NOTE} from '@dev/crm/sampleActivity';
 import {SAMPLE_CALL, SAMPLE_CALL_HTML} from '@dev/crm/sampleCall';
 import {createStubSession, formatRequestLine, respondByPath} from '@dev/crm/stubSession';
 
@@ -51,24 +52,7 @@ it('loads the recent activity of the contact', async () => {
   const activity = await pipedrive.loadActivity!(api, '7');
 
   expect(formatRequestLine(requests[0]!)).toContain('/api/v2/deals?person_id=7');
-  expect(activity).toEqual({
-    deals: [
-      {
-        title: 'Annual plan',
-        stage: 'Negotiation',
-        amount: 18400,
-        currency: 'EUR',
-        closeDate: '2027-01-28',
-      },
-    ],
-    notes: [
-      {
-        text: 'Wants pricing & terms',
-        authorName: 'Tom Becker',
-        createdAt: Date.parse('2027-01-11T09:00:00Z'),
-      },
-    ],
-  });
+  expect(activity).toEqual({deals: [SAMPLE_DEAL], notes: [SAMPLE_NOTE]});
 });
 
 it('lists a page of contacts with the next cursor', async () => {

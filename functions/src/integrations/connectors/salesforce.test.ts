@@ -1,3 +1,4 @@
+import {SAMPLE_DEAL, SAMPLE_NOTE} from '@dev/crm/sampleActivity';
 import {SAMPLE_CALL} from '@dev/crm/sampleCall';
 import {createStubSession, formatRequestLine, respondByPath} from '@dev/crm/stubSession';
 
@@ -30,24 +31,7 @@ it('loads the recent activity of the contact', async () => {
   expect(formatRequestLine(requests[0]!)).toContain(
     "FROM OpportunityContactRole WHERE ContactId = '7'",
   );
-  expect(activity).toEqual({
-    deals: [
-      {
-        title: 'Annual plan',
-        stage: 'Negotiation',
-        amount: 18400,
-        currency: null,
-        closeDate: '2027-01-28',
-      },
-    ],
-    notes: [
-      {
-        text: 'Wants pricing & terms',
-        authorName: 'Tom Becker',
-        createdAt: Date.parse('2027-01-11T09:00:00Z'),
-      },
-    ],
-  });
+  expect(activity).toEqual({deals: [{...SAMPLE_DEAL, currency: null}], notes: [SAMPLE_NOTE]});
 });
 
 it('lists a page of contacts with the next cursor', async () => {
