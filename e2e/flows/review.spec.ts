@@ -43,6 +43,11 @@ test(
     await expect(page.getByText('Comment added')).toBeVisible();
     await pressButton(page, 'Flag for review');
     await expect(page.getByRole('button', {name: 'Remove flag'})).toBeVisible();
+
+    await pressButton(page, 'Back');
+    await phone.openTab('Home');
+    await page.getByRole('button', {name: /^Maya Okafor/}).click();
+    await expect(page.getByText('Said a warning word in 1 call')).toBeVisible();
   },
 );
 

@@ -9,6 +9,7 @@ test(
   'a live keyword warns the agent and the supervisor, and opens an alert',
   {tag: '@acceptance-6'},
   async ({workspace, openPhone, carrier}) => {
+    const {agentPhone, agentLegId} = await startTranscribedCall({workspace, openPhone, carrier});
     const phone = await openPhone(await addAdmin(workspace));
     const {page} = phone;
     await openSettingsRow(phone, 'Keywords');
@@ -16,7 +17,6 @@ test(
     await page.getByLabel('Word or phrase').fill('guarantee');
     await page.getByLabel('Advice for the agent').fill('Offer the trial.');
     await submitSheet(page, 'Save');
-    const {agentPhone, agentLegId} = await startTranscribedCall({workspace, openPhone, carrier});
 
     await carrier.speakLine(agentLegId, 'I guarantee it works.');
 
@@ -31,7 +31,11 @@ test(
 
     await pressButton(page, 'View');
     await expect(page.getByText('I guarantee it works.')).toBeVisible();
+    await submitSheet(page, 'Close');
+    await phone.openTab('Home');
+    await pressButton(page, /^Keyword alerts/);
     await pressButton(page, 'Acknowledge');
+    await expect(page.getByRole('heading', {name: 'No open alerts'})).toBeVisible();
     await expect
       .poll(() => workspace.listDocuments('alerts'))
       .toMatchObject([{state: 'acknowledged'}]);
@@ -47,7 +51,7 @@ test(
     const {page} = phone;
     await openCallsSegment(phone, 'Live');
     await phone.setMicrophoneTone(SUPERVISOR_TONE_HZ);
-    await page.getByRole('button', {name: /Maya Okafor/}).click();
+    await page.getByRole('button', {name: /^Maya Okafor/}).click();
 
     // The recording notice is broadband speech, so the measurement starts after it.
     await expect.poll(async () => (await carrier.getLeg(customerLegId)).promptText).toBeNull();

@@ -54,6 +54,16 @@ test('seeded history', async ({config, openPhone}) => {
   await captureScreen(page, 'callDetail/journey');
 });
 
+test('training needs', async ({config, openPhone}) => {
+  await ensureSeedData(config);
+  const {page} = await openPhone(SUPERVISOR_LOGIN);
+  await page.getByRole('button', {name: /^Ben Carter/}).click();
+  await page
+    .getByText('Average quality score')
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'callDetail/training-needs');
+});
+
 test('history and alert states', async ({workspace, openPhone}) => {
   const phone = await openPhone(await addSupervisor(workspace));
   const {page} = phone;

@@ -37,6 +37,8 @@ export function CallReview({call, startMs}: {call: Call; startMs?: number}) {
     () => (tab === 'transcript' ? mergeAnnotations(transcript.lines, comments.data) : []),
     [comments.data, tab, transcript.lines],
   );
+  const liveLine = transcript.pendingStage === 'live' ? transcript.lines.at(-1) : undefined;
+  const positionMs = player.positionMs ?? liveLine?.positionMs ?? null;
   const actions = {onPlayFrom: player.playFrom, onEditComment: setEditedComment};
 
   function seekToNextHit() {
@@ -81,13 +83,8 @@ export function CallReview({call, startMs}: {call: Call; startMs?: number}) {
   return (
     <ScreenBody
       layout="fixed"
-      footer={isSupervisor && <CommentComposer callId={call.id} positionMs={player.positionMs} />}>
-      <ReviewList
-        blocks={blocks}
-        annotations={annotations}
-        positionMs={player.positionMs}
-        {...actions}
-      />
+      footer={isSupervisor && <CommentComposer callId={call.id} positionMs={positionMs} />}>
+      <ReviewList blocks={blocks} annotations={annotations} positionMs={positionMs} {...actions} />
       {editedComment && (
         <CommentSheet comment={editedComment} onClosed={() => setEditedComment(null)} />
       )}

@@ -12,7 +12,7 @@ import {
   type KeywordRule,
   type KeywordRuleFields,
 } from '@domain';
-import {Field, ListGroup, TextField, useConfirm, useToast} from '@shared/components';
+import {Badge, Field, ListGroup, Row, TextField, useConfirm, useToast} from '@shared/components';
 import {FormSegmentedControl, FormSwitchRow, FormTextField} from '@shared/forms';
 import {FormSheet} from '@shared/forms/FormSheet';
 
@@ -27,16 +27,19 @@ const NEW_RULE: KeywordRuleFields = {
 function ExampleField({phrase}: {phrase: string}) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
-  const [hit] = findKeywordHits(text, [phrase]);
-  const result = hit
-    ? t('keywords.form.exampleMatches', {text: text.slice(hit.startIndex, hit.endIndex)})
-    : t('keywords.form.exampleMisses');
+  const result =
+    findKeywordHits(text, [phrase]).length > 0 ? (
+      <Badge tone="success" icon="check" label={t('keywords.form.exampleMatches')} />
+    ) : (
+      <Badge label={t('keywords.form.exampleMisses')} />
+    );
   return (
     <TextField
       label={t('keywords.form.example')}
       value={text}
       onChangeText={setText}
-      hint={text.trim() === '' ? undefined : result}
+      placeholder={t('keywords.form.examplePlaceholder')}
+      trailing={text.trim() !== '' && <Row padding="sm">{result}</Row>}
     />
   );
 }

@@ -5,6 +5,7 @@ import {useDocument} from '@core/data';
 import type {Call} from '@domain';
 import {getCustomerName} from '@features/call';
 import {Avatar, CardSkeleton, ElapsedTime, EmptyView, QueryView, Sheet} from '@shared/components';
+import {useIsSmallScreen} from '@shared/hooks';
 import {getFirstName} from '@shared/utils';
 
 import {LiveTranscriptCard} from './LiveTranscriptCard';
@@ -56,10 +57,11 @@ interface LiveCallSheetProps {
 
 export function LiveCallSheet({callId, onClose}: LiveCallSheetProps) {
   const {t} = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const session = useMonitorSession();
   const query = useDocument('calls', callId);
   const loadedProps = query.data && {
-    leading: <Avatar name={query.data.agentName} />,
+    leading: !isSmallScreen && <Avatar name={query.data.agentName} />,
     title: t('alerts.parties', {
       agentName: getFirstName(query.data.agentName),
       customerName: getCustomerName(query.data),

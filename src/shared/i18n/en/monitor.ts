@@ -38,7 +38,7 @@ export const monitor = {
     off: 'This call isn’t being transcribed.',
   },
   betweenAgents: 'The customer isn’t with an agent right now.',
-  ended: {title: 'This call has ended', message: 'Its recording and transcript are in History.'},
+  ended: {title: 'This call has ended', message: 'Review it now, or later in History.'},
   agentNotices: {
     whisper: {title: '{{name}} is coaching you', message: 'The customer can’t hear them.'},
     barge: {title: '{{name}} joined the call', message: 'The customer can hear them.'},
