@@ -79,7 +79,6 @@ test('sign-in methods', async ({workspace, openPhone, carrier}) => {
   const mobileNumber = await workspace.reserveCustomerNumber();
   const phone = await openPhone(await workspace.addMember({name: LONG_NAME}));
   const {page} = phone;
-  await addVirtualAuthenticator(phone);
   await phone.openTab('Settings');
   await phone.setAirplaneMode(true);
   await openSignInMethods(phone);
@@ -87,7 +86,10 @@ test('sign-in methods', async ({workspace, openPhone, carrier}) => {
   await phone.setAirplaneMode(false);
   await captureWithText(phone, 'Add a passkey', 'methods-initial');
 
+  // captureScreen detaches a CDP session, which removes virtual authenticators.
+  await addVirtualAuthenticator(phone);
   await page.getByRole('button', {name: 'Add a passkey'}).click();
+  await expect(page.getByRole('button', {name: 'Remove passkey'})).toBeVisible();
   await page.getByRole('button', {name: 'Add a mobile number'}).click();
   await fillField(phone, 'Mobile number', '0171 39200');
   await pressButton(phone, 'Send code');

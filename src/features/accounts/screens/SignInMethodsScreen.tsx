@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useCommandQuery} from '@core/data';
 import type {RouteProps} from '@core/registry';
-import {ListGroup, ListRow, ListSkeleton, QueryView, Screen} from '@shared/components';
+import {ListGroup, ListRow, ListSkeleton, QueryView, Screen, Section} from '@shared/components';
 
 import {ConfirmIdentitySheet} from '../components/ConfirmIdentitySheet';
 import {EmailSection} from '../components/EmailSection';
@@ -24,15 +24,17 @@ export function SignInMethodsScreen({navigation}: RouteProps<'SignInMethods'>) {
             <EmailSection methods={methods} {...actions} />
             <PhoneSection methods={methods} {...actions} />
             <PasskeySection methods={methods} {...actions} />
-            <ListGroup>
-              <ListRow
-                icon="account-remove-outline"
-                title={t('accounts.deletion.title')}
-                isDestructive
-                hasChevron
-                onPress={() => navigation.navigate('DeleteAccount')}
-              />
-            </ListGroup>
+            <Section title={t('accounts.methods.accountSection')}>
+              <ListGroup>
+                <ListRow
+                  icon="account-remove-outline"
+                  title={t('accounts.deletion.title')}
+                  isDestructive
+                  hasChevron
+                  onPress={() => navigation.navigate('DeleteAccount')}
+                />
+              </ListGroup>
+            </Section>
             <ConfirmIdentitySheet {...sheetProps} hasPassword={methods.hasPassword} />
           </>
         )}

@@ -2,6 +2,7 @@ export const accounts = {
   methods: {
     title: 'Sign-in methods',
     emailSection: 'Email and password',
+    accountSection: 'Your account',
     emailHint: 'These use {{email}}.',
     emailedCode: 'Emailed code',
     sso: 'Company SSO',
