@@ -45,9 +45,8 @@ function assertNoDevModules(bundlePath: string): void {
 }
 
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
-  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  const options = ['-emit-binary', '-O', '-output-source-map', '-w', '-out', bytecodePath];
+  execFileSync(HERMESC_PATH, [...options, bundlePath], {stdio: 'inherit'});
 }
 
 function formatFileSize(filePath: string): string {
