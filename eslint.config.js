@@ -30,6 +30,41 @@ function restrictImports(files, restrictionNames) {
 const FEATURE_RESTRICTIONS = ['functions', 'navigation', 'featureInternals', 'parentFeature'];
 const APP_LAYERS = ['navigation', 'features', 'core', 'shared', 'react', 'firebase'];
 
+const MISSING_ON_PHONE = 'Hermes and React Native do not provide it.';
+const MISSING_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'location'];
+const MISSING_INTL_PROPERTIES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+const MISSING_METHODS = ['formatRange', 'throwIfAborted', 'toSorted'];
+const INTL_DEPENDENT_LUXON_METHODS = ['toHuman', 'toRelative', 'toRelativeCalendar'];
+
+// Type checking misses most of these, because Papa Parse's types load Node's.
+const PHONE_RUNTIME_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...MISSING_GLOBALS.map(name => ({name, message: MISSING_ON_PHONE})),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...MISSING_INTL_PROPERTIES.map(property => ({
+      object: 'Intl',
+      property,
+      message: MISSING_ON_PHONE,
+    })),
+    ...MISSING_METHODS.map(property => ({property, message: MISSING_ON_PHONE})),
+    ...INTL_DEPENDENT_LUXON_METHODS.map(property => ({
+      property,
+      message: 'Luxon implements it with an Intl API that Hermes lacks.',
+    })),
+  ],
+};
+
 module.exports = [
   {ignores: ['android/', 'ios/', '.build/', '.screenshots/', 'test-results/']},
   ...reactNativeConfig,
@@ -64,6 +99,7 @@ module.exports = [
     ignores: TEST_FILES,
     rules: {'@typescript-eslint/no-non-null-assertion': 'error', 'no-console': 'error'},
   },
+  {files: ['{src,domain}/**/*.{ts,tsx}'], ignores: TEST_FILES, rules: PHONE_RUNTIME_RULES},
   restrictImports(['index.js', 'src/**'], ['functions', 'featureInternals']),
   restrictImports(['src/features/**'], FEATURE_RESTRICTIONS),
   restrictImports(
