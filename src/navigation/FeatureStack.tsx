@@ -13,7 +13,8 @@ const Stack = createNativeStackNavigator<AppRoutes>();
 
 /** A modal is a card too, because iOS cannot show dialogs and toasts over a native modal. */
 const PRESENTATION_OPTIONS = {
-  card: {},
+  // From iOS 26 the default gesture starts anywhere, and would take over a chart or waveform drag.
+  card: {fullScreenGestureEnabled: false},
   modal: {animation: 'slide_from_bottom', gestureEnabled: false},
 } as const;
 

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FlatList} from 'react-native-actions-sheet';
 
 import {useWorkspaceSettings} from '@core/workspace';
 import {formatPhone, normalizePhone, type Contact} from '@domain';

@@ -7,6 +7,7 @@ import {
   computeIvrOptionShare,
   findIvrNode,
   getIvrVersionId,
+  getLocalDate,
   type IvrMenu,
   type IvrOption,
 } from '@domain';
@@ -22,8 +23,9 @@ export interface OptionShares {
 }
 
 export function useOptionShares({id, publishedRevision}: IvrMenu): OptionShares {
-  const today = DateTime.fromMillis(useNow(), {zone: useWorkspace().timezone});
-  const startDate = today.minus({days: SHARE_DAY_COUNT - 1}).toFormat('yyyy-MM-dd');
+  const {timezone} = useWorkspace();
+  const today = DateTime.fromMillis(useNow(), {zone: timezone});
+  const startDate = getLocalDate(today.minus({days: SHARE_DAY_COUNT - 1}).toMillis(), timezone);
   const {data: counts = []} = useCollection('ivrDailyCounts', {
     where: [
       ['menuId', '==', id],

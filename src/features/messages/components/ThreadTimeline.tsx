@@ -49,6 +49,8 @@ export function ThreadTimeline({items, footer, isLoadingMore, onLoadMore}: Threa
     <FlatList
       ref={listRef}
       inverted
+      // With Android's default, text in a row cannot be selected.
+      removeClippedSubviews={false}
       data={items}
       renderItem={renderTimelineItem}
       onEndReached={onLoadMore}

@@ -87,6 +87,8 @@ export function TextField({
         <BaseTextInput
           aria-label={label}
           readOnly={isDisabled}
+          // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+          scrollEnabled={!inputProps.multiline}
           {...INPUT_TYPES[type]}
           {...inputProps}
           secureTextEntry={isSecure && !isRevealed}
@@ -116,5 +118,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: {minHeight: 104, maxHeight: 200},
+  multiline: {minHeight: 104},
 });

@@ -12,6 +12,7 @@ import {CallGradient} from './CallGradient';
 import {ContentLayoutContext, DEFAULT_CONTENT_LAYOUT} from './contentLayout';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {useAndroidBack} from './useAndroidBack';
 import {WaveBackground} from './WaveBackground';
 import {IconButton} from '../buttons/IconButton';
 
@@ -23,7 +24,7 @@ const BACK_ICONS = {back: 'arrow-left', close: 'close', minimize: 'chevron-down'
 export interface ScreenProps extends ScreenHeaderProps, ScreenBodyProps {
   /** Defaults to "back" on a pushed screen and "none" on a tab or a stack's first screen. */
   backButton?: keyof typeof BACK_ICONS | 'none';
-  /** Replaces navigation.goBack for the header's button. */
+  /** Replaces navigation.goBack for the header's button and Android back. */
   onBack?: () => void;
   /** "waves" and "call" have a transparent header. "call" also applies the call theme. */
   background?: 'default' | 'waves' | 'call';
@@ -55,6 +56,7 @@ function ScreenFrame({
   const navigation = useContext(NavigationContext);
   const banners = useContext(ScreenBannersContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  useAndroidBack(onBack);
 
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const backType = backButton ?? (isPushed || onBack ? 'back' : 'none');

@@ -1,6 +1,6 @@
 import {useEffect, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Modal, ScrollView, View} from 'react-native';
+import {Keyboard, Modal, Platform, ScrollView, View} from 'react-native';
 
 import {useIsScreenFocused} from '@shared/hooks';
 import {createStyles, radii, spacing} from '@shared/theme';
@@ -10,6 +10,9 @@ import {Button} from '../buttons/Button';
 import {ButtonRow} from '../buttons/ButtonRow';
 import {Column} from '../primitives/Flex';
 import {Text} from '../primitives/Text';
+
+/** iOS ignores the dismissal of a sheet while a dialog above it is still fading out. */
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 interface DialogProps extends ConfirmOptions, PropsWithChildren {
   onConfirm: () => void;
@@ -39,7 +42,7 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       aria-label={title}
       onRequestClose={onCancel}>
       <View style={styles.backdrop}>

@@ -1,13 +1,13 @@
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useLayoutEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
-import ActionSheet, {ScrollView, type ActionSheetRef} from 'react-native-actions-sheet';
+import {View} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 
-import {useIsScreenFocused} from '@shared/hooks';
 import {createStyles, radii, spacing, useTheme} from '@shared/theme';
 
 import {OverlayHost} from './OverlayHost';
 import {useConfirmDiscard} from './useDiscardGuard';
+import {ParentSheetContext, useSheetPresentation} from './useSheetPresentation';
 import {IconButton} from '../buttons/IconButton';
 import {ContentLayoutContext} from '../layout/contentLayout';
 import {Column, Row} from '../primitives/Flex';
@@ -83,10 +83,7 @@ export function Sheet({isOpen, onClose, onClosed, hasUnsavedChanges, ...contentP
   const styles = useStyles();
   const {colors} = useTheme();
   const confirmDiscard = useConfirmDiscard();
-  const sheetRef = useRef<ActionSheetRef>(null);
-  const isVisible = useIsScreenFocused() && isOpen;
-  // True from show() until the closing animation ends.
-  const [isPresented, setIsPresented] = useState(false);
+  const {sheetRef, isVisible, contextValue, markHidden} = useSheetPresentation(isOpen, onClosed);
 
   // A closing sheet keeps its last content, although the caller may have cleared its data.
   const visibleContentProps = useRef(contentProps);
@@ -94,21 +91,17 @@ export function Sheet({isOpen, onClose, onClosed, hasUnsavedChanges, ...contentP
     visibleContentProps.current = contentProps;
   }
 
-  useEffect(() => {
-    if (isVisible && !isPresented) {
-      Keyboard.dismiss();
-      sheetRef.current?.show();
-      setIsPresented(true);
-    } else if (!isVisible && isPresented) {
-      sheetRef.current?.hide();
-    }
-  }, [isVisible, isPresented]);
-
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) {
       onClose();
     }
   }
+
+  // ActionSheet's swipe gesture keeps the onRequestClose of the first render.
+  const latestRequestClose = useRef(requestClose);
+  useLayoutEffect(() => {
+    latestRequestClose.current = requestClose;
+  });
 
   return (
     <ActionSheet
@@ -122,15 +115,14 @@ export function Sheet({isOpen, onClose, onClosed, hasUnsavedChanges, ...contentP
       indicatorStyle={styles.indicator}
       ExtraOverlayComponent={<OverlayHost isSuspended={!isVisible} />}
       onRequestClose={() => {
-        void requestClose();
+        void latestRequestClose.current();
         // Only isOpen closes the sheet.
         return false;
       }}
-      onClose={() => {
-        setIsPresented(false);
-        onClosed?.();
-      }}>
-      <SheetContent {...visibleContentProps.current} onClose={requestClose} />
+      onClose={markHidden}>
+      <ParentSheetContext value={contextValue}>
+        <SheetContent {...visibleContentProps.current} onClose={requestClose} />
+      </ParentSheetContext>
     </ActionSheet>
   );
 }

@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StatusBar} from 'react-native';
 import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
 
 import {useIsScreenFocused} from '@shared/hooks';
@@ -120,6 +121,8 @@ const useStyles = createStyles(({colors, shadows}) => ({
   placeholder: {color: colors.textSecondary},
   chevron: {paddingLeft: spacing.sm, paddingRight: INPUT_PADDING},
   menu: {
+    // Dropdown adds Android's status bar height, which edge-to-edge measurements already include.
+    bottom: StatusBar.currentHeight,
     marginVertical: spacing.xs,
     borderRadius: radii.input,
     borderWidth: 1,
