@@ -48,10 +48,6 @@ export class InMemoryDatabase implements Database {
     return this.readDocuments(path, query);
   }
 
-  async countDocuments(path: string, query: UntypedQuery) {
-    return (await this.getDocuments(path, query)).length;
-  }
-
   async setDocument(path: string, fields: DocumentFields) {
     this.assertWritable(path);
     this.storeDocument(path, fields);

@@ -18,7 +18,6 @@ export const numberCapabilitiesSchema = z.object({voice: z.boolean(), sms: z.boo
 export type NumberCapabilities = z.infer<typeof numberCapabilitiesSchema>;
 
 export const moneySchema = z.object({minorUnits: z.int(), currency: z.string().length(3)});
-export type Money = z.infer<typeof moneySchema>;
 
 /** Commands that the call state machine emits. Their results arrive as events. */
 export const legCommandSchemas = {

@@ -54,7 +54,6 @@ export interface Database {
   ): Unsubscribe;
   getDocument(path: string): Promise<DocumentFields | null>;
   getDocuments(path: string, query: UntypedQuery): Promise<DocumentFields[]>;
-  countDocuments(path: string, query: UntypedQuery): Promise<number>;
   setDocument(path: string, fields: DocumentFields): Promise<void>;
   updateDocument(path: string, fields: DocumentFields): Promise<void>;
   deleteDocument(path: string): Promise<void>;

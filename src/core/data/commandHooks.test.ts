@@ -4,12 +4,16 @@ import {TEST_TIME} from '@dev/builders/workspace';
 import {applyChange, renderAppHook} from '@dev/testing/app';
 import {useGetNow} from '@shared/hooks';
 
-import {useCommand} from './commandHooks';
+import {useCommand, useCommandQuery} from './commandHooks';
 
 const input = {callId: 'call-1'};
 
 function useEndCall() {
   return {...useCommand('endCall'), getNow: useGetNow()};
+}
+
+function useSignInMethods() {
+  return useCommandQuery('getSignInMethods', {});
 }
 
 it('sends one request for a double submit', async () => {
@@ -47,4 +51,18 @@ it('corrects the clock by serverTime', async () => {
   await applyChange(() => result.current.execute(input));
 
   expect(result.current.getNow()).toBe(TEST_TIME + 90_000);
+});
+
+it('repeats a failed query when the network returns', async () => {
+  const methods = {hasPassword: true};
+  const {result, setOnline, restartApp} = await renderAppHook(useSignInMethods, {
+    commands: {getSignInMethods: () => methods},
+  });
+  await setOnline(false);
+  await restartApp();
+  expect(result.current.error?.code).toBe('offline');
+
+  await setOnline(true);
+
+  expect(result.current).toMatchObject({data: methods, error: null});
 });

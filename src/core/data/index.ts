@@ -4,6 +4,5 @@ export * from './listenerHooks';
 export type {QueryResult} from './QueryResult';
 export {combineResults} from './QueryResult';
 export * from './useAsyncAction';
-export * from './useCount';
 export * from './useDatabase';
 export * from './usePagedCollection';

@@ -3,7 +3,6 @@ import {
   collection,
   deleteDoc,
   doc,
-  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -102,12 +101,6 @@ export function createDatabase(firestore: Firestore): Database {
     getDocuments: (path, descriptor) =>
       getDocsFromServer(buildQuery(firestore, path, descriptor)).then(
         snapshot => snapshot.docs.map(decodeFields),
-        throwConvertedError,
-      ),
-
-    countDocuments: (path, descriptor) =>
-      getCountFromServer(buildQuery(firestore, path, descriptor)).then(
-        snapshot => snapshot.data().count,
         throwConvertedError,
       ),
 

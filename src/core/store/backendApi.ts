@@ -1,6 +1,5 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 
-import type {UntypedQuery} from '@core/backend';
 import {convertToAppError, type AppError} from '@core/errors';
 import type {CommandInput, CommandName} from '@domain';
 
@@ -62,13 +61,6 @@ export const backendApi = createApi({
         unsubscribeFromRetries();
         listener.stopListening();
         dispatch(listenerSettled(requestId));
-      },
-    }),
-
-    countDocuments: build.query<number, {path: string; query: UntypedQuery}>({
-      queryFn({path, query}, {extra}) {
-        const {database} = (extra as StoreDependencies).backend;
-        return convertToQueryResult(database.countDocuments(path, query));
       },
     }),
 

@@ -1,4 +1,5 @@
 export * from './FormFields';
 export * from './FormSheet';
+export * from './SubmitButton';
 export * from './useFormField';
 export * from './useSchemaForm';

@@ -16,8 +16,6 @@ import {
 } from '@domain';
 import {FormTargetPicker, useTargetDirectory} from '@features/routeTargets';
 import {
-  Button,
-  ErrorBanner,
   ErrorView,
   ListGroup,
   QueryView,
@@ -25,7 +23,7 @@ import {
   useDiscardGuard,
   useToast,
 } from '@shared/components';
-import {FormMultiOptionPicker, useFormField, useSchemaForm} from '@shared/forms';
+import {FormMultiOptionPicker, SubmitButton, useFormField, useSchemaForm} from '@shared/forms';
 import {useNow} from '@shared/hooks';
 
 import {ClosedNowSwitch} from '../components/ClosedNowRow';
@@ -68,12 +66,7 @@ function BusinessHoursForm({number, numbers, directory}: BusinessHoursFormProps)
       title={t('businessHours.title')}
       subtitle={formatPhone(number.e164)}
       backButton="close"
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submit} />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('common.save')} />}>
       <ListGroup>
         <ClosedNowSwitch {...useFormField(control, 'isClosedNow')} />
         <FormTargetPicker

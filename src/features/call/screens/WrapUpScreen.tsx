@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useCurrentUser} from '@core/workspace';
 import {getAgentHandling, MAX_NOTE_LENGTH, type Call, type User} from '@domain';
-import {Banner, Button, Card, ErrorBanner, Screen} from '@shared/components';
-import {FormTextField} from '@shared/forms';
+import {Banner, Card, Screen} from '@shared/components';
+import {FormTextField, SubmitButton} from '@shared/forms';
 
 import {CallbackFields} from '../components/CallbackFields';
 import {DispositionField} from '../components/DispositionField';
@@ -27,16 +27,7 @@ export function WrapUpScreen({call}: {call: Call}) {
   const handling = getAgentHandling(call, user.id);
   const hasTimedOut = !handling?.wrapUpDeadline;
 
-  const footer = (
-    <>
-      <ErrorBanner error={form.submitError} />
-      <Button
-        label={t(getSubmitLabelKey(call, user))}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t(getSubmitLabelKey(call, user))} />;
 
   return (
     <Screen

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 
 import {MAX_NAME_LENGTH} from '@domain';
-import {Button, Card, ErrorBanner, IconButton, ListGroup, Screen, Text} from '@shared/components';
-import {FormTextField} from '@shared/forms';
+import {Card, IconButton, ListGroup, Screen, Text} from '@shared/components';
+import {FormTextField, SubmitButton} from '@shared/forms';
 
 import {AudienceCard} from './AudienceCard';
 import {DeliverySummary} from './DeliverySummary';
@@ -60,14 +60,10 @@ export function CampaignForm({source}: {source: CampaignEditorSource}) {
         )
       }
       footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={isDraft ? scheduleLabel : t('campaigns.editor.saveChanges')}
-            isLoading={form.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          form={{...form, submit: submitForm}}
+          label={isDraft ? scheduleLabel : t('campaigns.editor.saveChanges')}
+        />
       }>
       <Card>
         <FormTextField

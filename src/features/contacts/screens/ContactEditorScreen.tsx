@@ -5,9 +5,7 @@ import {useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import type {Contact} from '@domain';
 import {
-  Button,
   Card,
-  ErrorBanner,
   FormSkeleton,
   getTimezoneOptions,
   QueryView,
@@ -15,7 +13,7 @@ import {
   useDiscardGuard,
   useToast,
 } from '@shared/components';
-import {FormOptionPicker, FormTagInput, FormTextField} from '@shared/forms';
+import {FormOptionPicker, FormTagInput, FormTextField, SubmitButton} from '@shared/forms';
 import {formatTimezone} from '@shared/utils';
 
 import {ContactPhoneField} from '../components/ContactPhoneField';
@@ -43,12 +41,7 @@ function ContactForm({contact, initialPhone}: {contact: Contact | null; initialP
     <Screen
       title={t(contact ? 'contacts.editor.editTitle' : 'contacts.editor.createTitle')}
       backButton="close"
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submit} />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('common.save')} />}>
       <Card>
         <FormTextField
           {...textProps}

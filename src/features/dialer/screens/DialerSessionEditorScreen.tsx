@@ -4,8 +4,6 @@ import {combineResults} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import type {DialerSession, LeadList} from '@domain';
 import {
-  Button,
-  ErrorBanner,
   ErrorView,
   FormSkeleton,
   ListGroup,
@@ -13,7 +11,7 @@ import {
   Screen,
   useDiscardGuard,
 } from '@shared/components';
-import {FormOptionPicker} from '@shared/forms';
+import {FormOptionPicker, SubmitButton} from '@shared/forms';
 
 import {SessionSettingFields} from '../components/SessionSettingFields';
 import {useLeadLists, useOpenSessions} from '../hooks/dialerQueries';
@@ -46,14 +44,10 @@ function SessionEditor({session, leadListId, leadLists, openSessions}: SessionEd
       title={t(session ? 'dialer.sessionEditor.editTitle' : 'dialer.sessionEditor.create')}
       backButton="close"
       footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t(session ? 'common.save' : 'dialer.sessionEditor.submit')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t(session ? 'common.save' : 'dialer.sessionEditor.submit')}
+        />
       }>
       {!session && (
         <ListGroup>

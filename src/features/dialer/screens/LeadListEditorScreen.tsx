@@ -3,17 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import type {LeadList} from '@domain';
-import {
-  Banner,
-  Button,
-  Card,
-  ErrorBanner,
-  FormSkeleton,
-  QueryView,
-  Screen,
-  useDiscardGuard,
-} from '@shared/components';
-import {FormTextField} from '@shared/forms';
+import {Banner, Card, FormSkeleton, QueryView, Screen, useDiscardGuard} from '@shared/components';
+import {FormTextField, SubmitButton} from '@shared/forms';
 
 import {LeadSourceFields} from '../components/LeadSourceFields';
 import {useLeadListForm} from '../hooks/useLeadListForm';
@@ -29,14 +20,7 @@ function LeadListEditor({leadList, tag}: {leadList?: LeadList; tag?: string}) {
       title={t(leadList ? 'dialer.lists.editTitle' : 'dialer.lists.create')}
       backButton="close"
       footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t(leadList ? 'common.save' : 'dialer.lists.submit')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton form={form} label={t(leadList ? 'common.save' : 'dialer.lists.submit')} />
       }>
       <Card>
         <FormTextField

@@ -8,14 +8,13 @@ import {useDeleteTarget, useTargetDirectory} from '@features/routeTargets';
 import {
   Button,
   Card,
-  ErrorBanner,
   ErrorView,
   FormSkeleton,
   QueryView,
   Screen,
   useDiscardGuard,
 } from '@shared/components';
-import {FormTagInput, FormTextField} from '@shared/forms';
+import {FormTagInput, FormTextField, SubmitButton} from '@shared/forms';
 
 import {MemberSection} from '../components/MemberSection';
 import {
@@ -43,14 +42,7 @@ function QueueEditor(props: QueueFormOptions) {
       title={title}
       backButton="close"
       footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t(queue ? 'common.save' : 'queues.editor.create')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton form={form} label={t(queue ? 'common.save' : 'queues.editor.create')} />
       }>
       <Card>
         <FormTextField

@@ -1,5 +1,6 @@
 import {clamp} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {SECOND_MS} from '@domain';
 import {formatDuration} from '@shared/utils';
@@ -11,6 +12,8 @@ import {Column, Row} from '../primitives/Flex';
 import {Caption} from '../primitives/Text';
 
 const PLAYBACK_RATES = [1, 1.5, 2] as const;
+/** The window width, at the default font scale, from which the time fits beside the buttons. */
+const INLINE_TIME_MIN_WIDTH = 390;
 
 interface PlayerControlsProps extends WaveformProps {
   isPlaying: boolean;
@@ -33,15 +36,19 @@ export function PlayerControls({
   const {positionMs, durationMs} = waveformProps;
   const nextRate = PLAYBACK_RATES.find(candidate => candidate > rate) ?? PLAYBACK_RATES[0];
   const seekTo = (targetMs: number) => onSeek(clamp(Math.round(targetMs), 0, durationMs));
+  const {width, fontScale} = useWindowDimensions();
+  const isTimeInline = width / fontScale >= INLINE_TIME_MIN_WIDTH;
+  const timeLabel = (
+    <Caption isTabular>
+      {formatDuration(positionMs / SECOND_MS)} / {formatDuration(durationMs / SECOND_MS)}
+    </Caption>
+  );
   return (
     <Column gap="sm">
       <Waveform {...waveformProps} onSeek={seekTo} />
+      {!isTimeInline && timeLabel}
       <Row gap="xs">
-        <Row flex={1}>
-          <Caption isTabular>
-            {formatDuration(positionMs / SECOND_MS)} / {formatDuration(durationMs / SECOND_MS)}
-          </Caption>
-        </Row>
+        <Row flex={1}>{isTimeInline && timeLabel}</Row>
         <IconButton
           icon="rewind-10"
           label={t('common.player.rewind')}
