@@ -1,4 +1,4 @@
-import {appendFile, mkdir, readFile} from 'node:fs/promises';
+import {appendFileSync, mkdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {compact, uniq} from 'es-toolkit';
@@ -12,6 +12,11 @@ interface IndexUsageResponse {
   reports?: {index: Omit<Index, 'collectionGroup'> & {name: string}}[];
 }
 
+export function recordIndexes(indexes: Index[]): void {
+  mkdirSync(path.dirname(USAGE_PATH), {recursive: true});
+  appendFileSync(USAGE_PATH, indexes.map(index => `${JSON.stringify(index)}\n`).join(''));
+}
+
 /** The emulator enforces no indexes, but reports those that a project's queries would have used. */
 export async function recordIndexUsage(projectId: string): Promise<void> {
   const projectUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
@@ -21,15 +26,14 @@ export async function recordIndexUsage(projectId: string): Promise<void> {
   const {reports = []} = (await response.json()) as IndexUsageResponse;
 
   const indexes = reports.map(({index: {name, queryScope, fields}}) => ({
-    collectionGroup: name.split('/').at(-3),
+    collectionGroup: name.split('/').at(-3)!,
     queryScope,
     fields: fields.filter(({fieldPath}) => fieldPath !== '__name__'),
   }));
-  await mkdir(path.dirname(USAGE_PATH), {recursive: true});
-  await appendFile(USAGE_PATH, indexes.map(index => `${JSON.stringify(index)}\n`).join(''));
+  recordIndexes(indexes);
 }
 
-export async function loadRecordedIndexes(): Promise<Index[]> {
-  const lines = (await readFile(USAGE_PATH, 'utf8')).split('\n');
+export function loadRecordedIndexes(): Index[] {
+  const lines = readFileSync(USAGE_PATH, 'utf8').split('\n');
   return uniq(compact(lines)).map(line => JSON.parse(line));
 }

@@ -11,6 +11,7 @@ import {
 import {ClientError} from '@core/errors';
 import {Emitter, type Unsubscribe} from '@core/observable';
 
+import {recordQueryIndex} from './recordQueryIndex';
 import {runQuery} from './runQuery';
 
 function findError(errorsByPathPrefix: Map<string, Error | null>, path: string) {
@@ -76,6 +77,7 @@ export class InMemoryDatabase implements Database {
   }
 
   readDocuments(path: string, query: UntypedQuery): DocumentFields[] {
+    recordQueryIndex(path, query);
     const entries = [...this.documents].filter(([key]) => key.replace(/\/[^/]+$/, '') === path);
     return runQuery(
       entries.map(([, document]) => document),
