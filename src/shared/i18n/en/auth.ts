@@ -92,7 +92,6 @@ export const auth = {
     checkAgain: 'Check again',
     choose: {title: 'Choose a workspace', subtitle: 'Signed in as {{email}}'},
     none: {
-      title: 'You’re not in a workspace',
       subtitle: 'Ask your admin to invite {{email}}.',
     },
   },

@@ -56,7 +56,7 @@ export const callDetail = {
       greeting: 'No greeting. Opened with “{{text}}”',
       closing: 'No closing. Ended with “{{text}}”',
     },
-    noViolations: 'The agent said nothing on your warning list.',
+    noViolations: 'The agent said no warning or critical keyword.',
     violations_one: 'The agent said {{phrases}}.',
     violations_other: 'The agent said {{phrases}}, {{count, number}} times in all.',
     talkShare: 'The agent talked {{share}} of the time. Aim for {{min}} to {{max}}.',

@@ -54,7 +54,7 @@ export const callbacks = {
     title: 'Cancel this callback?',
     message: 'No one will be asked to call {{name}} back.',
     keep: 'Keep it',
-    done: 'Callback cancelled',
+    done: 'Callback canceled',
   },
   notification: {title: 'Time to call {{name}}', body: 'Your callback is due at {{time}}.'},
   history: {

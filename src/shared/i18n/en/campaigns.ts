@@ -8,7 +8,7 @@ export const campaigns = {
     sending: 'Sending',
     paused: 'Paused',
     done: 'Done',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   counts: {
     targeted: 'Targeted',
@@ -62,11 +62,11 @@ export const campaigns = {
     replies_one: '{{count, number}} reply',
     replies_other: '{{count, number}} replies',
     noRecipients: 'No one matched the audience',
-    cancelled: 'Cancelled {{date}}',
+    cancelled: 'Canceled {{date}}',
   },
   stalls: {
     carrierBusy: {
-      title: 'The carrier is busy',
+      title: 'The phone network is busy',
       message: 'We keep trying, and sending continues as soon as it responds.',
     },
     dailyLimit: {
@@ -84,9 +84,9 @@ export const campaigns = {
     nextSend: 'Next texts go out {{time}}',
     expiry: 'Unsent texts expire {{time}}',
     unconfirmed_one:
-      'The carrier didn’t confirm {{count, number}} text. It may have arrived, so we won’t send it again.',
+      'The phone network didn’t confirm {{count, number}} text. It may have arrived, so we won’t send it again.',
     unconfirmed_other:
-      'The carrier didn’t confirm {{count, number}} texts. They may have arrived, so we won’t send them again.',
+      'The phone network didn’t confirm {{count, number}} texts. They may have arrived, so we won’t send them again.',
     seeWho: 'See who',
   },
   editor: {

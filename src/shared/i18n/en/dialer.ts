@@ -40,7 +40,7 @@ export const dialer = {
     pauseAll: 'Pause everyone',
     finish: 'End session',
     finishTitle: 'End this session?',
-    finishMessage: 'The leads that are left won’t be called. Calls in progress carry on.',
+    finishMessage: 'The leads that are left won’t be called. Calls in progress continue.',
     delete: 'Delete session',
     deleteTitle: 'Delete this session?',
     deleteMessage: 'Its counts and attempts are removed. The calls stay in History.',
@@ -77,7 +77,7 @@ export const dialer = {
       title_other: 'Calling {{count}} leads',
       message: 'You’ll be connected the moment someone answers.',
     },
-    waiting: {title: 'You’re ready', message: 'Stay on. Dialing carries on by itself.'},
+    waiting: {title: 'You’re ready', message: 'Stay on. Dialing continues by itself.'},
     draining: {
       title: 'Finishing up…',
       message: 'Calls are still ringing. Stay on so that no one answers to an empty line.',

@@ -28,7 +28,7 @@ export const history = {
     noAnswer: 'No answer',
     answeringMachine: 'Machine',
     abandoned: 'Abandoned',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
     failed: 'Failed',
   },
   noDisposition: 'No outcome',

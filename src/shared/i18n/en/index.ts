@@ -5,7 +5,6 @@ import {businessHours} from './businessHours';
 import {call} from './call';
 import {callbacks} from './callbacks';
 import {callDetail} from './callDetail';
-import {callsTab} from './callsTab';
 import {campaigns} from './campaigns';
 import {common} from './common';
 import {contactImport} from './contactImport';
@@ -45,7 +44,6 @@ export const en = {
   call,
   callbacks,
   callDetail,
-  callsTab,
   campaigns,
   common,
   contactImport,

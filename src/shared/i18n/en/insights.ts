@@ -192,7 +192,7 @@ export const insights = {
       conversionCount: 'Conversions',
       answerRate: 'Answer rate (%)',
       serviceLevel: 'Service level (%)',
-      abandonmentRate: 'Abandonment (%)',
+      abandonmentRate: 'Abandonment rate (%)',
       averageAnswerSeconds: 'Speed of answer (s)',
       averageHandleSeconds: 'Handle time (s)',
       averageInboundHandleSeconds: 'Inbound handle time (s)',

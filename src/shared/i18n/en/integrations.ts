@@ -128,7 +128,7 @@ export const integrations = {
     unavailable: 'CRM unavailable',
     unavailableDetail: 'No answer from {{names}}',
     notFound: 'No match in {{names}}',
-    unnamed: 'Unnamed contact',
+    unnamed: 'No name',
     closes: 'closes {{date}}',
     quote: '“{{text}}”',
     deals: 'Deals',

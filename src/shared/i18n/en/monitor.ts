@@ -48,7 +48,7 @@ export const monitor = {
     message: 'Calls show up here the moment they’re answered, ready for you to listen in.',
   },
   locked: {
-    title: 'Unlock live coaching',
+    title: 'Unlock live monitoring',
     message: 'Listen, whisper or barge into any call as it happens.',
   },
 } as const;

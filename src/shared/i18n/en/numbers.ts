@@ -44,9 +44,9 @@ export const numbers = {
       unassigned: 'Callers hear that it isn’t taking calls. Choose where calls go below.',
     },
     reorder: 'Try again for {{price}} a month',
-    incoming: 'Incoming calls',
+    incoming: 'Inbound calls',
     target: 'Calls go to',
-    outgoing: 'Outgoing calls',
+    outgoing: 'Outbound calls',
     isDefault: 'This number',
     isNotDefault: 'Another number',
     makeDefault: 'Use this',
@@ -58,7 +58,7 @@ export const numbers = {
     orderedAt: 'Ordered',
   },
   release: {
-    title: 'Give up {{phone}}?',
+    title: 'Release {{phone}}?',
     confirm: 'Give it up',
     keep: 'Keep it',
     active: {
@@ -69,7 +69,7 @@ export const numbers = {
     pending: {
       action: 'Cancel order',
       message: 'The number won’t be activated, and someone else can buy it.',
-      done: 'Order cancelled',
+      done: 'Order canceled',
     },
     failed: {action: 'Remove from list', done: 'Number removed'},
   },

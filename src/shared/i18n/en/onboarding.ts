@@ -1,5 +1,5 @@
 export const onboarding = {
-  title: 'Set-up checklist',
+  title: 'Setup checklist',
   headlines: {
     start: 'Let’s get your\nphones ringing',
     connected: 'Your line is ready\nfor calls',

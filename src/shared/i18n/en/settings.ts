@@ -17,7 +17,7 @@ export const settings = {
     routeHint: 'You can switch during a call.',
     routes: {
       earpiece: {label: 'Phone', description: 'Or a headset, if one is connected'},
-      speaker: {label: 'Speaker', description: 'Hands free'},
+      speaker: {label: 'Speaker', description: 'Hands-free'},
     },
     microphone: 'Microphone',
     level: 'Microphone level',
@@ -49,7 +49,7 @@ export const settings = {
       callbacks: 'When it’s time to call back',
       voicemail: 'For you or your queues',
       messages: 'When a customer writes',
-      keywordAlerts: 'When a flagged phrase is said',
+      keywordAlerts: 'When a keyword is said',
       queueAlerts: 'When callers wait too long',
     },
   },

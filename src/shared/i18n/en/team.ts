@@ -51,15 +51,15 @@ export const team = {
     lastAdminHint: 'A workspace needs an admin. Make someone else an admin before changing this.',
     roleTitle: 'Change {{name}}’s role to {{role}}?',
     ownRoleTitle: 'Change your role to {{role}}?',
-    roleMessage: 'Their access changes straight away.',
+    roleMessage: 'Their access changes right away.',
     ownRoleMessage:
-      'You’ll lose the admin settings straight away. Only another admin can give them back.',
+      'You’ll lose the admin settings right away. Only another admin can give them back.',
     changeRole: 'Change role',
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They lose access straight away. Their calls, notes and figures stay.',
+    removeMessage: 'They lose access right away. Their calls, notes and figures stay.',
     removeDuringCallMessage:
-      'They’re on a call and will be cut off straight away. Their calls, notes and figures stay.',
+      'They’re on a call and will be cut off right away. Their calls, notes and figures stay.',
     removed: '{{name}} was removed',
   },
 } as const;

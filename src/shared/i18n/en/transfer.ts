@@ -11,7 +11,7 @@ export const transfer = {
   submit: 'Transfer to {{name}}',
   done: 'Call transferred to {{name}}',
   availableCount: '{{count, number}} available',
-  noneAvailable: 'No one free',
+  noneAvailable: 'No one available',
   waitingCount: '{{count, number}} waiting',
   empty: {
     user: {title: 'No teammates yet', message: 'You’re the only member of this workspace.'},

@@ -2,7 +2,7 @@ export const workspace = {
   title: 'Workspace settings',
   name: 'Business name',
   timezone: 'Time zone',
-  country: 'Home country',
+  country: 'Default country',
   picker: {
     create: 'Create a workspace',
     join: 'Join',

@@ -10,7 +10,7 @@ export const accountErrors: Record<AccountErrorCode, string> = {
   passkeyNotRegistered: 'That passkey is no longer on your account. Sign in another way.',
   passkeyRefused: 'We couldn’t verify that passkey. Try again, or use another method.',
   recentSignInRequired: 'For your security, start again and confirm it’s you.',
-  signInExpired: 'That attempt has expired. Please start again.',
+  signInExpired: 'That attempt has expired. Start again.',
   signInMethodUnavailable: 'This sign-in method isn’t switched on. Use another one.',
   signInPhoneBlocked: 'We can’t text codes to that number. Use another mobile number.',
   signInRateLimited: 'Too many requests. Try again in {{minutes, number}} min.',

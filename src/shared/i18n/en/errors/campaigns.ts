@@ -10,7 +10,7 @@ export const campaignErrors: Record<CampaignErrorCode, string> = {
   campaignAudienceTooLarge:
     'A campaign can reach up to {{limit, number}} people. Narrow the audience.',
   campaignNotScheduled:
-    'This campaign has already started or was cancelled, so it can’t be changed.',
-  campaignNotSending: 'This campaign isn’t sending any more.',
+    'This campaign has already started or was canceled, so it can’t be changed.',
+  campaignNotSending: 'This campaign isn’t sending anymore.',
   campaignTestFailed: 'The test wasn’t sent. {{reason}}.',
 };
