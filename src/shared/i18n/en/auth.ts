@@ -83,6 +83,10 @@ export const auth = {
     title: 'Sign out of Dialtide?',
     message:
       'This phone stops taking calls. Its saved history, unsent texts and unsaved notes are removed.',
+    messageWithUnsent_one:
+      '1 text has not been sent and will be deleted. This phone stops taking calls, and its saved history and unsaved notes are removed.',
+    messageWithUnsent_other:
+      '{{count, number}} texts have not been sent and will be deleted. This phone stops taking calls, and its saved history and unsaved notes are removed.',
   },
   workspaces: {
     opening: 'Opening your workspace',

@@ -70,8 +70,9 @@ export const campaigns = {
       message: 'We keep trying, and sending continues as soon as it responds.',
     },
     dailyLimit: {
-      title: 'Daily text limit reached',
-      message: 'Sending continues after midnight, or once your plan allows more.',
+      title: 'Daily campaign limit reached',
+      message:
+        'Today’s remaining texts are kept for conversations. Sending continues after midnight, or once your plan allows more.',
     },
     notInPlan: {
       title: 'Campaigns aren’t in your plan',
@@ -173,7 +174,7 @@ export const campaigns = {
     expired_other:
       'About {{count, number}} texts are likely to expire before they can go out. Try another time.',
     dailyLimit:
-      'Your plan sends up to {{limit, number}} texts a day. The rest wait until midnight, and some may expire.',
+      'Your plan sends up to {{limit, number}} campaign texts a day. The rest wait until midnight, and some may expire.',
   },
   detail: {
     title: 'Campaign',

@@ -88,7 +88,7 @@ export const dialer = {
     outsideHours_one: '{{count, number}} lead is outside calling hours',
     outsideHours_other: '{{count, number}} leads are outside calling hours',
     retryDelay: 'Waiting to try leads again',
-    dailyLimit: 'Your plan’s daily call limit is reached',
+    dailyLimit: 'Your plan’s daily dialer limit is reached',
     noVoiceNumber: {
       title: 'There’s no number to call from',
       message: 'Dialing resumes once an admin has bought one.',
