@@ -5,7 +5,7 @@ import type {AuthClient} from '@core/backend';
 import {createEmulatorBackend} from '@dev/createEmulatorBackend';
 import {getDevConfigForPage} from '@dev/devConfig';
 
-import {createBrowserServices} from './standIns';
+import {createBrowserServices} from './services';
 import {App} from '../../src/App';
 
 const APP_KEY = 'Dialtide';

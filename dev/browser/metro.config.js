@@ -6,7 +6,7 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const ASSET_REGISTRY = 'react-native-web/dist/modules/AssetRegistry';
 
-/** Selects the renderer only. The entry point passes in every stand-in. */
+/** Selects the renderer only. The entry point passes in every browser service. */
 const RENDERER_MODULES = new Map([
   ['react-native', 'react-native-web'],
   ['@react-native/assets-registry/registry', ASSET_REGISTRY],

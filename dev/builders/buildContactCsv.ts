@@ -3,7 +3,7 @@ import {range} from 'es-toolkit';
 const FIRST_NAMES = ['Zoë', 'Jürgen', 'Ana', 'Priya', 'Omar', 'Daniel', 'Mei'];
 const LAST_NAMES = ['O’Brien', 'Müller', '"Ruiz, Jr."', 'Shah', 'Farouk'];
 
-/** Returns rowCount distinct contacts. The numbers are only ever stored, never dialed or texted. */
+/** Returns rowCount distinct contacts. The numbers are only stored, never dialed or messaged. */
 export function buildContactCsv(rowCount: number): string {
   const lines = range(rowCount).map(index =>
     [

@@ -38,7 +38,7 @@ const METHOD_NAMES: Record<MethodName, true> = {
   measureReceivedLevel: true,
   measureRecordingLevel: true,
   createRecordings: true,
-  sendText: true,
+  sendMessage: true,
   addOwnedNumbers: true,
   setDefaultBehavior: true,
   setNumberBehavior: true,
@@ -48,7 +48,7 @@ const METHOD_NAMES: Record<MethodName, true> = {
   getLeg: true,
   listLegs: true,
   listCommands: true,
-  listTexts: true,
+  listMessages: true,
   waitForWebhooks: true,
 };
 
@@ -68,7 +68,12 @@ export function createCarrierControlClient(carrierUrl: string): CarrierControlCl
     return result;
   }
 
-  const methods = mapValues(METHOD_NAMES, (_, name) => (...parameters: unknown[]) => callMethod(name, parameters));
+  const methods = mapValues(
+    METHOD_NAMES,
+    (_, name) =>
+      (...parameters: unknown[]) =>
+        callMethod(name, parameters),
+  );
   return {
     ...(methods as AsyncCarrierControl),
     getLegAudioUrl: legId => `${carrierUrl}/control/legs/${encodeURIComponent(legId)}/audio`,

@@ -65,7 +65,7 @@ export class StackWorkspace extends WorkspaceFixture {
     return super.addNumber({...overrides, e164});
   }
 
-  /** Returns a New York number that can receive texts and that no other test uses. */
+  /** Returns a New York number that can receive messages and that no other test uses. */
   reserveCustomerNumber(): Promise<string> {
     return reserveNumber(this.firestore, CUSTOMER_NUMBERS);
   }

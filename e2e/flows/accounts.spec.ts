@@ -69,7 +69,7 @@ test('an emailed code signs in, and the agent verifies a number', async ({
   await expect(phone.page.getByText('Verified')).toBeVisible();
 });
 
-test('a texted code signs in, and a later password change needs a confirmation', async ({
+test('an SMS code signs in, and a later password change needs a confirmation', async ({
   workspace,
   openPhone,
   carrier,

@@ -52,7 +52,7 @@ test(
     const phone = await openPhone(admin);
     const {page} = phone;
 
-    await carrier.sendText({from: ana.phone, to: e164, body: 'STOP'});
+    await carrier.sendMessage({from: ana.phone, to: e164, body: 'STOP'});
     await phone.openTab('Messages');
     await page.getByRole('button', {name: 'Ana Ruiz'}).click();
     await expect(page.getByText('Opted out of texts')).toBeVisible();
@@ -66,8 +66,8 @@ test(
 
     await page.getByRole('button', {name: /January renewal.*Done/}).click();
     await expect(page.getByText('1 opted out')).toBeVisible();
-    const texts = await carrier.listTexts({phone: ana.phone, direction: 'outbound'});
-    expect(texts.map(({body}) => body)).toEqual([expect.stringContaining('you have opted out')]);
+    const messages = await carrier.listMessages({phone: ana.phone, direction: 'outbound'});
+    expect(messages.map(({body}) => body)).toEqual([expect.stringContaining('you have opted out')]);
   },
 );
 
@@ -101,13 +101,13 @@ test('a campaign goes from Scheduled to Done and reports each recipient', async 
   await fastForwardTimer('runCampaign');
 
   await page.getByRole('button', {name: /Webinar reminder.*50% delivered.*Done/}).click();
-  expect(await carrier.listTexts({phone: ana.phone})).toMatchObject([
+  expect(await carrier.listMessages({phone: ana.phone})).toMatchObject([
     {body: 'Hi Ana, we start at 2pm.'},
   ]);
   await page.getByRole('button', {name: '1 Failed'}).click();
   await expect(page.getByRole('button', {name: /Daniel Kim.*Phone unreachable/})).toBeVisible();
 
-  await carrier.sendText({from: ana.phone, to: e164, body: 'See you there'});
+  await carrier.sendMessage({from: ana.phone, to: e164, body: 'See you there'});
   await page.getByRole('tab', {name: 'Overview'}).click();
   await page.getByRole('button', {name: '1 Replies'}).click();
   await expect(page.getByRole('button', {name: /Ana Ruiz.*Replied/})).toBeVisible();

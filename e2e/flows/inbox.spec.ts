@@ -1,13 +1,13 @@
 import {expect, test} from '../support';
 import {addCustomer, submitText} from '../support/messagingSteps';
 
-test('an agent reads a text and answers it', async ({workspace, openPhone, carrier}) => {
+test('an agent reads a message and answers it', async ({workspace, openPhone, carrier}) => {
   const agent = await workspace.addMember();
   const {e164} = await workspace.addNumber();
   const ana = await addCustomer(workspace, 'Ana Ruiz');
   const {page} = await openPhone(agent);
 
-  await carrier.sendText({from: ana.phone, to: e164, body: 'Can I move to the annual plan?'});
+  await carrier.sendMessage({from: ana.phone, to: e164, body: 'Can I move to the annual plan?'});
   await page.getByRole('tab', {name: 'Messages, 1 unread'}).click();
   await page.getByRole('button', {name: 'Ana Ruiz'}).click();
   await submitText(page, 'Of course.');
@@ -18,7 +18,7 @@ test('an agent reads a text and answers it', async ({workspace, openPhone, carri
   await expect(page.getByRole('tab', {name: 'Messages', exact: true})).toBeVisible();
 });
 
-test('texts written offline survive a restart and go out once, in order', async ({
+test('messages written offline survive a restart and go out once, in order', async ({
   workspace,
   openPhone,
   carrier,
@@ -42,6 +42,6 @@ test('texts written offline survive a restart and go out once, in order', async 
   await phone.setAirplaneMode(false);
 
   await expect(page.getByText(/You · .* · Delivered/)).toHaveCount(2);
-  const texts = await carrier.listTexts({phone: ana.phone});
-  expect(texts.map(({body}) => body)).toEqual(['First', 'Second']);
+  const messages = await carrier.listMessages({phone: ana.phone});
+  expect(messages.map(({body}) => body)).toEqual(['First', 'Second']);
 });

@@ -1,7 +1,7 @@
 import {AUDIBLE_DBFS, expect, test} from '../support';
 import {addSupportQueue, answerCall, chooseStatus} from '../support/agentSteps';
 
-test('an agent transfers a call to a teammate', async ({workspace, openPhone, carrier}) => {
+test('an agent transfers a call to another agent', async ({workspace, openPhone, carrier}) => {
   test.slow();
   const {agent, businessPhone} = await addSupportQueue(workspace);
   const mayaPhone = await openPhone(agent);

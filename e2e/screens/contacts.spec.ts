@@ -22,7 +22,7 @@ test('seeded contacts', async ({config, openPhone}) => {
   await captureScreen(page, 'contacts/detail-calls');
   await page.getByRole('tab', {name: 'Texts'}).click();
   await getButton(page, 'Delete contact').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'contacts/detail-texts');
+  await captureScreen(page, 'contacts/detail-messages');
 
   await getButton(page, 'Edit contact').click();
   await page.getByLabel('Tags').scrollIntoViewIfNeeded();

@@ -25,7 +25,7 @@ test('seeded inbox', async ({config, openPhone}) => {
   await captureScreen(page, 'messages/sender-sheet');
 });
 
-test('new conversation', async ({workspace, openPhone, carrier}) => {
+test('new thread', async ({workspace, openPhone, carrier}) => {
   const phone = await openPhone(await workspace.addMember({role: 'admin'}));
   const {page} = phone;
   const customer = await addCustomer(workspace, LONG_NAME);
@@ -61,7 +61,7 @@ test('new conversation', async ({workspace, openPhone, carrier}) => {
 test('opt-out', async ({workspace, openPhone, carrier}) => {
   const {e164} = await workspace.addNumber();
   const customer = await addCustomer(workspace, LONG_NAME);
-  await carrier.sendText({from: customer.phone, to: e164, body: 'Please stop texting me'});
+  await carrier.sendMessage({from: customer.phone, to: e164, body: 'Please stop texting me'});
   const limits = {seatCount: 5, numberCount: 5, dailyCallCount: 1, dailyMessageCount: 0};
   await workspace.updateDocument('plan', 'current', {limits});
   const phone = await openPhone(await workspace.addMember());

@@ -82,7 +82,7 @@ test('owned numbers', async ({workspace, openPhone}) => {
   await captureScreen(page, 'numbers/release');
 });
 
-test('opening hours', async ({workspace, openPhone}) => {
+test('business hours', async ({workspace, openPhone}) => {
   await workspace.addNumber();
   await workspace.addNumber({id: 'second'});
   const phone = await openPhone(await addAdmin(workspace));

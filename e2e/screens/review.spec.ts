@@ -51,7 +51,7 @@ test('seeded history', async ({config, openPhone}) => {
   await captureScreen(page, 'callDetail/offline');
   await page.getByRole('tab', {name: 'Journey'}).click();
   await page.getByText('Direction', {exact: true}).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'callDetail/journey');
+  await captureScreen(page, 'callDetail/call-events');
 });
 
 test('training needs', async ({config, openPhone}) => {

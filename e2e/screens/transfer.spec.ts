@@ -24,7 +24,7 @@ test('transfer sheet', async ({workspace, openPhone, carrier}) => {
 
   await page.getByRole('tab', {name: 'Teammates'}).click();
   await page.getByRole('radio', {name: /Tom Hale/}).click();
-  await captureScreen(page, 'transfer/teammates');
+  await captureScreen(page, 'transfer/users');
 
   for (const name of ['Ana', 'Ines', 'Jun', 'Kofi', 'Noor', 'Sven']) {
     await workspace.addUser({id: name, name});

@@ -1,7 +1,7 @@
 import type {JSHandle, Page} from '@playwright/test';
 
 import type {PermissionName, PermissionState} from '@core/permissions';
-import type {PreviewCommand, PreviewState} from '@dev/browser/standIns/previewProtocol';
+import type {PreviewCommand, PreviewState} from '@dev/browser/services/previewProtocol';
 import {measureMeanLevel} from '@dev/carrier/audio/analysis';
 import {SAMPLE_RATE_HZ} from '@dev/carrier/audio/pcm';
 

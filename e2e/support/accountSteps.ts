@@ -53,8 +53,8 @@ export async function waitForSmsCode(
   carrier: CarrierControlClient,
   phone: string,
 ): Promise<string> {
-  await expect.poll(() => carrier.listTexts({phone}), `text to ${phone}`).not.toEqual([]);
-  return extractCode((await carrier.listTexts({phone})).at(-1)!.body);
+  await expect.poll(() => carrier.listMessages({phone}), `SMS to ${phone}`).not.toEqual([]);
+  return extractCode((await carrier.listMessages({phone})).at(-1)!.body);
 }
 
 export async function addVirtualAuthenticator({page}: Phone): Promise<void> {

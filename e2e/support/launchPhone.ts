@@ -1,6 +1,6 @@
 import type {Browser, BrowserContextOptions} from '@playwright/test';
 
-import {PREVIEW_SETTINGS_KEY, type PreviewSettings} from '@dev/browser/standIns/previewProtocol';
+import {PREVIEW_SETTINGS_KEY, type PreviewSettings} from '@dev/browser/services/previewProtocol';
 import type {DevConfig} from '@dev/devConfig';
 import {TEST_PASSWORD} from '@dev/seed/testLogins';
 import type {Login} from '@dev/stack/CommandClient';

@@ -56,7 +56,7 @@ export interface CarrierControl {
   createRecordings(scripts: RecordingScript[]): ScriptedRecording[];
 
   /** Emits sms.received. */
-  sendText(text: {from: string; to: string; body: string}): void;
+  sendMessage(text: {from: string; to: string; body: string}): void;
   /** Marks numbers as purchased: searches omit them and releaseNumber accepts them. */
   addOwnedNumbers(e164s: string[]): void;
 
@@ -71,6 +71,10 @@ export interface CarrierControl {
   /** Oldest first, including ended legs unless the filter excludes them. */
   listLegs(filter?: LegFilter): LegSnapshot[];
   listCommands(filter?: {name?: TelephonyCommandName; legId?: string}): CommandRecord[];
-  /** The latest limit accepted texts, oldest first. phone matches the sender or the recipient. */
-  listTexts(filter?: {phone?: string; direction?: TextRecord['direction']; limit?: number}): TextRecord[];
+  /** The latest limit accepted messages, oldest first. phone matches the sender or the recipient. */
+  listMessages(filter?: {
+    phone?: string;
+    direction?: TextRecord['direction'];
+    limit?: number;
+  }): TextRecord[];
 }

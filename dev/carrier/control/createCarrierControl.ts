@@ -61,7 +61,7 @@ export function createCarrierControl(
     },
     createRecordings: scripts => scripts.map(script => recordings.createFromScript(script)),
 
-    sendText: text => smsGateway.receiveSms(text),
+    sendMessage: text => smsGateway.receiveSms(text),
     addOwnedNumbers: e164s => e164s.forEach(e164 => simulation.numbers.ownedNumbers.add(e164)),
 
     setDefaultBehavior: behavior => network.setDefaultBehavior(behavior),
@@ -79,10 +79,11 @@ export function createCarrierControl(
         .map(toLegSnapshot),
     listCommands: ({name, legId} = {}) =>
       commandRecords.filter(createMatcher({name, params: legId && {legId}})),
-    listTexts: ({phone, direction, limit = Infinity} = {}) =>
+    listMessages: ({phone, direction, limit = Infinity} = {}) =>
       smsGateway.records
         .filter(({from, to}) => phone === undefined || phone === from || phone === to)
-        .filter(createMatcher({direction})).slice(-limit),
+        .filter(createMatcher({direction}))
+        .slice(-limit),
   };
 
   // An action must not precede a deadline that has already elapsed on the clock.

@@ -15,10 +15,10 @@ export interface NumberBehavior {
   classificationDelayMs: number;
   /** Time from the answer to the dialed party's hang-up. Null means never. */
   talkDurationMs: number | null;
-  /** For texts to this number. "sent" has no final receipt. "refused" rejects sendSms. */
+  /** For messages to this number. "sent" has no final receipt. "refused" rejects sendSms. */
   smsOutcome: 'delivered' | 'sent' | 'refused' | SmsFailureReason;
   receiptDelayMs: number;
-  /** Rate limit for texts from this number. Null means unlimited. */
+  /** Rate limit for messages from this number. Null means unlimited. */
   messagesPerSecond: number | null;
   /** "pending" and "failed" both return pending, then emit number.status active or failed. */
   purchaseOutcome: 'active' | 'pending' | 'failed' | 'refused';

@@ -33,12 +33,12 @@ function createQueue(semaphore: Semaphore): DeliveryQueue {
 
 /**
  * Posts each event as soon as its queue has a free request slot, so batches form only under load.
- * Call events have their own slots. Inbound texts share one with receipts but not their backlog.
+ * Call events have their own slots. Inbound messages share one with receipts but not their backlog.
  */
 export class WebhookSender {
   private readonly callQueue = createQueue(new Semaphore(2));
   private readonly receiptQueue = createQueue(new Semaphore(1));
-  private readonly inboundTextQueue = createQueue(this.receiptQueue.semaphore);
+  private readonly inboundMessageQueue = createQueue(this.receiptQueue.semaphore);
   private readonly abortController = new AbortController();
   private readonly emitter = new EventEmitter().setMaxListeners(0);
   private unsettledEventCount = 0;
@@ -68,7 +68,7 @@ export class WebhookSender {
     if (type === 'sms.status') {
       return this.receiptQueue;
     }
-    return type === 'sms.received' ? this.inboundTextQueue : this.callQueue;
+    return type === 'sms.received' ? this.inboundMessageQueue : this.callQueue;
   }
 
   private async sendNextBatch(queue: DeliveryQueue): Promise<void> {

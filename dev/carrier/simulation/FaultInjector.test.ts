@@ -11,7 +11,11 @@ function deliverEvents(rates: FaultRates): number[] {
   const telephony = new FakeTelephony({clock});
   telephony.control.setFaults(rates);
   for (const index of range(20)) {
-    telephony.control.sendText({from: CUSTOMER_NUMBER, to: BUSINESS_NUMBER, body: String(index)});
+    telephony.control.sendMessage({
+      from: CUSTOMER_NUMBER,
+      to: BUSINESS_NUMBER,
+      body: String(index),
+    });
   }
   clock.advanceTo(1000);
   return telephony

@@ -24,7 +24,7 @@ const INITIAL_BEHAVIOR: NumberBehavior = {
   purchaseOutcome: 'active',
 };
 
-/** The state that calls, texts and numbers share: time, faults, behaviors and pending events. */
+/** The state that calls, messages and numbers share: time, faults, behaviors and pending events. */
 export class Network {
   /** Emits "change" when an event or a deadline is added. */
   readonly changes = new EventEmitter<{change: []}>();

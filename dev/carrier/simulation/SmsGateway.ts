@@ -14,7 +14,7 @@ export class SmsGateway {
     const {scheduler} = this.network;
     const {smsOutcome, receiptDelayMs} = this.network.getBehavior(params.to);
     if (smsOutcome === 'refused') {
-      throw new TelephonyError('refused', `Texts to ${params.to} are refused`);
+      throw new TelephonyError('refused', `Messages to ${params.to} are refused`);
     }
     this.consumeToken(params.from);
     const at = scheduler.getTime();

@@ -8,20 +8,20 @@ import type {TrafficOptions} from '../../traffic/TrafficContext';
 
 const MAX_ITEM_COUNT = 10;
 
-/** Returns the latest mail and texted sign-in codes, newest first. */
+/** Returns the latest mail and SMS sign-in codes, newest first. */
 export async function listInboxItems({dependencies, carrier}: TrafficOptions): Promise<SentMail[]> {
-  const [mails, texts] = await Promise.all([
+  const [mails, messages] = await Promise.all([
     new FakeMailer(dependencies.firestore).listMail(),
-    carrier.listTexts({phone: DEV_SIGN_IN_SENDER, limit: MAX_ITEM_COUNT}),
+    carrier.listMessages({phone: DEV_SIGN_IN_SENDER, limit: MAX_ITEM_COUNT}),
   ]);
-  const textItems = texts.map(({to, body, at}) => ({
+  const messageItems = messages.map(({to, body, at}) => ({
     id: `${to}-${at}`,
     to: formatPhone(to),
     subject: 'Text message',
     text: body,
     sentAt: at,
   }));
-  return sortBy([...mails, ...textItems], ['sentAt'])
+  return sortBy([...mails, ...messageItems], ['sentAt'])
     .reverse()
     .slice(0, MAX_ITEM_COUNT);
 }

@@ -6,7 +6,7 @@ export interface CampaignProfile extends Pick<CampaignContent, 'name' | 'body' |
   startOffsetMs: number;
   /** Each is sent by a different recipient. */
   replies: string[];
-  /** The campaign was paused after this many texts. */
+  /** The campaign was paused after this many messages. */
   pausedAfterCount?: number;
 }
 
@@ -75,7 +75,7 @@ export const WIN_BACK_DRAFT = {
 };
 
 /** Keyed by contact id. A line without authorId is the customer's. */
-export const TEXT_CONVERSATIONS: Record<
+export const MESSAGE_THREADS: Record<
   string,
   {minutesAgo: number; body: string; authorId?: string}[]
 > = {

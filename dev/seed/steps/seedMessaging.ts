@@ -9,7 +9,7 @@ import {
   PRODUCT_CAMPAIGN,
   RENEWAL_CAMPAIGN,
   SURVEY_CAMPAIGN,
-  TEXT_CONVERSATIONS,
+  MESSAGE_THREADS,
   WEBINAR_CAMPAIGN,
   WIN_BACK_DRAFT,
 } from '../northwind/messaging';
@@ -19,9 +19,9 @@ import {writeDocuments} from '../writeDocuments';
 
 const MAX_UNREAD_AGE_MS = 2 * DAY_MS;
 
-function addConversations({contacts, users, now}: SeedContext, history: MessageHistory): void {
+function addMessageThreads({contacts, users, now}: SeedContext, history: MessageHistory): void {
   for (const contact of contacts) {
-    for (const {minutesAgo, body, authorId} of TEXT_CONVERSATIONS[contact.id] ?? []) {
+    for (const {minutesAgo, body, authorId} of MESSAGE_THREADS[contact.id] ?? []) {
       const fields = {
         phone: contact.phone,
         contactId: contact.id,
@@ -40,7 +40,7 @@ function addConversations({contacts, users, now}: SeedContext, history: MessageH
   }
 }
 
-/** No timer is scheduled: reconcileState starts the scheduled campaign and releases held texts. */
+/** No timer is scheduled: reconcileState starts the scheduled campaign and releases held messages. */
 export async function seedMessaging(context: SeedContext): Promise<void> {
   const [{name}, {helpText}] = await Promise.all([loadWorkspace(context), loadSettings(context)]);
   const history = new MessageHistory(name, helpText);
@@ -48,7 +48,7 @@ export async function seedMessaging(context: SeedContext): Promise<void> {
   for (const profile of [HOLIDAY_CAMPAIGN, RENEWAL_CAMPAIGN, PRODUCT_CAMPAIGN]) {
     startedCampaigns.push(await simulateCampaign(context, history, profile));
   }
-  addConversations(context, history);
+  addMessageThreads(context, history);
   const {campaign: webinar} = await planCampaign(context, WEBINAR_CAMPAIGN);
   const {campaign: survey} = await planCampaign(context, SURVEY_CAMPAIGN);
 

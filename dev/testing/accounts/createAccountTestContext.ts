@@ -32,7 +32,7 @@ export async function createAccountTestContext(configOverrides: Partial<SignInCo
   }
 
   function readSmsCode(phone: string): string {
-    return extractCode(context.telephony.control.listTexts({phone}).at(-1)!.body);
+    return extractCode(context.telephony.control.listMessages({phone}).at(-1)!.body);
   }
 
   return {...context, addAccount, requestEmailCode, readSmsCode};

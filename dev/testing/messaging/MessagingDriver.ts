@@ -61,7 +61,7 @@ export class MessagingDriver {
 
   /** Also advances the clock, so that consecutive messages have distinct times. */
   async receiveMessage(body: string, from = LENA_PHONE): Promise<void> {
-    this.context.telephony.control.sendText({from, to: this.sender.e164, body});
+    this.context.telephony.control.sendMessage({from, to: this.sender.e164, body});
     await this.context.advanceClock(1);
   }
 
@@ -118,12 +118,12 @@ export class MessagingDriver {
   }
 
   /** Returns the messages that the carrier has sent, oldest first. */
-  listSentTexts() {
-    return this.context.telephony.control.listTexts({direction: 'outbound'});
+  listSentMessages() {
+    return this.context.telephony.control.listMessages({direction: 'outbound'});
   }
 
-  countDuplicateTexts(): number {
-    const texts = this.listSentTexts();
-    return texts.length - Object.keys(countBy(texts, ({to}) => to)).length;
+  countDuplicateMessages(): number {
+    const messages = this.listSentMessages();
+    return messages.length - Object.keys(countBy(messages, ({to}) => to)).length;
   }
 }

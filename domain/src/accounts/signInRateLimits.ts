@@ -15,7 +15,7 @@ const SIGN_IN_RATE_LIMITS = {
   // A whole office can share one IP address.
   codesPerNetwork: [{maxCount: 60, windowMs: HOUR_MS}],
   challengesPerNetwork: [{maxCount: 300, windowMs: 10 * MINUTE_MS}],
-  // Sign-up is open, so these two bound the cost of texts to unverified numbers.
+  // Sign-up is open, so these two bound the cost of messages to unverified numbers.
   phoneVerificationsPerAccount: [{maxCount: 5, windowMs: DAY_MS}],
   phoneVerificationsPerSender: [{maxCount: 500, windowMs: DAY_MS}],
 } satisfies Record<string, RateLimit[]>;

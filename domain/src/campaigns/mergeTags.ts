@@ -56,14 +56,14 @@ export function estimateTotalSegments(
   sample: MergeFields[],
   recipientCount: number,
 ): number {
-  // Segmenting is slow, and texts that differ only in ASCII letters and digits segment identically.
+  // Segmenting is slow, and bodies that differ only in ASCII letters and digits segment identically.
   const textGroups = groupBy(
     sample.map(fields => renderMergeTags(body, fields)),
     text => text.replace(/[A-Za-z0-9 ]/g, 'x'),
   );
   const sampleSegmentCount = sumBy(
     Object.entries(textGroups),
-    ([pattern, texts]) => countSmsSegments(pattern).segmentCount * texts.length,
+    ([pattern, bodies]) => countSmsSegments(pattern).segmentCount * bodies.length,
   );
   return sample.length > 0 ? Math.round((sampleSegmentCount * recipientCount) / sample.length) : 0;
 }

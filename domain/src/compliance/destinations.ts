@@ -8,7 +8,7 @@ export type DestinationBlock =
 /** Inmarsat, Global Mobile Satellite System and International Networks. */
 const SATELLITE_PREFIXES = ['+870', '+881', '+882', '+883'];
 
-/** Returns why calls and texts to e164 are refused, or null if they are allowed. */
+/** Returns why calls and messages to e164 are refused, or null if they are allowed. */
 export function getDestinationBlock(
   e164: string,
   blockedCountries: CountryCode[],

@@ -29,7 +29,7 @@ export interface Contact {
   optOutSms: boolean;
   doNotCall: boolean;
   lastCall: LastCallSummary | null;
-  /** The last connected call or one-to-one text. */
+  /** The last connected call or one-to-one message. */
   lastContactedAt: EpochMs | null;
   createdAt: EpochMs;
   /** sortName and searchPrefixes come from deriveContactFields. */

@@ -5,7 +5,7 @@ import {DAY_MS} from '../common';
 import {applyInboundMessage, findRepliedCampaignMessage} from './applyInboundMessage';
 
 describe('applyInboundMessage', () => {
-  it('marks STOP as unread only inside an existing conversation', () => {
+  it('marks STOP as unread only inside an existing thread', () => {
     const message = buildMessage({body: 'STOP'});
 
     expect(applyInboundMessage(null, {}, message).thread.isUnread).toBe(false);

@@ -60,7 +60,7 @@ export function applyInboundMessage(
     consent,
     thread.consentChangedAt,
   );
-  // A keyword that is answered automatically needs a member only if it interrupts a conversation.
+  // A keyword that is answered automatically needs a member only if its thread already exists.
   const isHandled = effects.autoReply !== undefined && previousThread === null;
   const unreadCount = thread.unreadCount + (isHandled ? 0 : 1);
   return {

@@ -5,7 +5,7 @@ import type {Message} from './message';
 import {normalizePhone} from '../phone';
 
 /**
- * The workspace's conversation with one customer address. A received or one-to-one message creates
+ * The workspace's thread with one customer address. A received or one-to-one message creates
  * it. A campaign message neither creates nor changes it.
  */
 export interface MessageThread {

@@ -4,7 +4,7 @@ import type {QualityPartName} from './qualityScore';
 import {QUALITY_WEIGHTS} from './review.config';
 import type {EpochMs} from '../common';
 
-/** The score of one agent's part of a call, so that a transfer blames no one for a colleague. */
+/** The score of one agent's part of a call. A transferred call has one record per agent. */
 export interface QualityRecord {
   id: string;
   callId: string;

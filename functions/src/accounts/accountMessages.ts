@@ -9,7 +9,7 @@ import {requireMethodConfig} from './signInConfig';
 
 const EXPIRY_NOTICE = `It expires in ${CHALLENGE_LIFETIME_MS / MINUTE_MS} minutes.`;
 
-/** Names no workspace, so the message feature ignores these texts' delivery receipts. */
+/** Names no workspace, so the message feature ignores these messages' delivery receipts. */
 const SMS_CLIENT_REFERENCE = 'signInCode';
 
 export function sendCodeMail({mailer}: ServerContext, email: string, code: string): Promise<void> {

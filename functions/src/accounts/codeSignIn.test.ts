@@ -134,7 +134,7 @@ describe('an emailed code', () => {
   });
 });
 
-describe('a texted code', () => {
+describe('an SMS code', () => {
   const sendSmsCode = (phone = PHONE) => context.runCommand(null, 'sendSmsCode', {phone});
 
   it('signs in the account that verified the number', async () => {
@@ -148,7 +148,7 @@ describe('a texted code', () => {
 
   it('is not sent to an unknown number, although the reply is the same', async () => {
     expect(await sendSmsCode()).toEqual({requestId: expect.any(String)});
-    expect(context.telephony.control.listTexts({phone: PHONE})).toEqual([]);
+    expect(context.telephony.control.listMessages({phone: PHONE})).toEqual([]);
   });
 
   it('logs a carrier failure and keeps it out of the reply', async () => {

@@ -10,7 +10,7 @@ import {claimAccountByEmail, findAccount, issueCustomToken} from './authAccounts
 import {consumeCode, issueCode} from './oneTimeCodes';
 import {consumeCodeLimits} from './rateLimits';
 
-/** Covers the carrier's latency, which would otherwise reveal that a text was sent. */
+/** Covers the carrier's latency, which would otherwise reveal that a message was sent. */
 const MIN_SMS_RESPONSE_DURATION_MS = SECOND_MS;
 
 export const sendEmailCode: CommandHandler<'sendEmailCode'> = async (context, {email}) => {

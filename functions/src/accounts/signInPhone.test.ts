@@ -89,7 +89,7 @@ it('refuses a premium number', async () => {
   });
 });
 
-it('texts at most five numbers a day for one account', async () => {
+it('sends codes to at most five numbers a day for one account', async () => {
   const maya = await context.addAccount('maya');
   for (const index of range(5)) {
     await startVerification(maya, `+1415555010${index}`);
@@ -98,7 +98,7 @@ it('texts at most five numbers a day for one account', async () => {
   await expect(startVerification(maya)).rejects.toMatchObject({code: 'signInRateLimitedToday'});
 });
 
-it('voids a texted sign-in code when the number is removed', async () => {
+it('voids an SMS sign-in code when the number is removed', async () => {
   const maya = await context.addAccount('maya', {phoneNumber: PHONE});
   const {requestId} = await context.runCommand(null, 'sendSmsCode', {phone: PHONE});
 

@@ -54,7 +54,7 @@ describe('the callback offer', () => {
     expect((await driver.getCall(callId)).state).toBe('queued');
   });
 
-  it('cannot be claimed while a silent caller stays on the line', async () => {
+  it('cannot be claimed while a silent caller stays connected', async () => {
     const {driver, advanceClock, maya, listCallbacks} = await createOfferContext();
     await advanceClock(20 * SECOND_MS);
     const [callback] = await listCallbacks();

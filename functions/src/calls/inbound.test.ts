@@ -37,7 +37,7 @@ describe('a menu', () => {
     });
   });
 
-  it('descends one node for a duplicated key press', async () => {
+  it('descends one node for a duplicated digit', async () => {
     const {driver, carrier} = await createMenuContext(NESTED_TREE);
     carrier.setFaults({duplicateRate: 1});
 
@@ -46,7 +46,7 @@ describe('a menu', () => {
     expect(carrier.getLeg(callId).promptText).toBe('For invoices, press 1.');
   });
 
-  it('takes timeoutTarget after an unused key three times', async () => {
+  it('takes timeoutTarget after an unused digit three times', async () => {
     const timeoutTarget = {type: 'message', text: 'Goodbye.'} as const;
     const {driver} = await createMenuContext(
       buildIvrTree(buildIvrNode({prompt: 'Hi.', timeoutTarget})),

@@ -42,14 +42,14 @@ it.each(['STOP', 'please stop texting me'])(
   },
 );
 
-it('previews one recipient and sends one text for two contacts with one number', async () => {
+it('previews one recipient and sends one message for two contacts with one number', async () => {
   const {driver, previewCampaign} = await createPreviewContext();
   await driver.addRecipients(2, {phone: LENA_PHONE});
 
   expect((await previewCampaign()).recipientCount).toBe(1);
   await driver.runCampaign();
 
-  expect(driver.listSentTexts()).toHaveLength(1);
+  expect(driver.listSentMessages()).toHaveLength(1);
 });
 
 it('evaluates the filter at send time', async () => {
@@ -61,7 +61,7 @@ it('evaluates the filter at send time', async () => {
   await workspace.addContact({tags: ['renewal']});
   await driver.advancePastStart();
 
-  expect(driver.listSentTexts().map(({to}) => to)).toEqual([getRecipientPhone(1), LENA_PHONE]);
+  expect(driver.listSentMessages().map(({to}) => to)).toEqual([getRecipientPhone(1), LENA_PHONE]);
 });
 
 it('limits the audience to the contacts that remain on a lead list', async () => {
@@ -88,7 +88,7 @@ it('reaches no one if the lead list was deleted', async () => {
   expect((await previewCampaign({leadListId: 'deleted'})).recipientCount).toBe(0);
 });
 
-it('estimates who is held and when the last text goes out', async () => {
+it('estimates who is held and when the last message goes out', async () => {
   const {driver, workspace, previewCampaign} = await createPreviewContext();
   await driver.addRecipients(3);
   await workspace.addContact({timezone: 'America/Los_Angeles'});

@@ -21,21 +21,21 @@ async function createScheduledContext(recipientCount: number, messagesPerSecond 
   return {...context, startWorker: () => createServer(context.dependencies).runTimer(timer)};
 }
 
-/** Asserts that no one got two texts and that every recipient has one final, truthful state. */
+/** Asserts that no one got two messages and that every recipient has one final, truthful state. */
 async function expectFullAccounting(
   {driver, workspace}: MessagingTestContext,
   recipientCount: number,
 ) {
   const {state, counts} = await driver.getCampaign();
   const messages = await workspace.listDocuments('messages');
-  const textedPhones = new Set(driver.listSentTexts().map(({to}) => to));
+  const recipientPhones = new Set(driver.listSentMessages().map(({to}) => to));
   const misreportedMessages = messages.filter(
     message =>
       message.state !== 'unconfirmed' &&
-      ['sent', 'delivered'].includes(message.state) !== textedPhones.has(message.phone),
+      ['sent', 'delivered'].includes(message.state) !== recipientPhones.has(message.phone),
   );
 
-  expect(driver.countDuplicateTexts()).toBe(0);
+  expect(driver.countDuplicateMessages()).toBe(0);
   expect(state).toBe('done');
   expect(counts).toEqual(countCampaignMessages(messages));
   expect(counts).toMatchObject({targeted: recipientCount, queued: 0, held: 0});
@@ -60,7 +60,7 @@ function failCommit(commitIndex: number, phase: 'before' | 'after') {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('sends exactly 3,000 texts when two workers start the same campaign', async () => {
+it('sends exactly 3,000 messages when two workers start the same campaign', async () => {
   const context = await createScheduledContext(3000);
 
   await Promise.all([context.startWorker(), context.startWorker()]);
@@ -109,7 +109,7 @@ it('continues a partly created audience without repeating or omitting anyone', a
 
   await context.driver.advanceWithReconciliation(3);
 
-  expect(context.driver.listSentTexts()).toHaveLength(450);
+  expect(context.driver.listSentMessages()).toHaveLength(450);
 });
 
 it('submits nothing twice when a suspended worker continues after its lease was taken', async () => {
@@ -143,11 +143,11 @@ it.each([1, 2, 3])('accounts for everyone under random carrier faults, seed %i',
 
   const outcomes = context.carrier.listCommands({name: 'sendSms'}).map(({outcome}) => outcome);
   expect(outcomes).not.toContain('duplicate');
-  expect(context.driver.listSentTexts()).toHaveLength(60);
+  expect(context.driver.listSentMessages()).toHaveLength(60);
   await expectFullAccounting(context, 60);
 });
 
-it('probes a failing carrier with one text at doubling intervals', async () => {
+it('probes a failing carrier with one message at doubling intervals', async () => {
   const {driver, carrier, clock} = await createScheduledContext(20, 10);
   const startedAt = clock.now();
   carrier.failNextCommand({name: 'sendSms', code: 'unavailable', count: 100});

@@ -79,14 +79,14 @@ describe('results', () => {
 });
 
 describe('the send window', () => {
-  it('holds a text until 08:00 in the contact’s time zone', async () => {
+  it('holds a message until 08:00 in the contact’s time zone', async () => {
     const {driver, advanceClock} = await createMessagingTestContext();
     await driver.addRecipients(1, {timezone: 'Australia/Sydney'});
 
     expect(await driver.runCampaign()).toMatchObject({state: 'sending', counts: {held: 1}});
     await advanceClock(DAY_MS);
 
-    expect(driver.listSentTexts()).toMatchObject([{at: Date.parse('2027-01-13T08:00+11:00')}]);
+    expect(driver.listSentMessages()).toMatchObject([{at: Date.parse('2027-01-13T08:00+11:00')}]);
   });
 
   it('uses the fallback name and the number’s zone for a contact without either', async () => {
@@ -96,12 +96,12 @@ describe('the send window', () => {
     await driver.runCampaign({body: 'Hi {first_name}!'});
     await advanceClock(DAY_MS);
 
-    expect(driver.listSentTexts()).toMatchObject([
+    expect(driver.listSentMessages()).toMatchObject([
       {body: 'Hi there!', at: Date.parse('2027-01-12T08:00-08:00')},
     ]);
   });
 
-  it('holds the remaining texts when the window closes', async () => {
+  it('holds the remaining messages when the window closes', async () => {
     const {driver, advanceClock} = await createMessagingTestContext({
       sender: {messagesPerSecond: 0.125},
     });
@@ -113,7 +113,7 @@ describe('the send window', () => {
     expect((await driver.getCampaign()).counts).toMatchObject({sent: 6, held: 4, queued: 0});
   });
 
-  it('expires a held text at the time that the admin picked', async () => {
+  it('expires a held message at the time that the admin picked', async () => {
     const {driver, advanceClock} = await createMessagingTestContext();
     await driver.addRecipients(1, {timezone: 'Australia/Sydney'});
 
@@ -124,7 +124,7 @@ describe('the send window', () => {
     expect((await driver.getCampaignMessage(getRecipientPhone(0)))?.reason).toBe('expired');
   });
 
-  it('skips a held text whose recipient opts out meanwhile', async () => {
+  it('skips a held message whose recipient opts out meanwhile', async () => {
     const {driver, advanceClock} = await createMessagingTestContext();
     await driver.addRecipients(1, {timezone: 'Australia/Sydney'});
     await driver.runCampaign();
@@ -152,10 +152,10 @@ describe('pausing', () => {
     await advanceClock(MINUTE_MS);
 
     expect(await driver.getCampaign()).toMatchObject({state: 'done', counts: {sent: 100}});
-    expect(driver.listSentTexts()).toHaveLength(100);
+    expect(driver.listSentMessages()).toHaveLength(100);
   });
 
-  it('expires the unsent texts of a campaign that is never resumed', async () => {
+  it('expires the unsent messages of a campaign that is never resumed', async () => {
     const {driver, admin, runCommand, advanceClock} = await createMessagingTestContext();
     await driver.addRecipients(20);
     driver.interceptSend(8, () => runCommand(admin, 'pauseCampaign', {campaignId}));
@@ -178,10 +178,10 @@ describe('pacing', () => {
 
     await driver.runCampaign();
 
-    expect(Object.values(countBy(driver.listSentTexts(), ({at}) => at))).toEqual([8, 8, 8, 8]);
+    expect(Object.values(countBy(driver.listSentMessages(), ({at}) => at))).toEqual([8, 8, 8, 8]);
   });
 
-  it('leaves room for a one-to-one text right after a batch', async () => {
+  it('leaves room for a one-to-one message right after a batch', async () => {
     const {driver, carrier, sender} = await createMessagingTestContext();
     carrier.setNumberBehavior(sender.e164, {messagesPerSecond: sender.messagesPerSecond});
     await driver.addRecipients(24);
@@ -221,7 +221,7 @@ describe('changes to the workspace', () => {
     expect(await driver.getCampaign()).toMatchObject({stallReason: 'notInPlan', counts: {sent: 0}});
   });
 
-  it('skips every text if the number was released', async () => {
+  it('skips every message if the number was released', async () => {
     const {driver, workspace, sender} = await createMessagingTestContext();
     await workspace.addContact();
     await driver.scheduleCampaign();

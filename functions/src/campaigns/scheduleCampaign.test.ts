@@ -78,7 +78,7 @@ it('sends nothing for a cancelled campaign', async () => {
   await driver.advancePastStart();
 
   expect((await driver.getCampaign()).state).toBe('cancelled');
-  expect(driver.listSentTexts()).toEqual([]);
+  expect(driver.listSentMessages()).toEqual([]);
 });
 
 it('refuses to cancel or edit a campaign that is sending', async () => {

@@ -18,7 +18,7 @@ const USAGE_KINDS = {
 } as const;
 
 /**
- * Counts up to requestedCount outbound calls or texts against today's plan limit and returns the
+ * Counts up to requestedCount outbound calls or messages against today's plan limit and returns the
  * granted count. Throws dailyCallLimitReached or dailyMessageLimitReached if nothing is left.
  */
 export async function reserveDailyUsage(

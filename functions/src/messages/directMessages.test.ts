@@ -4,7 +4,7 @@ import {createMessagingTestContext, LENA_PHONE} from '@dev/testing/messaging';
 import {SECOND_MS} from '@domain';
 
 describe('sendMessage', () => {
-  it('delivers the text and starts a read thread with the contact', async () => {
+  it('delivers the message and starts a read thread with the contact', async () => {
     const {driver, workspace, advanceClock} = await createMessagingTestContext();
     await workspace.addContact();
 
@@ -28,14 +28,14 @@ describe('sendMessage', () => {
     expect((await workspace.getDocument('contacts', 'lena'))?.lastContactedAt).toBe(TEST_TIME);
   });
 
-  it('replies from the number that the customer texted when none is named', async () => {
+  it('replies from the number of the last inbound message when none is named', async () => {
     const {driver, workspace, sender} = await createMessagingTestContext();
     await workspace.addNumber({id: 'berlin', e164: '+493023125100', country: 'DE'});
     await driver.receiveMessage('Hello');
 
     await driver.sendMessage({numberId: null});
 
-    expect(driver.listSentTexts()).toMatchObject([{from: sender.e164}]);
+    expect(driver.listSentMessages()).toMatchObject([{from: sender.e164}]);
   });
 
   it('sends once for concurrent commands with one messageId', async () => {
@@ -46,7 +46,7 @@ describe('sendMessage', () => {
     expect(carrier.listCommands({name: 'sendSms'})).toHaveLength(1);
   });
 
-  it('accepts a repeat, but no new text, once the daily volume is used', async () => {
+  it('accepts a repeat, but no new message, once the daily volume is used', async () => {
     const limits = {seatCount: 1, numberCount: 1, dailyCallCount: 1, dailyMessageCount: 1};
     const {driver} = await createMessagingTestContext({plan: {limits}});
     await driver.sendMessage();
@@ -66,7 +66,7 @@ describe('sendMessage', () => {
     const {driver} = await createMessagingTestContext({settings: {blockedCountries: ['AU']}});
 
     await expect(driver.sendMessage(input)).rejects.toMatchObject({code});
-    expect(driver.listSentTexts()).toEqual([]);
+    expect(driver.listSentMessages()).toEqual([]);
   });
 
   it('waits out a rate limit inside the request', async () => {
@@ -96,7 +96,7 @@ describe('sendMessage', () => {
 });
 
 describe('retryMessage', () => {
-  it('sends a failed text once more, even after a double tap', async () => {
+  it('sends a failed message once more, even after a double tap', async () => {
     const {driver, carrier, workspace, admin, runCommand, advanceClock} =
       await createMessagingTestContext();
     carrier.setNumberBehavior(LENA_PHONE, {smsOutcome: 'unreachable'});
@@ -108,19 +108,19 @@ describe('retryMessage', () => {
     await Promise.all([retryMessage(), retryMessage()]);
     await advanceClock(SECOND_MS);
 
-    expect(driver.listSentTexts().map(({state}) => state)).toEqual(['failed', 'delivered']);
+    expect(driver.listSentMessages().map(({state}) => state)).toEqual(['failed', 'delivered']);
     expect((await workspace.getDocument('messages', 'message'))?.state).toBe('delivered');
     expect((await driver.getThread())?.failedMessageId).toBeNull();
   });
 
-  it('does not duplicate an unconfirmed text that the carrier had accepted', async () => {
+  it('does not duplicate an unconfirmed message that the carrier had accepted', async () => {
     const {driver, carrier, workspace, admin, runCommand} = await createMessagingTestContext();
     carrier.failNextCommand({name: 'sendSms', code: 'unconfirmed'});
     await driver.sendMessage();
 
     await runCommand(admin, 'retryMessage', {messageId: 'message'});
 
-    expect(driver.listSentTexts()).toHaveLength(1);
+    expect(driver.listSentMessages()).toHaveLength(1);
     expect((await workspace.getDocument('messages', 'message'))?.state).toBe('sent');
   });
 
@@ -136,7 +136,7 @@ describe('retryMessage', () => {
   });
 });
 
-it('marks a text as unconfirmed when its claim expires without an outcome', async () => {
+it('marks a message as unconfirmed when its claim expires without a result', async () => {
   const {workspace, server} = await createMessagingTestContext();
   const message = buildMessage({origin: 'member', state: 'sending', dueAt: TEST_TIME});
   await workspace.setDocument('messages', message.id, message);

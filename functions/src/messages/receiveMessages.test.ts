@@ -2,7 +2,7 @@ import {createMessagingTestContext, LENA_PHONE} from '@dev/testing/messaging';
 import {SECOND_MS} from '@domain';
 
 describe('the inbox', () => {
-  it('counts each text as unread once, although every webhook arrives twice', async () => {
+  it('counts each message as unread once, although every webhook arrives twice', async () => {
     const {driver, carrier} = await createMessagingTestContext();
     carrier.setFaults({duplicateRate: 1});
 
@@ -15,7 +15,7 @@ describe('the inbox', () => {
     });
   });
 
-  it('marks a thread as read only for a member who has seen its last text', async () => {
+  it('marks a thread as read only for a member who has seen its last message', async () => {
     const {driver, admin, runCommand} = await createMessagingTestContext();
     await driver.receiveMessage('Hello');
     const lastMessageId = (await driver.getThread())!.lastMessage.id;
@@ -36,7 +36,7 @@ describe('the inbox', () => {
     expect(await driver.getThread()).toMatchObject({unreadCount: 1, isUnread: true});
   });
 
-  it('keeps a text from a sender that is not a phone number', async () => {
+  it('keeps a message from a sender that is not a phone number', async () => {
     const {driver} = await createMessagingTestContext();
 
     await driver.receiveMessage('Your parcel is on its way', 'Parcel/Post');
@@ -66,12 +66,12 @@ describe('opt-out', () => {
     await driver.receiveMessage('STOP');
     await driver.receiveMessage('Stop!');
 
-    expect(driver.listSentTexts().map(({body}) => body)).toEqual([
+    expect(driver.listSentMessages().map(({body}) => body)).toEqual([
       'Northwind: you have opted out and will get no more texts. Reply START to opt back in.',
     ]);
   });
 
-  it('blocks manual texts to a number that is not a contact', async () => {
+  it('blocks manual messages to a number that is not a contact', async () => {
     const {driver} = await createMessagingTestContext();
 
     await driver.receiveMessage('STOP');
@@ -82,9 +82,9 @@ describe('opt-out', () => {
   it('keeps the opt-out when an earlier START arrives after it', async () => {
     const {carrier, telephony, clock, server, sender, workspace} =
       await createMessagingTestContext();
-    carrier.sendText({from: LENA_PHONE, to: sender.e164, body: 'START'});
+    carrier.sendMessage({from: LENA_PHONE, to: sender.e164, body: 'START'});
     await clock.sleep(SECOND_MS);
-    carrier.sendText({from: LENA_PHONE, to: sender.e164, body: 'STOP'});
+    carrier.sendMessage({from: LENA_PHONE, to: sender.e164, body: 'STOP'});
 
     for (const event of telephony.takePendingEvents().reverse()) {
       await server.handleTelephonyEvents([event]);
@@ -103,12 +103,12 @@ describe('opt-out', () => {
   });
 });
 
-it('answers HELP with the workspace’s help text', async () => {
+it('answers HELP with the workspace’s help message', async () => {
   const {driver} = await createMessagingTestContext({settings: {helpText: 'Call us any time.'}});
 
   await driver.receiveMessage('help');
 
-  expect(driver.listSentTexts()).toMatchObject([{to: LENA_PHONE, body: 'Call us any time.'}]);
+  expect(driver.listSentMessages()).toMatchObject([{to: LENA_PHONE, body: 'Call us any time.'}]);
 });
 
 describe('a possible opt-out', () => {
@@ -121,7 +121,7 @@ describe('a possible opt-out', () => {
       isCampaignSuspended: true,
     });
     expect((await driver.getThread())?.possibleOptOutBody).toBe('please stop texting me');
-    expect(driver.listSentTexts()).toEqual([]);
+    expect(driver.listSentMessages()).toEqual([]);
   });
 
   it.each([true, false])('ends with optOutSms %s as the member decides', async isOptOut => {

@@ -38,7 +38,7 @@ export function activateNumber(
   });
 }
 
-/** A failed number gives up its route, so that any workspace can order it again. */
+/** A failed number releases its route, so that any workspace can order it again. */
 export function markNumberFailed(scope: WorkspaceScope, numberId: string): Promise<void> {
   const numberRef = getNumberRef(scope, numberId);
   return changeRoutingConfig(scope, async batch => {

@@ -24,7 +24,7 @@ function buildBubble(message: TextRecord): Bubble {
 
 export function CustomerMessages({phone, numbers}: {phone: string; numbers: OwnedNumber[]}) {
   const loadMessages = useCallback(
-    () => carrier.listTexts({phone, limit: MAX_MESSAGE_COUNT}),
+    () => carrier.listMessages({phone, limit: MAX_MESSAGE_COUNT}),
     [phone],
   );
   const messages = (usePolling(loadMessages, SECOND_MS) ?? []).filter(
@@ -55,7 +55,7 @@ export function CustomerMessages({phone, numbers}: {phone: string; numbers: Owne
         label="Write a text"
         submitLabel="Send text"
         submitIcon="arrow-up"
-        onSubmit={body => carrier.sendText({from: phone, to, body})}
+        onSubmit={body => carrier.sendMessage({from: phone, to, body})}
       />
     </>
   );

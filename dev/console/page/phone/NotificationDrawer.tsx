@@ -1,4 +1,4 @@
-import type {SystemRequest} from '@dev/browser/standIns/previewProtocol';
+import type {SystemRequest} from '@dev/browser/services/previewProtocol';
 
 import type {PreviewControlProps} from './usePreview';
 import {Button} from '../components/Button';

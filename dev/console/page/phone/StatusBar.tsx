@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import type {PreviewCommand} from '@dev/browser/standIns/previewProtocol';
+import type {PreviewCommand} from '@dev/browser/services/previewProtocol';
 
 import {NotificationDrawer} from './NotificationDrawer';
 import type {PreviewControlProps} from './usePreview';

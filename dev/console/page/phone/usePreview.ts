@@ -5,7 +5,7 @@ import type {
   PreviewCommandMessage,
   PreviewState,
   PreviewStateMessage,
-} from '@dev/browser/standIns/previewProtocol';
+} from '@dev/browser/services/previewProtocol';
 import {TEST_PASSWORD} from '@dev/seed/testLogins';
 
 /** Controls the app preview that frameRef's iframe loads from previewUrl. */

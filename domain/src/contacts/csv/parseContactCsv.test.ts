@@ -124,7 +124,7 @@ describe('consent', () => {
     expect(parseContact(`Phone,${header}`, `2125550147,${value}`)?.optOutSms).toBe(expected);
   });
 
-  it('applies "Do not contact" to both calls and texts', () => {
+  it('applies "Do not contact" to both calls and messages', () => {
     expect(parseContact('Phone,Do not contact', '2125550147,x')).toMatchObject({
       optOutSms: true,
       doNotCall: true,

@@ -8,11 +8,11 @@ import type {Call} from '@domain';
 import {ErrorBanner, ScreenBody, SegmentedControl} from '@shared/components';
 import {hasErrorCode} from '@shared/i18n';
 
+import {CallEventsPanel} from './CallEventsPanel';
 import {CallSummaryCard} from './CallSummaryCard';
 import {CommentComposer} from './CommentComposer';
 import {CommentSection} from './CommentSection';
 import {CommentSheet} from './CommentSheet';
-import {JourneyPanel} from './JourneyPanel';
 import {QualityPanel} from './QualityPanel';
 import {RecordingCard} from './RecordingCard';
 import {ReviewList} from './ReviewList';
@@ -21,14 +21,14 @@ import {useCallPlayer} from '../hooks/useCallPlayer';
 import {useCallTranscript} from '../hooks/useCallTranscript';
 import {mergeAnnotations} from '../services/mergeAnnotations';
 
-const TABS = ['transcript', 'quality', 'journey'] as const;
+const TABS = ['transcript', 'quality', 'callEvents'] as const;
 
 export function CallReview({call, startMs}: {call: Call; startMs?: number}) {
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
-  // A call that was not answered has little to show besides its journey.
+  // A call that was not answered has little to show besides its callEvents.
   const hasSpeech = call.answeredAt !== null || call.voicemail !== null;
-  const [tab, setTab] = useState<(typeof TABS)[number]>(hasSpeech ? 'transcript' : 'journey');
+  const [tab, setTab] = useState<(typeof TABS)[number]>(hasSpeech ? 'transcript' : 'callEvents');
   const [editedComment, setEditedComment] = useState<ReadDocument<'reviewComments'> | null>(null);
   const player = useCallPlayer(call, startMs);
   const transcript = useCallTranscript(call);
@@ -74,7 +74,7 @@ export function CallReview({call, startMs}: {call: Call; startMs?: number}) {
         {tab === 'quality' && (
           <QualityPanel call={call} transcript={transcript} onPlayFrom={player.playFrom} />
         )}
-        {tab === 'journey' && <JourneyPanel call={call} />}
+        {tab === 'callEvents' && <CallEventsPanel call={call} />}
         {tab !== 'transcript' && <CommentSection comments={comments.data} {...actions} />}
       </>
     ),

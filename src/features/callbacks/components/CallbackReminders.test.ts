@@ -20,7 +20,7 @@ it('notifies the owner when the callback becomes due', async () => {
   expect(services.notifications.displayed).toMatchObject([{title: 'Time to call Lena Weber'}]);
 });
 
-it('does not notify about a teammate’s callback', async () => {
+it('does not notify about another agent’s callback', async () => {
   const {services} = await renderReminders({...CALLBACK, ownerId: 'tom'});
 
   expect(services.notifications.displayed).toEqual([]);

@@ -16,7 +16,7 @@ import type {CampaignControl} from '../services/campaignForm';
 
 interface MessageCardProps {
   control: CampaignControl;
-  /** The counter measures the text that this recipient would get. */
+  /** The counter measures the body that this recipient would get. */
   recipient: MergeFields | undefined;
 }
 

@@ -21,7 +21,7 @@ export function ContactActivity({phone}: {phone: string}) {
             value: 'calls',
             label: t(canReadAllCalls ? 'contacts.activity.calls' : 'contacts.activity.ownCalls'),
           },
-          {value: 'messages', label: t('contacts.activity.texts')},
+          {value: 'messages', label: t('contacts.activity.messages')},
         ]}
         value={segment}
         onChange={setSegment}

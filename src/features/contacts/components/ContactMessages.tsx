@@ -41,8 +41,8 @@ export function ContactMessages({phone}: {phone: string}) {
           <EmptyView
             isCompact
             illustration="messages"
-            title={t('contacts.activity.noTexts')}
-            message={t('contacts.activity.noTextsMessage')}
+            title={t('contacts.activity.noMessages')}
+            message={t('contacts.activity.noMessagesHint')}
           />
         </Card>
       }>

@@ -9,7 +9,7 @@ it.each([
   {tom: {idleSince: 3, skills: ['German']}, expected: 'You’re next in line for Support.'},
   {tom: {idleSince: 1, skills: []}, expected: 'You’re next in line for Support.'},
   {tom: {idleSince: 1, skills: ['German']}, expected: 'You’re taking calls for Support.'},
-])('says "$expected" beside the teammate $tom', async ({tom, expected}) => {
+])('says "$expected" when the other member is $tom', async ({tom, expected}) => {
   const presence = {status: 'available', requestedStatus: 'available'} as const;
   const queueIds = ['support'];
 

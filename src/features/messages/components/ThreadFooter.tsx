@@ -10,7 +10,7 @@ import {NoSenderView} from './NoSenderView';
 import {ThreadComposer, type ThreadComposerProps} from './ThreadComposer';
 import {useSmsSenders} from '../hooks/useSmsSenders';
 
-/** The composer, or the reason why the customer cannot be texted. */
+/** The composer, or the reason why the customer cannot be messaged. */
 export function ThreadFooter({phone, lastNumberId}: ThreadComposerProps) {
   const {t} = useTranslation();
   const consent = useDocument('phoneConsents', phone).data;

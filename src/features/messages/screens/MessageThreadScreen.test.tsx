@@ -41,7 +41,7 @@ async function renderThread(documents: RenderScreenOptions['documents'] = {}) {
 }
 
 describe('the outbox', () => {
-  it('sends texts written offline once and in order, after a restart', async () => {
+  it('sends messages written offline once and in order, after a restart', async () => {
     const {backend, submitText, setOnline, restartApp} = await renderThread();
     await setOnline(false);
     await submitText('First');
@@ -58,7 +58,7 @@ describe('the outbox', () => {
     ]);
   });
 
-  it('repeats a timed-out text under the same id before it sends the next', async () => {
+  it('repeats a timed-out message under the same id before it sends the next', async () => {
     const {backend, submitText} = await renderThread();
     backend.failCommand('sendMessage', 'timeout');
     await submitText('First');
@@ -74,7 +74,7 @@ describe('the outbox', () => {
     ]);
   });
 
-  it('keeps a refused text, which Edit returns to the composer', async () => {
+  it('keeps a refused message, which Edit returns to the composer', async () => {
     const {backend, user, submitText} = await renderThread();
     backend.failCommand('sendMessage', 'dailyMessageLimitReached', {limit: 200});
     await submitText('Speak at 10:30!');
@@ -114,7 +114,7 @@ describe('the composer', () => {
   });
 });
 
-it('shows a campaign text only once it has been sent', async () => {
+it('shows a campaign message only once it has been sent', async () => {
   const message = buildMessage({origin: 'campaign', state: 'held', body: 'Your plan renews soon.'});
   const {backend} = await renderThread({messages: [message]});
   expect(screen.queryByText('Your plan renews soon.')).toBeNull();
@@ -124,7 +124,7 @@ it('shows a campaign text only once it has been sent', async () => {
   expect(screen.getByText(/January renewal · .* · Delivered/)).toBeOnTheScreen();
 });
 
-it('retries a failed text', async () => {
+it('retries a failed message', async () => {
   const message = buildMessage({origin: 'member', state: 'failed', reason: 'unreachable'});
   const {backend, user} = await renderThread({messages: [message]});
 
@@ -147,7 +147,7 @@ it('opts a customer out only after the member confirms it', async () => {
   ]);
 });
 
-describe('a new text', () => {
+describe('a new message', () => {
   it('is marked as read, without a notification, in the open thread', async () => {
     const {backend, services} = await renderThread();
     const thread = buildMessageThread(buildMessage(), {unreadCount: 1});

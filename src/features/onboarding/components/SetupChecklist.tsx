@@ -46,7 +46,7 @@ function StepRow({step, index, isNext}: {step: SetupStep; index: number; isNext:
 export function SetupChecklist({progress}: {progress: SetupProgress}) {
   const {t} = useTranslation();
   const openRoute = useOpenRoute();
-  const {steps, doneCount, isLineConnected, firstNumberId: numberId} = progress;
+  const {steps, doneCount, hasAssignedNumber, firstNumberId: numberId} = progress;
   const nextStep = steps.find(({summary}) => !summary);
   const progressText = t('onboarding.progress', {doneCount, stepCount: steps.length});
   const connectedStage = nextStep ? 'connected' : 'complete';
@@ -55,12 +55,12 @@ export function SetupChecklist({progress}: {progress: SetupProgress}) {
     <>
       <Column padding="xs">
         <Headline
-          title={t(`onboarding.headlines.${isLineConnected ? connectedStage : 'start'}`)}
+          title={t(`onboarding.headlines.${hasAssignedNumber ? connectedStage : 'start'}`)}
           subtitle={progressText}
         />
         <ProgressBar progress={doneCount / steps.length} label={progressText} />
       </Column>
-      {numberId !== undefined && !isLineConnected && nextStep?.name !== 'queue' && (
+      {numberId !== undefined && !hasAssignedNumber && nextStep?.name !== 'queue' && (
         <Banner
           tone="warning"
           message={t('onboarding.unassignedNumber')}

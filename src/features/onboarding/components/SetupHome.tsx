@@ -16,7 +16,7 @@ function AdminSetupHome({children}: PropsWithChildren) {
   const query = useSetupProgress();
   // While loading, defaultNumberId predicts the outcome, so that neither Home flashes.
   const needsSetup = query.data
-    ? !query.data.isLineConnected
+    ? !query.data.hasAssignedNumber
     : query.isLoading && defaultNumberId === null;
   if (!needsSetup) {
     return children;
@@ -29,7 +29,7 @@ function AdminSetupHome({children}: PropsWithChildren) {
   );
 }
 
-/** Replaces an admin's Home only until a number leads somewhere. SetupReminderBar then takes over. */
+/** Replaces an admin's Home only until a number is assigned. SetupReminderBar then takes over. */
 export function SetupHome({children}: PropsWithChildren) {
   return useSetupVisibility().isVisible ? <AdminSetupHome>{children}</AdminSetupHome> : children;
 }

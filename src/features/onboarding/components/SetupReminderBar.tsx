@@ -10,7 +10,7 @@ function RemainingStepsBar() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {data} = useSetupProgress();
-  if (!data?.isLineConnected || data.doneCount === data.steps.length) {
+  if (!data?.hasAssignedNumber || data.doneCount === data.steps.length) {
     return null;
   }
   return (

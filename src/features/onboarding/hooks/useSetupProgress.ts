@@ -17,8 +17,7 @@ export interface SetupStep {
 export interface SetupProgress {
   steps: SetupStep[];
   doneCount: number;
-  /** True once some number leads somewhere. */
-  isLineConnected: boolean;
+  hasAssignedNumber: boolean;
   firstNumberId: string | undefined;
 }
 
@@ -72,7 +71,7 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
   const data = {
     steps,
     doneCount: steps.filter(({summary}) => summary).length,
-    isLineConnected: numbers.some(({assignedTo}) => assignedTo),
+    hasAssignedNumber: numbers.some(({assignedTo}) => assignedTo),
     firstNumberId: numbers[0]?.id,
   };
   return {...result, data};

@@ -45,14 +45,14 @@ it('claims a callback with Call', async () => {
   expect(backend.getCommandInputs('claimCallback')).toMatchObject([{callbackId: callback.id}]);
 });
 
-it('offers no Call while the caller is still on the line', async () => {
+it('offers no Call while the caller is still connected', async () => {
   await renderBoard({callbacks: [buildCallback({waitingCallId: 'call-1'})]});
 
   expect(screen.getByText('Support · Still on the line')).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Call Lena Weber'})).toBeNull();
 });
 
-it('shows a teammate’s callback once it is 15 minutes overdue', async () => {
+it('shows another agent’s callback once it is 15 minutes overdue', async () => {
   const dueAt = TEST_TIME - 14 * MINUTE_MS;
   await renderBoard({callbacks: [buildCallback({ownerId: 'tom', ownerName: 'Tom Hale', dueAt})]});
   expect(screen.getByText('No callbacks to make')).toBeVisible();

@@ -30,7 +30,7 @@ it('transfers to a queue, which shows its availability', async () => {
   ]);
 });
 
-it('deselects a teammate who starts to ring', async () => {
+it('deselects a user who starts to ring', async () => {
   const {user, backend} = await renderSheet();
   await user.press(await screen.findByText('Tom Hale'));
 

@@ -34,7 +34,7 @@ export function TransferSheet({call, isOpen, onClose}: TransferSheetProps) {
   const [type, setType] = useState<TransferTarget['type']>('user');
   const [targetId, setTargetId] = useState<string | null>(null);
   const query = useTransferOptions(type, isOpen);
-  // A teammate who stops being available is deselected.
+  // A user who stops being available is deselected.
   const target = query.data?.find(({value, isDisabled}) => value === targetId && !isDisabled);
   const hintKey = type === 'user' && call.queueName === null ? 'userWithoutQueue' : type;
 

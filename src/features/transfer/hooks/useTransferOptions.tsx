@@ -36,13 +36,13 @@ function StatusBadge({user}: {user: User}) {
   );
 }
 
-/** Teammates who can take the call come first. */
+/** Users who can take the call come first. */
 function listUserOptions({users, queues}: TeamState, ownId: string): SelectOption<string>[] {
-  const teammates = sortBy(
+  const otherUsers = sortBy(
     users.filter(({id}) => id !== ownId),
     [user => !isAgentIdle(user), ({status}) => AGENT_STATUSES.indexOf(status), 'name'],
   );
-  return teammates.map(user => ({
+  return otherUsers.map(user => ({
     value: user.id,
     label: user.name,
     description: formatList(

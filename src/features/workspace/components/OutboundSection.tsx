@@ -13,8 +13,8 @@ export function OutboundSection() {
   const {t} = useTranslation();
   const {blockedCountries, sendWindow, helpText} = useWorkspaceSettings();
   const sendWindowSummary = coversWholeDay(sendWindow)
-    ? t('workspace.quietHours.off')
-    : t('workspace.quietHours.summary', {
+    ? t('workspace.sendWindow.off')
+    : t('workspace.sendWindow.summary', {
         start: formatMinuteOfDay(sendWindow.startMinute),
         end: formatMinuteOfDay(sendWindow.endMinute),
       });
@@ -31,7 +31,7 @@ export function OutboundSection() {
         <SheetRow
           icon="weather-night"
           tone="accent"
-          title={t('workspace.quietHours.title')}
+          title={t('workspace.sendWindow.title')}
           subtitle={sendWindowSummary}
           sheet={SendWindowSheet}
         />

@@ -16,8 +16,8 @@ export function SendWindowSheet({onClosed}: SettingSheetProps) {
   const sendCommand = useSendCommand();
   return (
     <FormSheet
-      title={t('workspace.quietHours.title')}
-      subtitle={t('workspace.quietHours.hint')}
+      title={t('workspace.sendWindow.title')}
+      subtitle={t('workspace.sendWindow.hint')}
       schema={sendWindowFormSchema}
       defaultValues={getSendWindowFormValues(settings.sendWindow)}
       submitLabel={t('common.save')}
@@ -29,7 +29,7 @@ export function SendWindowSheet({onClosed}: SettingSheetProps) {
             <FormSwitchRow
               control={control}
               name="isEnabled"
-              title={t('workspace.quietHours.isEnabled')}
+              title={t('workspace.sendWindow.isEnabled')}
             />
           </ListGroup>
           {watch('isEnabled') && (
@@ -40,7 +40,7 @@ export function SendWindowSheet({onClosed}: SettingSheetProps) {
                     control={control}
                     name={name}
                     mode="time"
-                    label={t(`workspace.quietHours.${name}`)}
+                    label={t(`workspace.sendWindow.${name}`)}
                   />
                 </Column>
               ))}

@@ -1,6 +1,6 @@
 export const callDetail = {
   title: 'Call details',
-  tabs: {transcript: 'Transcript', quality: 'Quality', journey: 'Journey'},
+  tabs: {transcript: 'Transcript', quality: 'Quality', callEvents: 'Journey'},
   flag: 'Flag for review',
   unflag: 'Remove flag',
   callBack: 'Call back',
@@ -115,7 +115,7 @@ export const callDetail = {
     note: 'Note from {{name}}',
     shareTitle: 'Call with {{name}}',
   },
-  journey: {
+  callEvents: {
     received: 'Call came in',
     afterHours: 'Outside opening hours',
     dialed: 'Number dialed',

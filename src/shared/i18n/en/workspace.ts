@@ -44,7 +44,7 @@ export const workspace = {
     hint: 'No one can call or text numbers in these countries.',
     label: 'Countries',
   },
-  quietHours: {
+  sendWindow: {
     title: 'Quiet hours',
     hint: 'Campaign texts wait, in each recipient’s own time zone.',
     summary: 'No campaigns from {{end}} to {{start}}',

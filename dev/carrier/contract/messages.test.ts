@@ -1,11 +1,11 @@
 import {describeCarriers} from '../../testing/carrier/describeCarriers';
 import {buildSmsCommand, BUSINESS_NUMBER, CUSTOMER_NUMBER} from '../testing/testCalls';
 
-describeCarriers('texts', carrier => {
+describeCarriers('messages', carrier => {
   it.each([
     ['delivered', {state: 'delivered', failureReason: null}],
     ['filtered', {state: 'failed', failureReason: 'filtered'}],
-  ] as const)('reports a %s text after reporting it sent', async (smsOutcome, expected) => {
+  ] as const)('reports a %s message after reporting it sent', async (smsOutcome, expected) => {
     await carrier.control.setNumberBehavior(CUSTOMER_NUMBER, {smsOutcome});
 
     await carrier.telephony.sendSms({...buildSmsCommand(), commandId: 'text'});
@@ -17,10 +17,10 @@ describeCarriers('texts', carrier => {
     ]);
   });
 
-  it('reports an inbound text unchanged', async () => {
+  it('reports an inbound message unchanged', async () => {
     const text = {from: CUSTOMER_NUMBER, to: BUSINESS_NUMBER, body: 'Arrêt 🛑'};
 
-    await carrier.control.sendText(text);
+    await carrier.control.sendMessage(text);
 
     expect(await carrier.takeEvents()).toMatchObject([{type: 'sms.received', ...text}]);
   });
@@ -30,7 +30,7 @@ describeCarriers('texts', carrier => {
 
     await Promise.all([carrier.telephony.sendSms(command), carrier.telephony.sendSms(command)]);
 
-    expect(await carrier.control.listTexts()).toHaveLength(1);
+    expect(await carrier.control.listMessages()).toHaveLength(1);
   });
 
   it('refuses an empty body', async () => {
@@ -39,7 +39,7 @@ describeCarriers('texts', carrier => {
     await expect(result).rejects.toMatchObject({code: 'refused'});
   });
 
-  it('accepts a rate-limited text after retryAfterMs', async () => {
+  it('accepts a rate-limited message after retryAfterMs', async () => {
     await carrier.control.setNumberBehavior(BUSINESS_NUMBER, {messagesPerSecond: 1});
     await carrier.telephony.sendSms(buildSmsCommand());
     const command = buildSmsCommand();
@@ -51,7 +51,7 @@ describeCarriers('texts', carrier => {
     carrier.clock.advanceTo(1000);
     await carrier.telephony.sendSms(command);
 
-    expect(await carrier.control.listTexts()).toHaveLength(2);
+    expect(await carrier.control.listMessages()).toHaveLength(2);
   });
 
   it.each([
@@ -59,12 +59,12 @@ describeCarriers('texts', carrier => {
     ['unavailable', 0],
     ['rateLimited', 0],
     ['unconfirmed', 1],
-  ] as const)('fails with %s after sending %i texts', async (code, expectedTextCount) => {
+  ] as const)('fails with %s after sending %i messages', async (code, expectedMessageCount) => {
     await carrier.control.failNextCommand({name: 'sendSms', code});
 
     await expect(carrier.telephony.sendSms(buildSmsCommand())).rejects.toMatchObject({code});
 
-    expect(await carrier.control.listTexts()).toHaveLength(expectedTextCount);
+    expect(await carrier.control.listMessages()).toHaveLength(expectedMessageCount);
   });
 
   it('logs the retry of an unconfirmed command as a duplicate', async () => {

@@ -35,22 +35,22 @@ const ENTRY_STYLES: Record<CallLogEntry['type'], Pick<TimelineItem, 'icon' | 'to
 function getTitleKey(entry: CallLogEntry): TranslationKey {
   switch (entry.type) {
     case 'monitored':
-      return `callDetail.journey.monitored.${entry.mode}`;
+      return `callDetail.callEvents.monitored.${entry.mode}`;
     case 'ended':
-      return `callDetail.journey.ended.${entry.reason}`;
+      return `callDetail.callEvents.ended.${entry.reason}`;
     default:
-      return `callDetail.journey.${entry.type}`;
+      return `callDetail.callEvents.${entry.type}`;
   }
 }
 
 /** Each item's time is the time since the call started. */
-export function describeJourney({callEvents, startedAt}: Call): TimelineItem[] {
+export function describeCallEvents({callEvents, startedAt}: Call): TimelineItem[] {
   return callEvents.map(entry => ({
     ...ENTRY_STYLES[entry.type],
     title: i18n.t(getTitleKey(entry), {replace: entry}),
     subtitle:
       entry.type === 'digitPressed' && !entry.isValid
-        ? i18n.t('callDetail.journey.invalidDigit')
+        ? i18n.t('callDetail.callEvents.invalidDigit')
         : undefined,
     time: formatDuration((entry.at - startedAt) / SECOND_MS),
   }));

@@ -5,15 +5,15 @@ import type {Call} from '@domain';
 import {Card, DetailRow, ListGroup, Section, Timeline} from '@shared/components';
 
 import {listMetadataRows} from '../services/callMetadata';
-import {describeJourney} from '../services/describeJourney';
+import {describeCallEvents} from '../services/describeCallEvents';
 
-export function JourneyPanel({call}: {call: Call}) {
+export function CallEventsPanel({call}: {call: Call}) {
   const {t} = useTranslation();
   const {timezone} = useWorkspace();
   return (
     <>
       <Card>
-        <Timeline items={describeJourney(call)} />
+        <Timeline items={describeCallEvents(call)} />
       </Card>
       <Section title={t('callDetail.details.title')}>
         <ListGroup>
