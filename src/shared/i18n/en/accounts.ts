@@ -21,7 +21,7 @@ export const accounts = {
     hint: 'Only used for sign-in codes. Your team and customers never see it.',
     add: 'Add a mobile number',
     subtitle: 'We’ll text you a code to check that it’s yours.',
-    codeSent: 'Enter the code we texted to {{phone}}.',
+    codeSent: 'Sent to {{phone}}',
     verify: 'Verify number',
     verified: 'Verified',
     added: 'Number added',
