@@ -11,6 +11,7 @@ export {NoSenderView} from './components/NoSenderView';
 export {SegmentCounter} from './components/SegmentCounter';
 export {SenderSheet} from './components/SenderSheet';
 export {useMessageSearch} from './hooks/useMessageSearch';
+export {useUnsentMessageCount} from './hooks/useOutbox';
 export {useSmsSenders} from './hooks/useSmsSenders';
 
 export type MessagesRoutes = {MessageThread: {phone: string}};

@@ -5,6 +5,7 @@ import {useBackend} from '@core/backend';
 import {useAsyncAction, useDatabase, useIsOnline} from '@core/data';
 import {ClientError} from '@core/errors';
 import {useCurrentUser} from '@core/workspace';
+import {useUnsentMessageCount} from '@features/messages';
 import {useCallDevice} from '@features/presence';
 import {useConfirm} from '@shared/components';
 
@@ -15,6 +16,7 @@ export function useSignOut() {
   const isOnline = useIsOnline();
   const user = useCurrentUser();
   const {isThisDevice} = useCallDevice();
+  const unsentCount = useUnsentMessageCount();
   const requestConfirmation = useConfirm();
 
   return useAsyncAction(async () => {
@@ -23,7 +25,10 @@ export function useSignOut() {
     }
     const isConfirmed = await requestConfirmation({
       title: t('auth.signOut.title'),
-      message: t('auth.signOut.message'),
+      message:
+        unsentCount > 0
+          ? t('auth.signOut.messageWithUnsent', {count: unsentCount})
+          : t('auth.signOut.message'),
       confirmLabel: t('auth.signOut.action'),
       isDestructive: true,
     });

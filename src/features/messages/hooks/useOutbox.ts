@@ -37,3 +37,8 @@ export function useOutboxDelivery(): void {
     }
   }, [dispatch, isOnline, nextMessageId, showError]);
 }
+
+/** Counts the unsent messages of every workspace. */
+export function useUnsentMessageCount(): number {
+  return useAppSelector(state => selectMessagesState(state).outbox.length);
+}

@@ -4,20 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {usePlanAction} from '@core/paidFeatures';
 import {usePlan} from '@core/workspace';
 import {INVITATION_LIFETIME_DAYS, invitationInputSchema, listSkills} from '@domain';
-import {
-  Button,
-  Card,
-  EmptyView,
-  ErrorBanner,
-  Screen,
-  Section,
-  useDiscardGuard,
-} from '@shared/components';
+import {Card, EmptyView, Screen, Section, useDiscardGuard} from '@shared/components';
 import {
   bindInput,
   FormMultiOptionPicker,
   FormTagInput,
   FormTextField,
+  SubmitButton,
   useSchemaForm,
 } from '@shared/forms';
 
@@ -67,16 +60,7 @@ export function InvitationForm({team: {users, queues, usedSeatCount}}: {team: Te
     <Screen
       title={t('team.invite.title')}
       backButton="close"
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t('team.invite.submit')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('team.invite.submit')} />}>
       <Card>
         <FormTextField
           control={control}

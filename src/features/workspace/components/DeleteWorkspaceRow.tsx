@@ -3,8 +3,8 @@ import {z} from 'zod';
 
 import {useSendCommand} from '@core/data';
 import {useUsers, useWorkspace} from '@core/workspace';
-import {Banner, Button, ErrorBanner, ListRow, Sheet} from '@shared/components';
-import {FormTextField, useSchemaForm} from '@shared/forms';
+import {Banner, ListRow, Sheet} from '@shared/components';
+import {FormTextField, SubmitButton, useSchemaForm} from '@shared/forms';
 import {useDisclosure} from '@shared/hooks';
 import {getErrorMessage} from '@shared/i18n';
 
@@ -40,17 +40,7 @@ export function DeleteWorkspaceRow() {
         onClose={sheet.close}
         onClosed={() => form.reset()}
         title={t('workspace.delete.action')}
-        footer={
-          <>
-            <ErrorBanner error={form.submitError} />
-            <Button
-              variant="danger"
-              label={t('workspace.delete.submit')}
-              isLoading={form.isSubmitting}
-              onPress={form.submit}
-            />
-          </>
-        }>
+        footer={<SubmitButton form={form} variant="danger" label={t('workspace.delete.submit')} />}>
         <Banner tone="danger" message={t('workspace.delete.warning')} />
         <FormTextField
           control={form.control}

@@ -6,17 +6,14 @@ import {useSendCommand} from '@core/data';
 import {openWorkspace} from '@core/session';
 import {useAppDispatch} from '@core/store';
 import {newWorkspaceSchema, TRIAL_PLAN} from '@domain';
+import {ListGroup, ListRow, Card, Headline, Screen, useDiscardGuard} from '@shared/components';
 import {
-  ListGroup,
-  ListRow,
-  Button,
-  Card,
-  ErrorBanner,
-  Headline,
-  Screen,
-  useDiscardGuard,
-} from '@shared/components';
-import {FormCountryPicker, FormTextField, FormTimezonePicker, useSchemaForm} from '@shared/forms';
+  FormCountryPicker,
+  FormTextField,
+  FormTimezonePicker,
+  SubmitButton,
+  useSchemaForm,
+} from '@shared/forms';
 import {getDeviceTimezone} from '@shared/utils';
 
 import {getTimezoneCountry} from '../services/getTimezoneCountry';
@@ -49,16 +46,7 @@ export function CreateWorkspaceScreen() {
     <Screen
       title={t('workspace.create.title')}
       backButton="close"
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t('workspace.create.submit')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('workspace.create.submit')} />}>
       <Headline title={t('workspace.create.headline')} />
       <Card gap="lg">
         <FormTextField
