@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useCommand, useDocument, useSendCommand} from '@core/data';
 import {useRecordingPlayer} from '@core/playback';
 import {useSession} from '@core/session';
-import {usePhoneNumbers} from '@core/workspace';
+import {usePhoneNumbers, useWorkspace} from '@core/workspace';
 import {canPlaceCalls, type Voicemail} from '@domain';
 import {CallingBlockBanner, OpenContactButton, useStartCall} from '@features/call';
 import {
@@ -21,7 +21,7 @@ import {
   useToast,
 } from '@shared/components';
 import {useNow} from '@shared/hooks';
-import {formatDayAndTime, getDeviceTimezone, joinDetails} from '@shared/utils';
+import {formatDayAndTime, joinDetails} from '@shared/utils';
 
 import {formatCallerName, formatVoicemailSource} from '../services/formatVoicemail';
 
@@ -40,6 +40,7 @@ function VoicemailPlayer({voicemail: {id, recording}}: {voicemail: Voicemail}) {
 
 function VoicemailDetails({voicemail}: {voicemail: Voicemail}) {
   const {t} = useTranslation();
+  const {timezone} = useWorkspace();
   const now = useNow();
   const {recording, transcriptText, handledBy, contactPhone} = voicemail;
   return (
@@ -57,7 +58,7 @@ function VoicemailDetails({voicemail}: {voicemail: Voicemail}) {
         <Banner
           tone="success"
           title={t('voicemail.handledBy', {name: handledBy.name})}
-          message={formatDayAndTime(handledBy.at, getDeviceTimezone(), now)}
+          message={formatDayAndTime(handledBy.at, timezone, now)}
         />
       )}
       {contactPhone ? <CallingBlockBanner /> : <Banner message={t('voicemail.withheld')} />}
@@ -112,6 +113,7 @@ interface VoicemailSheetProps {
 
 export function VoicemailSheet({voicemailId, onClose}: VoicemailSheetProps) {
   const {t} = useTranslation();
+  const {timezone} = useWorkspace();
   const {userId} = useSession();
   const now = useNow();
   const query = useDocument('voicemails', voicemailId);
@@ -120,7 +122,7 @@ export function VoicemailSheet({voicemailId, onClose}: VoicemailSheetProps) {
     leading: <Avatar name={voicemail.contactName} />,
     title: formatCallerName(voicemail),
     subtitle: joinDetails(
-      formatDayAndTime(voicemail.receivedAt, getDeviceTimezone(), now),
+      formatDayAndTime(voicemail.receivedAt, timezone, now),
       formatVoicemailSource(voicemail, userId),
     ),
     trailing: <OpenContactButton contactId={voicemail.contactId} />,

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
+import {useWorkspace} from '@core/workspace';
 import {
   EmptyView,
   groupByDay,
@@ -11,7 +12,6 @@ import {
   SegmentedControl,
 } from '@shared/components';
 import {useNow} from '@shared/hooks';
-import {getDeviceTimezone} from '@shared/utils';
 
 import {VoicemailRow} from '../components/VoicemailRow';
 import {VoicemailSheet} from '../components/VoicemailSheet';
@@ -21,6 +21,7 @@ const FILTERS = ['new', 'handled'] as const;
 
 export function VoicemailsScreen({route, navigation}: RouteProps<'Voicemails'>) {
   const {t} = useTranslation();
+  const {timezone} = useWorkspace();
   const now = useNow();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('new');
   const query = useVoicemails({isHandled: filter === 'handled'});
@@ -46,12 +47,7 @@ export function VoicemailsScreen({route, navigation}: RouteProps<'Voicemails'>) 
       <QueryView query={query} empty={emptyView}>
         {voicemails => (
           <GroupedList
-            sections={groupByDay(
-              voicemails,
-              ({receivedAt}) => receivedAt,
-              getDeviceTimezone(),
-              now,
-            )}
+            sections={groupByDay(voicemails, ({receivedAt}) => receivedAt, timezone, now)}
             getKey={({id}) => id}
             renderItem={voicemail => (
               <VoicemailRow
