@@ -14,7 +14,6 @@ export {AuthLayout} from './components/AuthLayout';
 export {CodeForm} from './components/CodeForm';
 export {SignOutLink} from './components/SignOutLink';
 export {SignOutRow} from './components/SignOutRow';
-export {SubmitControls} from './components/SubmitControls';
 export {useCodeRequest} from './hooks/useCodeRequest';
 export {useCodeSignIn} from './hooks/useCodeSignIn';
 export {useSignInForm} from './hooks/useSignInForm';

@@ -72,4 +72,5 @@ export * from './primitives/Text';
 export * from './primitives/Touchable';
 export * from './UiProvider';
 export {groupByDay, type ListSection} from './lists/listSections';
+export {useInputStyles} from './inputs/useInputStyles';
 export {useContentPadding} from './layout/contentLayout';

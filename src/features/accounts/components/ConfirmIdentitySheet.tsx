@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useAsyncAction} from '@core/data';
 import {useAccount} from '@core/session';
-import {CodeForm, SubmitControls, useCodeSignIn, useSignInForm} from '@features/auth';
+import {CodeForm, useCodeSignIn, useSignInForm} from '@features/auth';
 import {Button, Column, ErrorBanner, IconTile, Sheet, Text} from '@shared/components';
-import {FormTextField} from '@shared/forms';
+import {FormTextField, SubmitButton} from '@shared/forms';
 
 import type {ConfirmationSheetProps} from '../hooks/useIdentityConfirmation';
 
@@ -27,7 +27,7 @@ function PasswordForm({email, onConfirmed}: ConfirmationFormProps) {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <SubmitControls label={t('accounts.confirm.submit')} form={form} />
+      <SubmitButton hasRetry label={t('accounts.confirm.submit')} form={form} />
     </>
   );
 }

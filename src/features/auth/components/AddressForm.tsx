@@ -3,9 +3,7 @@ import {z} from 'zod';
 
 import {emailSchema, signInPhoneSchema} from '@domain';
 import {Column} from '@shared/components';
-import {FormTextField, useSchemaForm} from '@shared/forms';
-
-import {SubmitControls} from './SubmitControls';
+import {FormTextField, SubmitButton, useSchemaForm} from '@shared/forms';
 
 const ADDRESS_SCHEMAS = {
   email: z.object({address: emailSchema}),
@@ -49,7 +47,8 @@ export function AddressForm({
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <SubmitControls
+      <SubmitButton
+        hasRetry
         label={submitLabel}
         form={{...form, submitError: form.submitError ?? error}}
       />

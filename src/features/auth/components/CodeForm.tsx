@@ -3,12 +3,11 @@ import {z} from 'zod';
 
 import {ONE_TIME_CODE_LENGTH, oneTimeCodeSchema, type CodeAnswer} from '@domain';
 import {Column} from '@shared/components';
-import {useSchemaForm} from '@shared/forms';
+import {SubmitButton, useSchemaForm} from '@shared/forms';
 import {hasErrorCode} from '@shared/i18n';
 
 import {CodeInput} from './CodeInput';
 import {ResendRow} from './ResendRow';
-import {SubmitControls} from './SubmitControls';
 import type {CodeRequest} from '../hooks/useCodeRequest';
 
 const codeFormSchema = z.object({code: oneTimeCodeSchema});
@@ -51,7 +50,7 @@ function CodeEntry({request: {requestId}, submitLabel, onSubmit}: CodeEntryProps
   return (
     <Column gap="lg">
       <CodeInput value={field.value} error={fieldState.error?.message} onChange={changeCode} />
-      <SubmitControls label={submitLabel} form={form} />
+      <SubmitButton hasRetry label={submitLabel} form={form} />
     </Column>
   );
 }

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {ONE_TIME_CODE_LENGTH} from '@domain';
-import {Field, Row, Text} from '@shared/components';
-import {useInputStyles} from '@shared/components/inputs/useInputStyles';
+import {Field, Row, Text, useInputStyles} from '@shared/components';
 import {COMPACT_MAX_FONT_SCALE} from '@shared/theme';
 
 interface CodeInputProps {

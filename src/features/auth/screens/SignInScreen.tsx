@@ -2,13 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
 import {Button, Column, LinkButton} from '@shared/components';
-import {FormTextField} from '@shared/forms';
+import {FormTextField, SubmitButton} from '@shared/forms';
 
 import type {AddressType} from '../components/AddressForm';
 import {AuthLayout} from '../components/AuthLayout';
 import {PasswordlessMenu} from '../components/PasswordlessMenu';
 import {PromptRow} from '../components/PromptRow';
-import {SubmitControls} from '../components/SubmitControls';
 import {useSignInForm} from '../hooks/useSignInForm';
 
 export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
@@ -49,7 +48,7 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
           align="flex-end"
           onPress={() => openWithEmail('ResetPassword')}
         />
-        <SubmitControls label={t('auth.signIn.submit')} form={form} />
+        <SubmitButton hasRetry label={t('auth.signIn.submit')} form={form} />
         <Button
           variant="outline"
           icon="domain"

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import type {RouteProps} from '@core/registry';
 import {MIN_PASSWORD_LENGTH} from '@domain';
 import {Column, LinkButton, useDiscardGuard} from '@shared/components';
-import {FormTextField} from '@shared/forms';
+import {FormTextField, SubmitButton} from '@shared/forms';
 
 import {AuthLayout} from '../components/AuthLayout';
 import {PromptRow} from '../components/PromptRow';
-import {SubmitControls} from '../components/SubmitControls';
 import {useSignUpForm} from '../hooks/useSignUpForm';
 
 export function SignUpScreen({route, navigation}: RouteProps<'SignUp'>) {
@@ -49,7 +48,7 @@ export function SignUpScreen({route, navigation}: RouteProps<'SignUp'>) {
           returnKeyType="go"
           onSubmitEditing={form.submit}
         />
-        <SubmitControls label={t('auth.signUp.submit')} form={form} />
+        <SubmitButton hasRetry label={t('auth.signUp.submit')} form={form} />
       </Column>
       <PromptRow prompt={t('auth.signUp.existingUser')}>
         <LinkButton label={t('auth.signIn.submit')} onPress={() => navigation.goBack()} />
