@@ -67,6 +67,25 @@ describe('recording', () => {
       code: 'permissionDenied',
     });
   });
+
+  it('has no URL before the call ends', async () => {
+    const {driver, runCommand, maya} = await createQueueTestContext();
+    const callId = await driver.connectCall(maya);
+
+    await expect(runCommand(maya, 'getCallRecordingUrl', {callId})).rejects.toMatchObject({
+      code: 'recordingUnavailable',
+    });
+  });
+
+  it('has no URL once the carrier has deleted it', async () => {
+    const {driver, carrier, runCommand, maya} = await createQueueTestContext();
+    const callId = await driver.completeCall(maya, {talkSeconds: 1});
+    carrier.failNextCommand({name: 'getRecordingUrl', code: 'notFound'});
+
+    await expect(runCommand(maya, 'getCallRecordingUrl', {callId})).rejects.toMatchObject({
+      code: 'recordingUnavailable',
+    });
+  });
 });
 
 describe('a call with recording disabled', () => {

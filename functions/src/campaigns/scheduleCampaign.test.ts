@@ -92,3 +92,13 @@ it('refuses to cancel or edit a campaign that is sending', async () => {
     refusal,
   );
 });
+
+it.each(['pauseCampaign', 'resumeCampaign'] as const)('refuses %s before the start', async name => {
+  const {driver, admin, runCommand} = await createContextWithRecipient();
+  await driver.scheduleCampaign();
+
+  await expect(runCommand(admin, name, {campaignId})).rejects.toMatchObject({
+    code: 'campaignNotSending',
+  });
+  expect((await driver.getCampaign()).state).toBe('scheduled');
+});

@@ -114,3 +114,36 @@ describe('preview mode', () => {
     await expect(startDialing(maya)).rejects.toMatchObject({code: 'featureNotInPlan'});
   });
 });
+
+describe('startPreviewDialing', () => {
+  it('refuses a finished session', async () => {
+    const {alex, maya, sessionId, runCommand, startDialing} = await createDialerTestContext();
+    await runCommand(alex, 'finishDialerSession', {sessionId});
+
+    await expect(startDialing(maya)).rejects.toMatchObject({code: 'dialerSessionFinished'});
+  });
+
+  it('refuses a session in auto mode', async () => {
+    const {maya, sessionId, runCommand} = await createDialerTestContext({session: {mode: 'auto'}});
+
+    await expect(runCommand(maya, 'startPreviewDialing', {sessionId})).rejects.toMatchObject({
+      code: 'dialerModeChanged',
+    });
+  });
+
+  it('refuses an agent who is away', async () => {
+    const {driver, maya, startDialing} = await createDialerTestContext();
+    await driver.requestStatus(maya, 'away');
+
+    await expect(startDialing(maya)).rejects.toMatchObject({code: 'dialerAgentUnavailable'});
+  });
+});
+
+it('refuses renewDialerLeg in preview mode', async () => {
+  const {maya, runCommand, startDialing} = await createDialerTestContext();
+  await startDialing(maya);
+
+  await expect(runCommand(maya, 'renewDialerLeg', {})).rejects.toMatchObject({
+    code: 'dialerNotStarted',
+  });
+});

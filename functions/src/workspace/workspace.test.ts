@@ -1,3 +1,4 @@
+import {buildCall} from '@dev/builders/calls';
 import {createAdminTestContext} from '@dev/testing/createAdminTestContext';
 import {createTestContext} from '@dev/testing/createTestContext';
 import {TRIAL_PLAN} from '@domain';
@@ -135,6 +136,15 @@ describe('deleteWorkspace', () => {
 
     await expect(runAdminCommand('deleteWorkspace', {})).rejects.toMatchObject({
       code: 'workspaceHasMembers',
+    });
+  });
+
+  it('refuses while a call is queued', async () => {
+    const {workspace, runAdminCommand} = await createAdminTestContext();
+    await workspace.setDocument('calls', 'call-1', buildCall({state: 'queued'}));
+
+    await expect(runAdminCommand('deleteWorkspace', {})).rejects.toMatchObject({
+      code: 'workspaceHasCalls',
     });
   });
 });
