@@ -1,9 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime, applyChange, renderScreen} from '@dev/testing/app';
+import {darkTheme} from '@shared/theme';
 
+import {AppearanceScreen} from './screens/AppearanceScreen';
 import {AudioSettingsScreen} from './screens/AudioSettingsScreen';
 import {DiagnosticsScreen} from './screens/DiagnosticsScreen';
+import {NotificationSettingsScreen} from './screens/NotificationSettingsScreen';
+import {SettingsTab} from './screens/SettingsTab';
 
 describe('the microphone test', () => {
   async function startMicrophoneTest() {
@@ -46,4 +50,31 @@ it('shares the diagnostics log without the device name', async () => {
   expect(services.files.sharedTexts).toEqual([
     'Dialtide 1.0.0 (1), Pixel 9, Android 16\n2027-01-12T15:00:00.000Z appStarted',
   ]);
+});
+
+it('saves a new profile name', async () => {
+  const {user, backend} = await renderScreen(SettingsTab);
+  await user.press(screen.getByRole('button', {name: /Maya Okafor/}));
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Maya Hale');
+
+  await user.press(screen.getByRole('button', {name: 'Save'}));
+
+  expect(backend.getDocument('users', 'maya')?.name).toBe('Maya Hale');
+});
+
+it('keeps only the toggled notification kind disabled after a restart', async () => {
+  const {restartApp} = await renderScreen(NotificationSettingsScreen);
+
+  fireEvent(screen.getByRole('switch', {name: 'New texts'}), 'valueChange', false);
+  await restartApp();
+
+  expect(screen.getByRole('switch', {checked: false})).toHaveAccessibleName('New texts');
+});
+
+it('applies the dark theme', async () => {
+  const {user} = await renderScreen(AppearanceScreen);
+
+  await user.press(screen.getByRole('radio', {name: /^Dark/}));
+
+  expect(screen.getByText('Appearance')).toHaveStyle({color: darkTheme.colors.text});
 });

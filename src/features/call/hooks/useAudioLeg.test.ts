@@ -92,3 +92,15 @@ it('leaves a standing leg connected when its call ends', async () => {
 
   expect(services.voice.state.getValue()).toBe('connected');
 });
+
+it('starts a call on the route that is selected in the audio settings', async () => {
+  const {user, services, commitCall} = await renderAppWithCall(null, buildWrapUpCall());
+  await user.press(screen.getByRole('tab', {name: 'Settings'}));
+  await user.press(screen.getByRole('button', {name: 'Audio'}));
+  await user.press(screen.getByRole('radio', {name: /^Speaker/}));
+  await commitCall('ringing', buildRingingCall({id: 'call-2'}));
+
+  await user.press(screen.getByRole('button', {name: 'Answer'}));
+
+  expect(services.callAudio.routes.getValue().selected).toBe('speaker');
+});

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildAnalysis, buildConversation, buildRecordedCall} from '@dev/builders/supervision';
 import {TEST_TIME} from '@dev/builders/workspace';
@@ -108,4 +108,83 @@ it('shares the details without the transcript', async () => {
   const text = services.files.sharedTexts[0];
   expect(text).toContain('Agent: Maya Okafor\nWait: 0:00\nTalk time: 1:00\nOutcome: Resolved');
   expect(text).not.toContain('guarantee');
+});
+
+describe('the player', () => {
+  /** The recording lasts 60 s. */
+  async function startPlayback(positionMs: number) {
+    const {user, services} = await renderCall();
+    await user.press(screen.getByRole('button', {name: 'Play'}));
+    const player = services.audioPlayers[0]!;
+    await applyChange(() => player.updateStatus({positionMs}));
+    return {user, player};
+  }
+
+  it.each([
+    ['Forward 10 seconds', 20_000, 30_000],
+    ['Back 10 seconds', 20_000, 10_000],
+    ['Back 10 seconds', 4000, 0],
+  ])('seeks with "%s" from %i ms to %i ms', async (name, positionMs, expectedPositionMs) => {
+    const {user, player} = await startPlayback(positionMs);
+
+    await user.press(screen.getByRole('button', {name}));
+
+    expect(player.status.getValue().positionMs).toBe(expectedPositionMs);
+  });
+
+  it('seeks to the position at which the waveform is released', async () => {
+    const {player} = await startPlayback(0);
+    const waveform = screen.getByRole('slider', {name: 'Playback position'});
+    fireEvent(waveform, 'layout', {nativeEvent: {layout: {width: 200}}});
+
+    fireEvent(waveform, 'responderRelease', {nativeEvent: {locationX: 150}});
+
+    expect(player.status.getValue().positionMs).toBe(45_000);
+  });
+
+  it('plays at rate 2 after two presses of the speed button', async () => {
+    const {user, player} = await startPlayback(0);
+
+    await user.press(screen.getByRole('button', {name: 'Playback speed 1×'}));
+    await user.press(screen.getByRole('button', {name: 'Playback speed 1.5×'}));
+
+    expect(player.rate).toBe(2);
+  });
+});
+
+it('lists callEvents with their offset from the start', async () => {
+  const {startedAt} = buildRecordedCall();
+  const {user} = await renderCall({
+    callEvents: [{type: 'digitPressed', digit: '9', isValid: false, at: startedAt + 7000}],
+  });
+
+  await user.press(screen.getByRole('tab', {name: 'Journey'}));
+
+  expect(screen.getByText('Pressed 9')).toBeOnTheScreen();
+  expect(screen.getByText('Not one of the options')).toBeOnTheScreen();
+  expect(screen.getByText('0:07')).toBeOnTheScreen();
+});
+
+describe('the quality tab', () => {
+  it('shows the points and the evidence of a part', async () => {
+    const {user} = await renderCall();
+
+    await user.press(screen.getByRole('tab', {name: 'Quality'}));
+
+    expect(screen.getByRole('button', {name: /^Closing/})).toHaveTextContent(
+      /No closing. Ended with “I guarantee it.”0\/20/,
+    );
+  });
+
+  it('plays from the evidence of a part', async () => {
+    const {user, services} = await renderCall();
+    await user.press(screen.getByRole('tab', {name: 'Quality'}));
+
+    await user.press(screen.getByRole('button', {name: /The agent said “guarantee”/}));
+
+    expect(services.audioPlayers[0]?.status.getValue()).toMatchObject({
+      state: 'playing',
+      positionMs: 10_000,
+    });
+  });
 });

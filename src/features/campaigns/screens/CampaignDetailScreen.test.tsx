@@ -5,18 +5,18 @@ import {buildCampaign} from '@dev/builders/campaigns';
 import {buildMessage} from '@dev/builders/messages';
 import {buildPhoneNumber} from '@dev/builders/workspace';
 import {advanceTime, renderScreen} from '@dev/testing/app';
-import type {Message, Role} from '@domain';
+import type {Campaign, Message, Role} from '@domain';
 
 import {CampaignDetailScreen} from './CampaignDetailScreen';
 
 const counts = {targeted: 3842, queued: 3840, sent: 1, delivered: 1, failed: 1};
 const campaign = buildCampaign({state: 'sending', isAudienceComplete: true, counts});
 
-function renderDetail(role: Role, messages: Message[] = []) {
+function renderDetail(role: Role, messages: Message[] = [], state: Campaign['state'] = 'sending') {
   return renderScreen(CampaignDetailScreen, {
     params: {campaignId: campaign.id},
     member: {role},
-    documents: {campaigns: [campaign], numbers: [buildPhoneNumber()], messages},
+    documents: {campaigns: [{...campaign, state}], numbers: [buildPhoneNumber()], messages},
   });
 }
 
@@ -32,6 +32,26 @@ it('lets an admin pause', async () => {
   await user.press(screen.getByRole('button', {name: 'Pause'}));
 
   expect(backend.getCommandInputs('pauseCampaign')).toEqual([{campaignId: campaign.id}]);
+});
+
+it('resumes a paused campaign', async () => {
+  const {backend, user} = await renderDetail('admin', [], 'paused');
+
+  await user.press(screen.getByRole('button', {name: 'Resume'}));
+
+  expect(backend.getCommandInputs('resumeCampaign')).toEqual([{campaignId: campaign.id}]);
+});
+
+it.each([
+  ['Cancel campaign', [{campaignId: campaign.id}]],
+  ['Keep it', []],
+])('after "%s" in the confirmation, cancelCampaign has the inputs %j', async (name, expected) => {
+  const {backend, user} = await renderDetail('admin', [], 'scheduled');
+  await user.press(screen.getByRole('button', {name: 'Cancel'}));
+
+  await user.press(screen.getByRole('button', {name}));
+
+  expect(backend.getCommandInputs('cancelCampaign')).toEqual(expected);
 });
 
 it('offers a supervisor no admin action', async () => {

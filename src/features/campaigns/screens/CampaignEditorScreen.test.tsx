@@ -7,6 +7,8 @@ import {NO_EXCLUSIONS, SECOND_MS, type CampaignDocument} from '@domain';
 
 import {CampaignEditorScreen} from './CampaignEditorScreen';
 
+const UNREACHABLE_PHONE = '+12125550199';
+
 function renderEditor(campaign?: CampaignDocument, isCopy = false) {
   return renderScreen(CampaignEditorScreen, {
     params: {campaignId: campaign?.id, isCopy},
@@ -19,6 +21,10 @@ function renderEditor(campaign?: CampaignDocument, isCopy = false) {
         sample: [{firstName: 'Ana', lastName: 'Ruiz', company: null, phone: '+12125550101'}],
         delivery: null,
       }),
+      sendMessage: ({phone}) =>
+        phone === UNREACHABLE_PHONE
+          ? {state: 'failed', reason: 'unreachable'}
+          : {state: 'sent', reason: null},
     },
   });
 }
@@ -125,4 +131,36 @@ it('deletes a draft without saving it again', async () => {
 
   expect(backend.listDocuments('campaigns')).toEqual([]);
   expect(isScreenClosed()).toBe(true);
+});
+
+describe('a test message', () => {
+  async function sendTestMessage(phone: string) {
+    const result = await renderEditor(buildCampaignDraft({body: 'Hi {first_name}'}));
+    await advanceTime(SECOND_MS);
+    await result.user.press(screen.getByRole('button', {name: 'Send me a test'}));
+    fireEvent.changeText(screen.getByLabelText('Your mobile number'), phone);
+    await result.user.press(screen.getByRole('button', {name: 'Send test'}));
+    return result;
+  }
+
+  it('has the previewed body and the campaign’s sender', async () => {
+    const {backend} = await sendTestMessage('+49 171 3920012');
+
+    expect(backend.getCommandInputs('sendMessage')).toMatchObject([
+      {phone: '+491713920012', numberId: 'london', body: 'Hi Ana'},
+    ]);
+  });
+
+  it('is not sent to an invalid number', async () => {
+    const {backend} = await sendTestMessage('123');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/number/);
+    expect(backend.getCommandInputs('sendMessage')).toEqual([]);
+  });
+
+  it('shows the reason for a failure', async () => {
+    await sendTestMessage(UNREACHABLE_PHONE);
+
+    expect(screen.getByText('The test wasn’t sent. Phone unreachable.')).toBeOnTheScreen();
+  });
 });

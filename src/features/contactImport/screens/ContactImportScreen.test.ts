@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {renderScreen} from '@dev/testing/app';
 
@@ -47,4 +47,14 @@ it('exports the rejected rows with their reasons', async () => {
   expect(services.files.sharedFiles[0]?.content).toBe(
     '\uFEFFRow,Problem,Name,Phone\r\n2,It has no phone number.,Ana,',
   );
+});
+
+it('opens the lead list editor with the tag of the import', async () => {
+  const {openedRoutes, pressButton} = await renderWithFile('Name,Phone\nAna,+14155550132');
+  fireEvent.changeText(await screen.findByLabelText('Tag (optional)'), 'expo');
+  await pressButton('Import 1 row');
+
+  await pressButton(/^Create a lead list/);
+
+  expect(openedRoutes).toEqual([{name: 'LeadListEditor', params: {tag: 'expo'}}]);
 });

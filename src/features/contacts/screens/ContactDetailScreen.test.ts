@@ -45,3 +45,19 @@ it("has no switch for a customer's own opt-out", async () => {
   expect(await screen.findByText(/by texting START/)).toBeOnTheScreen();
   expect(screen.queryByRole('switch', {name: 'Opted out of texts'})).toBeNull();
 });
+
+it('opens the message thread of the contact’s number', async () => {
+  const {user, openedRoutes} = await renderContact('agent');
+
+  await user.press(screen.getByRole('button', {name: 'Message'}));
+
+  expect(openedRoutes).toEqual([{name: 'MessageThread', params: {phone: '+491713920012'}}]);
+});
+
+it('opens a call from its row', async () => {
+  const {user, openedRoutes} = await renderContact('supervisor');
+
+  await user.press(await screen.findByRole('button', {name: /Tom Hale/}));
+
+  expect(openedRoutes).toEqual([{name: 'CallDetail', params: {callId: 'other'}}]);
+});

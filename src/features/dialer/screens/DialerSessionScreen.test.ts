@@ -90,3 +90,11 @@ describe('DialerSessionScreen', () => {
     expect(screen.queryByRole('button', {name: 'Start dialing'})).toBeNull();
   });
 });
+
+it('lets an admin open the Plan screen when the plan lacks the dialer', async () => {
+  const {user, openedRoutes} = await renderSession({plan: {features: []}, member: {role: 'admin'}});
+
+  await user.press(screen.getByRole('button', {name: 'See plans'}));
+
+  expect(openedRoutes).toEqual([{name: 'Plan'}]);
+});

@@ -105,3 +105,36 @@ it('names the depth limit in place of a sixth level', async () => {
 
   expect(screen.getByRole('radio', {name: /at most 5 levels deep/})).toBeDisabled();
 });
+
+describe('the simulation', () => {
+  it('shows the target of a digit', async () => {
+    const {pressButton} = await renderEditor();
+    await pressButton('Try it');
+
+    await pressButton('1');
+
+    expect(screen.root).toHaveTextContent(/The caller reachesSupport/);
+  });
+
+  it.each([
+    ['9', '9 isn’t an option, so the menu repeats.'],
+    ['Stay silent', 'No key was pressed, so the menu repeats.'],
+  ])('explains the repeated prompt after "%s"', async (name, expectedText) => {
+    const {pressButton} = await renderEditor();
+    await pressButton('Try it');
+
+    await pressButton(name);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('restarts at the root node', async () => {
+    const {pressButton} = await renderEditor();
+    await pressButton('Try it');
+    await pressButton('1');
+
+    await pressButton('Start over');
+
+    expect(screen.getByText('Press keys as a caller would')).toBeOnTheScreen();
+  });
+});

@@ -46,3 +46,14 @@ it('stays dismissed after a restart', async () => {
 
   expect(screen.getByText('Dashboard')).toBeOnTheScreen();
 });
+
+it.each([
+  ['InviteMember', /^Invite your team/],
+  ['ContactImport', /^Import contacts/],
+])('opens %s from its step', async (routeName, name) => {
+  const {user, openedRoutes} = await renderScreen(Home, {member: ADMIN});
+
+  await user.press(screen.getByRole('button', {name}));
+
+  expect(openedRoutes).toEqual([{name: routeName}]);
+});

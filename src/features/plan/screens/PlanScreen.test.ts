@@ -13,7 +13,7 @@ function renderPlanScreen(contactEmail: string | null) {
   return renderScreen(PlanScreen, {
     member: {role: 'admin'},
     plan: {features: ['dialer']},
-    commands: {getPlanCatalog: () => ({offers: [offer], contactEmail})},
+    commands: {getPlanCatalog: () => ({offers: [offer], contactEmail}), restorePlan: () => offer},
   });
 }
 
@@ -30,4 +30,12 @@ it('names the operator in place of a purchase button', async () => {
 
   expect(screen.getByText('Ask plans@operator.example.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Choose Starter'})).toBeNull();
+});
+
+it('names the plan of a restored purchase', async () => {
+  const {user} = await renderPlanScreen(null);
+
+  await user.press(screen.getByRole('button', {name: 'Restore purchase'}));
+
+  expect(screen.getByText('You’re on the Starter plan')).toBeOnTheScreen();
 });

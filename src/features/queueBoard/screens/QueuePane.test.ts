@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildCallback, buildQueueEntry} from '@dev/builders/calls';
 import {buildVoiceSession} from '@dev/builders/voiceSession';
@@ -60,4 +60,36 @@ it('shows another agent’s callback once it is 15 minutes overdue', async () =>
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByText('Support · 15 min overdue · for Tom')).toBeVisible();
+});
+
+describe('the sheet of an agent’s own callback', () => {
+  const callback = buildCallback({kind: 'scheduled', ownerId: 'maya', dueAt: TEST_TIME});
+
+  async function openCallbackSheet() {
+    const result = await renderBoard({callbacks: [callback]});
+    await result.user.press(screen.getByRole('button', {name: /^Lena Weber/}));
+    return result;
+  }
+
+  it('reschedules to a time in the device’s time zone', async () => {
+    const {user, backend} = await openCallbackSheet();
+    await user.press(await screen.findByRole('button', {name: /^Reschedule/}));
+
+    fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date('2027-01-14'));
+    fireEvent(screen.getByTestId('time-picker'), 'confirm', new Date('1970-01-01T09:30Z'));
+    await advanceTime(0);
+
+    expect(backend.getCommandInputs('rescheduleCallback')).toEqual([
+      {callbackId: callback.id, dueAt: new Date('2027-01-14T09:30').getTime()},
+    ]);
+  });
+
+  it('cancels after a confirmation', async () => {
+    const {user, backend} = await openCallbackSheet();
+    await user.press(await screen.findByRole('button', {name: 'Cancel callback'}));
+
+    await user.press(screen.getAllByRole('button', {name: 'Cancel callback'}).at(-1)!);
+
+    expect(backend.getCommandInputs('cancelCallback')).toEqual([{callbackId: callback.id}]);
+  });
 });
