@@ -151,6 +151,12 @@ describe('a test message', () => {
     ]);
   });
 
+  it('is confirmed with its destination', async () => {
+    await sendTestMessage('+49 171 3920012');
+
+    expect(await screen.findByText('Test sent to +49 171 3920012')).toBeOnTheScreen();
+  });
+
   it('is not sent to an invalid number', async () => {
     const {backend} = await sendTestMessage('123');
 

@@ -5,6 +5,7 @@ import {buildMessage, buildMessageThread} from '@dev/builders/messages';
 import {buildPhoneNumber} from '@dev/builders/workspace';
 import {advanceTime, applyChange, renderScreen, type RenderScreenOptions} from '@dev/testing/app';
 import {SECOND_MS} from '@domain';
+import {SignOutRow} from '@features/auth';
 import {callFeature} from '@features/call';
 
 import {messagesFeature} from '..';
@@ -19,6 +20,7 @@ function ThreadWithBackground(props: RouteProps<'MessageThread'>) {
     <>
       <MessagesBackground />
       <MessageThreadScreen {...props} />
+      <SignOutRow />
     </>
   );
 }
@@ -31,21 +33,32 @@ async function renderThread(documents: RenderScreenOptions['documents'] = {}) {
     commands: {sendMessage: acceptMessage},
   });
 
-  async function submitText(body: string) {
+  async function submitMessage(body: string) {
     fireEvent.changeText(screen.getByLabelText('Write a text'), body);
     await result.user.press(screen.getByRole('button', {name: 'Send'}));
     await advanceTime(0);
   }
 
-  return {...result, submitText};
+  return {...result, submitMessage};
 }
 
 describe('the outbox', () => {
-  it('sends messages written offline once and in order, after a restart', async () => {
-    const {backend, submitText, setOnline, restartApp} = await renderThread();
+  it('is counted in the sign-out confirmation', async () => {
+    const {user, submitMessage, setOnline} = await renderThread();
     await setOnline(false);
-    await submitText('First');
-    await submitText('Second');
+    await submitMessage('First');
+    await submitMessage('Second');
+
+    await user.press(screen.getByRole('button', {name: 'Sign out'}));
+
+    expect(screen.getByText(/^2 texts have not been sent/)).toBeVisible();
+  });
+
+  it('sends messages written offline once and in order, after a restart', async () => {
+    const {backend, submitMessage, setOnline, restartApp} = await renderThread();
+    await setOnline(false);
+    await submitMessage('First');
+    await submitMessage('Second');
 
     await restartApp();
     expect(screen.getAllByText('Waiting to send')).toHaveLength(2);
@@ -59,10 +72,10 @@ describe('the outbox', () => {
   });
 
   it('repeats a timed-out message under the same id before it sends the next', async () => {
-    const {backend, submitText} = await renderThread();
+    const {backend, submitMessage} = await renderThread();
     backend.failCommand('sendMessage', 'timeout');
-    await submitText('First');
-    await submitText('Second');
+    await submitMessage('First');
+    await submitMessage('Second');
 
     backend.commandHandlers.sendMessage = acceptMessage;
     await advanceTime(SECOND_MS);
@@ -75,9 +88,9 @@ describe('the outbox', () => {
   });
 
   it('keeps a refused message, which Edit returns to the composer', async () => {
-    const {backend, user, submitText} = await renderThread();
+    const {backend, user, submitMessage} = await renderThread();
     backend.failCommand('sendMessage', 'dailyMessageLimitReached', {limit: 200});
-    await submitText('Speak at 10:30!');
+    await submitMessage('Speak at 10:30!');
     expect(screen.getByText(/limit of 200 texts a day/)).toBeOnTheScreen();
 
     await user.press(screen.getByRole('button', {name: 'Edit'}));
