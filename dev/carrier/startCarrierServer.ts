@@ -79,5 +79,3 @@ export async function startCarrierServer(options: CarrierServerOptions) {
     },
   };
 }
-
-export type CarrierServer = Awaited<ReturnType<typeof startCarrierServer>>;

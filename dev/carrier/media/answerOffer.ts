@@ -9,7 +9,7 @@ import {TelephonyError} from '@functions/telephony';
 import {JitterBuffer} from './JitterBuffer';
 import type {MediaConnection} from './MediaConnection';
 import {buildPcmuPacket, PCMU_PAYLOAD_TYPE, readPcmuPayload} from './rtp';
-import {loadWebRtcModule} from './webRtcModule';
+import {loadWebRtcModule, retainTrack} from './webRtcModule';
 import {fromInt16Samples, toInt16Samples} from '../audio/pcm';
 
 const ICE_GATHERING_TIMEOUT_MS = 5000;
@@ -74,7 +74,8 @@ export async function answerOffer(offer: string, bindAddress: string) {
   audio.addSSRC(ssrc, 'carrier', 'carrier', 'audio');
 
   const peer = new PeerConnection('carrier', {iceServers: [], bindAddress});
-  const connection = createMediaConnection(peer, peer.addTrack(audio), {ssrc, isPeerSending});
+  const track = retainTrack(peer.addTrack(audio));
+  const connection = createMediaConnection(peer, track, {ssrc, isPeerSending});
   const gathering = new Promise<void>(resolve =>
     peer.onGatheringStateChange(state => state === 'complete' && resolve()),
   );

@@ -7,7 +7,7 @@ import {ClientError} from '@core/errors';
 import {useCurrentUser} from '@core/workspace';
 import {useUnsentMessageCount} from '@features/messages';
 import {useCallDevice} from '@features/presence';
-import {useConfirm} from '@shared/components';
+import {useConfirm, useToast} from '@shared/components';
 
 export function useSignOut() {
   const {t} = useTranslation();
@@ -18,6 +18,7 @@ export function useSignOut() {
   const {isThisDevice} = useCallDevice();
   const unsentCount = useUnsentMessageCount();
   const requestConfirmation = useConfirm();
+  const {dismissToast} = useToast();
 
   return useAsyncAction(async () => {
     if (isOnline && isThisDevice && user.activeCallId) {
@@ -39,6 +40,7 @@ export function useSignOut() {
       // If the write fails, the heartbeat timeout sets the user offline instead.
       await database.updateDocument('users', user.id, {requestedStatus: 'offline'}).catch(noop);
     }
+    dismissToast();
     await auth.signOut();
   });
 }

@@ -11,6 +11,7 @@ export function useToast() {
       showSuccess: (message: string) => setToast({type: 'success', message}),
       showInfo: (message: string) => setToast({type: 'info', message}),
       showError: (error: unknown) => setToast({type: 'error', message: getErrorMessage(error)}),
+      dismissToast: () => setToast(null),
     }),
     [setToast],
   );
