@@ -4,8 +4,13 @@ import type {DocumentReference, DocumentSnapshot, Precondition} from 'firebase-a
 
 import {MAX_FILTER_VALUE_COUNT, type Contact} from '@domain';
 
-import {getCollection, loadDocuments, type ServerContext, type WorkspaceContext} from '../server';
-import {defineInstanceState} from './instanceState';
+import {
+  defineInstanceState,
+  getCollection,
+  loadDocuments,
+  type ServerContext,
+  type WorkspaceContext,
+} from '../server';
 
 /**
  * A Firestore request costs far more CPU than a document in it, so the concurrent handlers of one

@@ -1,6 +1,7 @@
 import {normalizePhone, type PhoneNumber, type RouteTarget, type TelephonyEventOf} from '@domain';
 
 import {
+  defineInstanceState,
   getCollection,
   getNumberRouteRef,
   type ServerContext,
@@ -8,7 +9,6 @@ import {
 } from '../server';
 import {loadCallSetup, type CallSetup} from './callSetup';
 import {getCallRefs} from './commit/commitCallEvent';
-import {defineInstanceState} from './instanceState';
 
 export type IncomingLeg = Pick<
   TelephonyEventOf<'leg.incoming'>,

@@ -4,7 +4,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {normalizePhone, SECOND_MS, type Call, type EpochMs} from '@domain';
 
 import type {CallObserver} from '../calls/CallObserver';
-import {getCollection, type WorkspaceContext} from '../server';
+import {defineInstanceState, getCollection, type WorkspaceContext} from '../server';
 import {getWrapUps} from './callSummary';
 import {loadUsableIntegrations} from './integrationStore';
 
@@ -16,12 +16,11 @@ interface CacheEntry {
   expiresAt: EpochMs;
 }
 
-const cacheByInstance = new WeakMap<object, Map<string, CacheEntry>>();
+const getCache = defineInstanceState(() => new Map<string, CacheEntry>());
 
 /** A burst of calls shares one read, and a workspace without integrations schedules no timers. */
 function hasUsableIntegrations(context: WorkspaceContext): Promise<boolean> {
-  const cache = cacheByInstance.get(context.instanceKey) ?? new Map<string, CacheEntry>();
-  cacheByInstance.set(context.instanceKey, cache);
+  const cache = getCache(context);
   const now = context.clock.now();
   const entry = cache.get(context.workspaceId);
   if (entry && entry.expiresAt > now) {

@@ -1,11 +1,16 @@
 import {createRuleMatcher, CURRENT_DOCUMENT_ID, type RuleMatcher} from '@domain';
 
-import {getCollection, loadDocuments, type WorkspaceContext, type WorkspaceScope} from '../server';
+import {
+  defineInstanceState,
+  getCollection,
+  loadDocuments,
+  type WorkspaceContext,
+  type WorkspaceScope,
+} from '../server';
 
-type MatcherCache = Map<string, {version: string; matcher: RuleMatcher}>;
-
-/** Keyed by instanceKey, then by workspaceId. */
-const matcherCaches = new WeakMap<object, MatcherCache>();
+const getMatchersByWorkspaceId = defineInstanceState(
+  () => new Map<string, {version: string; matcher: RuleMatcher}>(),
+);
 
 export function getRuleVersionRef(scope: WorkspaceScope) {
   return getCollection(scope, 'keywordRuleVersions').doc(CURRENT_DOCUMENT_ID);
@@ -19,8 +24,7 @@ export async function loadRuleMatcher(
   if (version === undefined) {
     return createRuleMatcher([]);
   }
-  const cache: MatcherCache = matcherCaches.get(context.instanceKey) ?? new Map();
-  matcherCaches.set(context.instanceKey, cache);
+  const cache = getMatchersByWorkspaceId(context);
   const entry = cache.get(context.workspaceId);
   if (entry?.version === version) {
     return entry.matcher;

@@ -1,7 +1,6 @@
 import type {EpochMs, RoutingTrigger} from '@domain';
 
-import {defineInstanceState} from '../calls/instanceState';
-import type {WorkspaceContext} from '../server';
+import {defineInstanceState, type WorkspaceContext} from '../server';
 
 export interface RoutingRun {
   unmatchedCount: number;

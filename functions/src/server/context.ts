@@ -32,7 +32,7 @@ export interface ServerDependencies {
 
 export interface ServerContext extends ServerDependencies {
   callObservers: CallObserver[];
-  /** Identifies one server instance. Features key their in-memory state on it with a WeakMap. */
+  /** Identifies one server instance. defineInstanceState keys in-memory state on it. */
   instanceKey: object;
 }
 

@@ -2,6 +2,7 @@ export * from './authorizeCommand';
 export * from './Clock';
 export * from './context';
 export * from './documents';
+export * from './instanceState';
 export * from './retryOnConflict';
 export * from './ServerFeature';
 export * from './TimerScheduler';

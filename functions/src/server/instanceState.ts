@@ -1,4 +1,4 @@
-import type {ServerContext} from '../server';
+import type {ServerContext} from './context';
 
 /** Returns a getter for a value that is created once per server instance and key. */
 export function defineInstanceState<Context extends ServerContext, Value>(
