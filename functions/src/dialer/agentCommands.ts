@@ -115,7 +115,8 @@ export const callLead: CommandHandler<'callLead'> = async (context, {leadId, cal
   try {
     return await placeAgentCall(context, member, buildLeadCallRequest(lead, callId));
   } catch (error) {
-    if (!(error instanceof CommandError)) {
+    // A repeated request has not shown that the member holds the lead.
+    if (isRepeatedRequest || !(error instanceof CommandError)) {
       throw error;
     }
     await releaseRefusedLead(context, lead, error);

@@ -95,3 +95,12 @@ describe('reconcileState', () => {
     expect((await dialer.getSession()).state).toBe('paused');
   });
 });
+
+it("connects an agent's leg although a colleague's call has the agent's id", async () => {
+  const {driver, maya, tom, workspace, startDialing} = await createAutoDialerTestContext();
+  await driver.placeCall(tom, {callId: maya.id});
+
+  await startDialing(maya);
+
+  expect((await workspace.getDocument('dialerAgents', maya.id))?.leg?.isConnected).toBe(true);
+});

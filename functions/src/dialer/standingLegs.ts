@@ -16,8 +16,9 @@ export function getStandingLegUserId(legId: string): string | null {
   return /^dialer-leg:(.+):[^:]+$/.exec(legId)?.[1] ?? null;
 }
 
+/** An outbound callId cannot contain ":", so no member's call can receive this leg's events. */
 export function getAgentReference({workspaceId}: WorkspaceContext, userId: string): string {
-  return formatClientReference({workspaceId, documentId: userId});
+  return formatClientReference({workspaceId, documentId: `dialer:${userId}`});
 }
 
 export function issueStandingSession(

@@ -13,7 +13,8 @@ export function recordDeliveryReceipts(
 ): Promise<void> {
   const receipts = events.flatMap(event => {
     const reference = parseClientReference(event.clientReference);
-    return reference ? {...event, ...reference} : [];
+    const commandId = parseClientReference(event.commandId)?.documentId ?? null;
+    return reference ? {...event, ...reference, commandId} : [];
   });
   const receiptsByWorkspaceId = groupBy(receipts, ({workspaceId}) => workspaceId);
 

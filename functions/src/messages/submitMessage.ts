@@ -6,9 +6,12 @@ import {TelephonyError} from '../telephony';
 /** Submits a claimed message to the carrier once. Never rejects. */
 export async function submitMessage(
   {telephony, workspaceId, logger}: WorkspaceContext,
-  {id, commandId, phone, body}: Message,
+  message: Message,
   senderPhone: string,
 ): Promise<SendOutcome> {
+  const {id, phone, body} = message;
+  // Command ids are global at the carrier, and the app chooses message and campaign ids.
+  const commandId = formatClientReference({workspaceId, documentId: message.commandId});
   const clientReference = formatClientReference({workspaceId, documentId: id});
   try {
     await telephony.sendSms({commandId, clientReference, from: senderPhone, to: phone, body});
