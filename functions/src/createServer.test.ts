@@ -16,6 +16,7 @@ const commands = (Object.keys(commandTable) as CommandName[]).map(name => ({
   ...getCommandDefinition(name),
 }));
 const workspaceCommands = commands.filter(({access}) => ROLES.includes(access as Role));
+const timerNames = serverFeatures.flatMap(({timerHandlers = {}}) => Object.keys(timerHandlers));
 
 let context: TestContext;
 
@@ -124,9 +125,19 @@ describe('runTimer', () => {
     expect(context.pendingTimers).toEqual([timer]);
   });
 
-  it('has a unique name for each timer handler', () => {
-    const names = serverFeatures.flatMap(({timerHandlers = {}}) => Object.keys(timerHandlers));
+  it.each(timerNames)('ends %s without a write if its workspace was deleted', async name => {
+    await context.server.runTimer({
+      name,
+      workspaceId: 'deleted',
+      documentId: 'document',
+      runAt: 0,
+      workload: 'live',
+    });
 
-    expect([...new Set(names)]).toEqual(names);
+    expect(await context.firestore.doc('workspaces/deleted').listCollections()).toEqual([]);
+  });
+
+  it('has a unique name for each timer handler', () => {
+    expect([...new Set(timerNames)]).toEqual(timerNames);
   });
 });

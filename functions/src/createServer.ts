@@ -13,6 +13,7 @@ import {
 import {serverFeatures} from './features';
 import {
   authorizeCommand,
+  getWorkspaceRef,
   waitForAll,
   type PublicContext,
   type ServerContext,
@@ -84,7 +85,15 @@ export function createServer(dependencies: ServerDependencies) {
       return context.timerScheduler.scheduleTimer(timer);
     }
     const handler = findHandler(timer.name, feature => feature.timerHandlers?.[timer.name]);
-    await handler({...context, workspaceId: timer.workspaceId}, timer.documentId);
+    const workspaceContext = {...context, workspaceId: timer.workspaceId};
+    try {
+      await handler(workspaceContext, timer.documentId);
+    } catch (error) {
+      // A timer cannot be cancelled, so it can outlive its workspace. A retry would fail again.
+      if ((await getWorkspaceRef(workspaceContext).get()).exists) {
+        throw error;
+      }
+    }
   }
 
   function runTrigger(name: TriggerName, workspaceId: string, documentId: string): Promise<void> {

@@ -74,7 +74,7 @@ async function reconcileLegs(context: ServerContext): Promise<void> {
   const unknownLegs = [...activeLegs.values()].filter(({legId}) => !knownLegIds.has(legId));
   await waitForAll([
     ...unknownLegs.map(leg => reconcileUnknownLeg(context, leg)),
-    ...liveCalls.map(call => {
+    ...liveCalls.map(async call => {
       const events = inferMissedEvents(call, activeLegs, context.clock.now());
       return processCallEvents({...context, workspaceId: call.workspaceId}, call.id, events);
     }),

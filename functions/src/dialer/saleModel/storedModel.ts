@@ -6,6 +6,7 @@ import {
   getCollection,
   getCollectionGroup,
   getParentWorkspaceId,
+  getWorkspaceRef,
   loadDocuments,
   waitForAll,
   type ServerContext,
@@ -26,6 +27,9 @@ export async function loadSaleModel(scope: WorkspaceScope): Promise<SaleModel | 
 /** Clears hasNewSamples before it reads, so a sample that arrives meanwhile sets it again. */
 export async function retrainSaleModel(context: WorkspaceContext): Promise<void> {
   const modelRef = getSaleModelRef(context);
+  if (!(await getWorkspaceRef(context).get()).exists) {
+    return;
+  }
   await modelRef.set({hasNewSamples: false}, {merge: true});
   const samples = await loadDocuments(
     getCollection(context, 'saleSamples').orderBy('at', 'desc').limit(MAX_SAMPLE_COUNT),
