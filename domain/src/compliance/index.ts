@@ -1,3 +1,4 @@
+export * from './bulkDailyLimit';
 export * from './consent';
 export * from './contract';
 export * from './dailyWindow';

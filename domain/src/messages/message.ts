@@ -47,7 +47,10 @@ export interface Message {
   campaignId: string | null;
   /** Copied from the campaign, which agents cannot read. */
   campaignName: string | null;
-  /** A campaign message is sent only while the send window is open in all of these zones. */
+  /**
+   * A campaign message is sent only while the send window is open in all of these zones. If there
+   * are none, the sender derives them from phone.
+   */
   timezones: string[];
   /** The recipient's responses to a campaign message. */
   hasReply: boolean;

@@ -4,6 +4,7 @@ import {createMessagingTestContext, getRecipientPhone, LENA_PHONE} from '@dev/te
 import {EMPTY_AUDIENCE_FILTER, type AudienceFilter} from '@domain';
 
 import {INITIAL_AUDIENCE_PROGRESS, iterateAudience} from './iterateAudience';
+import {validateAudience} from './scheduleCampaign';
 
 async function createPreviewContext(options?: Parameters<typeof createMessagingTestContext>[0]) {
   const context = await createMessagingTestContext(options);
@@ -113,4 +114,37 @@ it('excludes recipients past the 100,000th', async () => {
   ).next();
 
   expect(page.value.progress).toMatchObject({recipientCount: 100_000, exclusions: {overLimit: 2}});
+});
+
+it('refuses to schedule an audience past the 100,000th recipient', async () => {
+  const {driver, workspaceContext} = await createPreviewContext();
+  await driver.addRecipients(1);
+  const start = {...INITIAL_AUDIENCE_PROGRESS, recipientCount: 100_000};
+  const pages = iterateAudience(workspaceContext, EMPTY_AUDIENCE_FILTER, TEST_TIME, start);
+
+  await expect(validateAudience(pages, 'Hello')).rejects.toMatchObject({
+    code: 'campaignAudienceTooLarge',
+    params: {limit: 100_000},
+  });
+});
+
+it('advances the cursor past a page in which no contact matches', async () => {
+  const {driver, workspaceContext} = await createPreviewContext();
+  await driver.addRecipients(3);
+  const filter: AudienceFilter = {...EMPTY_AUDIENCE_FILTER, countries: ['FR']};
+
+  const page = await iterateAudience(workspaceContext, filter, TEST_TIME).next();
+
+  expect(page.value.progress).toMatchObject({cursor: getRecipientPhone(2), recipientCount: 0});
+});
+
+it('finds an opt-out behind more consents than the audience has contacts', async () => {
+  const {workspace, previewCampaign} = await createPreviewContext();
+  await workspace.addContact({id: 'subscribed', phone: getRecipientPhone(0)});
+  await workspace.addContact({id: 'optedOut', phone: getRecipientPhone(4)});
+  for (const index of [1, 2, 3, 4]) {
+    await workspace.setDocument('phoneConsents', getRecipientPhone(index), {optOutSms: true});
+  }
+
+  expect(await previewCampaign()).toMatchObject({recipientCount: 1, exclusions: {optedOut: 1}});
 });

@@ -10,11 +10,19 @@ import {
   type CampaignStallReason,
   type Message,
   type MessageChange,
+  type SendWindowCheck,
 } from '@domain';
 
 import {reserveDailyUsage} from '../compliance';
 import {addMessageWrites} from '../messages';
-import {getCollection, loadPlan, loadSettings, type WorkspaceContext} from '../server';
+import {
+  getCollection,
+  loadPlan,
+  loadSettings,
+  loadWorkspace,
+  type WorkspaceContext,
+} from '../server';
+import {resolveSendTimezones} from './resolveSendTimezones';
 
 interface ClaimResult {
   claimedMessages: Message[];
@@ -29,7 +37,7 @@ async function reserveUsage(context: WorkspaceContext, messages: Message[]): Pro
     return countedMessages;
   }
   try {
-    const grantedCount = await reserveDailyUsage(context, 'message', newMessages.length);
+    const grantedCount = await reserveDailyUsage(context, 'campaignMessage', newMessages.length);
     return [...countedMessages, ...newMessages.slice(0, grantedCount)];
   } catch (error) {
     if (error instanceof CommandError && error.code === 'dailyMessageLimitReached') {
@@ -37,6 +45,22 @@ async function reserveUsage(context: WorkspaceContext, messages: Message[]): Pro
     }
     throw error;
   }
+}
+
+/** A message has no timezones if the send window was open in all possible zones at its creation. */
+async function addMissingTimezones(
+  message: Message,
+  fallbackTimezone: string,
+  checkSendWindow: SendWindowCheck,
+): Promise<Message> {
+  if (message.timezones.length > 0) {
+    return message;
+  }
+  const recipient = {phone: message.phone, timezone: null};
+  return {
+    ...message,
+    timezones: await resolveSendTimezones(recipient, fallbackTimezone, checkSendWindow),
+  };
 }
 
 /**
@@ -51,10 +75,11 @@ export async function claimDueMessages(
 ): Promise<ClaimResult> {
   const messages = snapshots.map(snapshot => snapshot.data());
   const consentRefs = messages.map(({phone}) => getCollection(context, 'phoneConsents').doc(phone));
-  const [consents, {sendWindow, blockedCountries}, plan] = await Promise.all([
+  const [consents, {sendWindow, blockedCountries}, plan, workspace] = await Promise.all([
     context.firestore.getAll(...consentRefs),
     loadSettings(context),
     loadPlan(context),
+    loadWorkspace(context),
   ]);
   const now = context.clock.now();
   const conditions = {
@@ -63,12 +88,18 @@ export async function claimDueMessages(
     blockedCountries,
     checkSendWindow: createSendWindowCheck(sendWindow, expiresAt, now),
   };
-  const changesById = new Map<string, MessageChange | null>(
-    messages.map((message, index) => [
+  const changesById = new Map<string, MessageChange | null>();
+  for (const [index, storedMessage] of messages.entries()) {
+    const message = await addMissingTimezones(
+      storedMessage,
+      workspace.timezone,
+      conditions.checkSendWindow,
+    );
+    changesById.set(
       message.id,
       getDispatchBlock(message, consents[index]?.data() ?? {}, conditions),
-    ]),
-  );
+    );
+  }
 
   const sendableMessages = messages.filter(({id}) => !changesById.get(id)).slice(0, claimLimit);
   const isInPlan = plan.features.includes('campaigns');

@@ -6,7 +6,6 @@ import {
   type Message,
 } from '@domain';
 
-import {resolveRecipientTimezones} from '../compliance';
 import {getCountIncrements} from '../messages';
 import {
   getCollection,
@@ -17,6 +16,7 @@ import {
 } from '../server';
 import {reloadLeasedCampaign} from './campaignLease';
 import {iterateAudience} from './iterateAudience';
+import {resolveSendTimezones} from './resolveSendTimezones';
 
 /** Commits messages with the campaign's change. Returns false if the lease has been revoked. */
 function commitMessages(
@@ -65,12 +65,12 @@ export async function createCampaignMessages(
   for await (const {recipients, progress} of pages) {
     const now = context.clock.now();
     const checkSendWindow = createSendWindowCheck(sendWindow, campaign.expiresAt, now);
-    const messages: Message[] = [];
-    // Sequential, because each uncached lookup holds its own copy of the time zone data file.
-    for (const contact of recipients) {
-      const timezones = await resolveRecipientTimezones(contact, workspace.timezone);
-      messages.push(createCampaignMessage(campaign, contact, {timezones, checkSendWindow, now}));
-    }
+    const messages = await Promise.all(
+      recipients.map(async contact => {
+        const timezones = await resolveSendTimezones(contact, workspace.timezone, checkSendWindow);
+        return createCampaignMessage(campaign, contact, {timezones, checkSendWindow, now});
+      }),
+    );
     const change = {audienceCursor: progress.cursor, exclusions: progress.exclusions};
     const hasLease = await commitMessages(context, campaign, messages, change);
     if (!hasLease || context.clock.now() >= deadline) {

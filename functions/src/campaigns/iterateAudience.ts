@@ -12,9 +12,9 @@ import {
   type AudienceFilter,
   type EpochMs,
   type ExclusionCounts,
-  type PhoneConsent,
 } from '@domain';
 
+import {loadSnapshots} from '../contacts/contactLookup';
 import {loadLeadListContactIds} from '../dialer';
 import {getCollection, loadDocuments, loadSettings, type WorkspaceScope} from '../server';
 
@@ -62,23 +62,28 @@ async function* iterateContacts(scope: WorkspaceScope, tags: string[], afterPhon
   }
 }
 
-/** One range query reads only the consents that exist, which are few among many contacts. */
-async function loadConsentRange(
-  scope: WorkspaceScope,
-  firstPhone: string,
-  lastPhone: string,
-): Promise<Map<string, PhoneConsent>> {
+/**
+ * A range query reads only the consents that exist, which are usually few. If the range of
+ * sortedPhones holds more consents than phones, they are read by id instead.
+ */
+async function loadConsents(scope: WorkspaceScope, sortedPhones: string[]) {
   const {docs} = await getCollection(scope, 'phoneConsents')
     .orderBy(FieldPath.documentId())
-    .startAt(firstPhone)
-    .endAt(lastPhone)
+    .startAt(sortedPhones.at(0))
+    .endAt(sortedPhones.at(-1))
+    .limit(sortedPhones.length + 1)
     .get();
-  return new Map(docs.map(snapshot => [snapshot.id, snapshot.data()]));
+  const snapshots =
+    docs.length > sortedPhones.length
+      ? await loadSnapshots(scope, 'phoneConsents', sortedPhones)
+      : docs;
+  return new Map(snapshots.map(snapshot => [snapshot.id, snapshot.data()]));
 }
 
 /**
  * Yields the recipients of filter at the instant `at`, one page at a time, in phone order and with
- * one contact per number. The preview and the sender both use it.
+ * one contact per number. A page without recipients is yielded too, so that a worker can store
+ * its cursor. The preview and the sender both use it.
  */
 export async function* iterateAudience(
   scope: WorkspaceScope,
@@ -100,16 +105,13 @@ export async function* iterateAudience(
       ),
       ({phone}) => phone,
     );
-    const [firstPhone, lastPhone] = [contacts.at(0)?.phone, contacts.at(-1)?.phone];
-    if (!firstPhone || !lastPhone) {
-      continue;
-    }
-    const consents = await loadConsentRange(scope, firstPhone, lastPhone);
+    const phones = contacts.map(({phone}) => phone);
+    const consents = phones.length > 0 ? await loadConsents(scope, phones) : null;
     const recipients: AudienceContact[] = [];
     const exclusions = {...progress.exclusions};
     for (const contact of contacts) {
       const isFull = recipientCount + recipients.length >= MAX_CAMPAIGN_RECIPIENT_COUNT;
-      const consent = consents.get(contact.phone) ?? {};
+      const consent = consents?.get(contact.phone) ?? {};
       const reason = getExclusionReason(contact.phone, consent, blockedCountries);
       if (reason || isFull) {
         exclusions[reason ?? 'overLimit'] += 1;
@@ -117,7 +119,11 @@ export async function* iterateAudience(
         recipients.push(contact);
       }
     }
-    progress = {cursor: lastPhone, recipientCount: recipientCount + recipients.length, exclusions};
+    progress = {
+      cursor: page.at(-1)?.phone ?? cursor,
+      recipientCount: recipientCount + recipients.length,
+      exclusions,
+    };
     yield {recipients, progress};
   }
 }

@@ -29,8 +29,8 @@ describe('results', () => {
     await workspace.addContact();
     carrier.setFaults({dropRate: 1});
     await driver.runCampaign();
-    const commandId = `${campaignId}_${LENA_PHONE}`;
-    const receipt = {commandId, clientReference: `northwind/${commandId}`, failureReason: null};
+    const commandId = `northwind/${campaignId}_${LENA_PHONE}`;
+    const receipt = {commandId, clientReference: commandId, failureReason: null};
 
     for (const state of ['delivered', 'sent', 'delivered'] as const) {
       await server.handleTelephonyEvents([
@@ -232,4 +232,30 @@ describe('changes to the workspace', () => {
     expect((await driver.getCampaign()).state).toBe('done');
     expect((await driver.getCampaignMessage(LENA_PHONE))?.reason).toBe('senderUnavailable');
   });
+});
+
+it('leaves a tenth of the daily volume, which a STOP confirmation can use', async () => {
+  const limits = {seatCount: 1, numberCount: 1, dailyCallCount: 0, dailyMessageCount: 10};
+  const {driver} = await createMessagingTestContext({plan: {limits}});
+  await driver.addRecipients(10);
+  expect(await driver.runCampaign()).toMatchObject({stallReason: 'dailyLimit', counts: {sent: 9}});
+
+  await driver.receiveMessage('STOP', getRecipientPhone(0));
+
+  expect(driver.listSentMessages().at(-1)?.body).toMatch(/you have opted out/);
+});
+
+it('holds a message whose window has closed since it was open in the whole country', async () => {
+  const limits = {seatCount: 1, numberCount: 1, dailyCallCount: 0, dailyMessageCount: 0};
+  const now = Date.parse('2027-01-12T19:40:00-05:00');
+  const {driver, workspace, advanceClock} = await createMessagingTestContext({now, plan: {limits}});
+  await workspace.addContact({id: 'newYork', phone: '+12125550101'});
+  await workspace.addContact({id: 'sanFrancisco', phone: '+14155550101'});
+  await driver.runCampaign({localTime: '2027-01-12T19:50', timezone: 'America/New_York'});
+  await advanceClock(10 * MINUTE_MS);
+
+  await workspace.updateDocument('plan', 'current', {limits: {...limits, dailyMessageCount: 5}});
+  await advanceClock(5 * MINUTE_MS);
+
+  expect(driver.listSentMessages()).toMatchObject([{to: '+14155550101'}]);
 });

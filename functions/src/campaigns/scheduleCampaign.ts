@@ -9,24 +9,21 @@ import {
   MAX_MESSAGE_LENGTH,
   renderMergeTags,
   resolveCampaignPeriod,
-  type CampaignContent,
   type CampaignDocument,
-  type EpochMs,
 } from '@domain';
 
 import {loadSmsSender} from '../messages';
-import {getCollection, retryOnConflict, type CommandHandler, type WorkspaceScope} from '../server';
+import {getCollection, retryOnConflict, type CommandHandler} from '../server';
 import {scheduleCampaignRun} from './campaignLease';
 import {iterateAudience} from './iterateAudience';
 
 /** Returns the number of recipients. Throws if it, or any merged body, is outside its limits. */
-async function validateAudience(
-  scope: WorkspaceScope,
-  {audienceFilter, body}: CampaignContent,
-  scheduledAt: EpochMs,
+export async function validateAudience(
+  pages: ReturnType<typeof iterateAudience>,
+  body: string,
 ): Promise<number> {
   let recipientCount = 0;
-  for await (const {recipients, progress} of iterateAudience(scope, audienceFilter, scheduledAt)) {
+  for await (const {recipients, progress} of pages) {
     if (progress.exclusions.overLimit > 0) {
       const limit = MAX_CAMPAIGN_RECIPIENT_COUNT;
       throw new CommandError('campaignAudienceTooLarge', `recipientCount must be <= ${limit}`, {
@@ -71,6 +68,7 @@ export const scheduleCampaign: CommandHandler<'scheduleCampaign'> = async (
   }
   const period = resolveCampaignPeriod(content);
   const sender = await loadSmsSender(context, content.senderNumberId);
+  const pages = iterateAudience(context, content.audienceFilter, period.scheduledAt);
   const campaign = createScheduledCampaign({
     ...content,
     ...period,
@@ -78,7 +76,7 @@ export const scheduleCampaign: CommandHandler<'scheduleCampaign'> = async (
     ownerId: context.member.id,
     updatedAt: context.clock.now(),
     senderPhone: sender.e164,
-    expectedRecipientCount: await validateAudience(context, content, period.scheduledAt),
+    expectedRecipientCount: await validateAudience(pages, content.body),
   });
 
   await retryOnConflict(async () => {

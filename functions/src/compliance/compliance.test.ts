@@ -2,6 +2,7 @@ import {createTestContext} from '@dev/testing/createTestContext';
 import {DAY_MS, TRIAL_PLAN} from '@domain';
 
 import {
+  listPossibleTimezones,
   loadPhoneConsent,
   reserveDailyUsage,
   resolveRecipientTimezones,
@@ -18,14 +19,24 @@ describe('reserveDailyUsage', () => {
     expect(await reserveDailyUsage(workspaceContext, 'message', 5)).toBe(2);
   });
 
-  it('keeps to the limit under concurrent requests', async () => {
+  it('keeps to the limit under concurrent requests to separate instances', async () => {
     const {workspaceContext} = await createTestContext({plan});
 
     const results = await Promise.allSettled(
-      Array.from({length: 6}, () => reserveDailyUsage(workspaceContext, 'message')),
+      Array.from({length: 6}, () =>
+        reserveDailyUsage({...workspaceContext, instanceKey: {}}, 'message'),
+      ),
     );
 
     expect(results.filter(({status}) => status === 'fulfilled')).toHaveLength(3);
+  });
+
+  it('counts each call of a burst of 300', async () => {
+    const {workspace, workspaceContext} = await createTestContext();
+
+    await Promise.all(Array.from({length: 300}, () => reserveDailyUsage(workspaceContext, 'call')));
+
+    expect(await workspace.listDocuments('dailyUsage')).toEqual([{callCount: 300}]);
   });
 
   it('starts from zero on the next day', async () => {
@@ -75,4 +86,15 @@ describe('resolveRecipientTimezones', () => {
   ])('selects %s', async (_title, phone, timezone, expected) => {
     expect(await resolveRecipientTimezones({phone, timezone}, 'Europe/London')).toEqual([expected]);
   });
+});
+
+describe('listPossibleTimezones', () => {
+  it.each(['+18085550132', '+16045550132', '+61491570156', '+491713920012'])(
+    'includes every zone of %s',
+    async phone => {
+      const timezones = await resolveRecipientTimezones({phone, timezone: null}, 'Etc/UTC');
+
+      expect(listPossibleTimezones(phone)).toEqual(expect.arrayContaining(timezones));
+    },
+  );
 });

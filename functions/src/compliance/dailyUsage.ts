@@ -1,6 +1,10 @@
-import {CommandError, getLocalDate} from '@domain';
+import DataLoader from 'dataloader';
+import {Mutex} from 'es-toolkit';
+
+import {CommandError, getBulkDailyLimit, getLocalDate, type DailyUsage, type Plan} from '@domain';
 
 import {
+  defineInstanceState,
   getCollection,
   loadPlan,
   loadWorkspace,
@@ -8,42 +12,86 @@ import {
   type WorkspaceContext,
 } from '../server';
 
-const USAGE_KINDS = {
-  call: {field: 'callCount', limitName: 'dailyCallCount', errorCode: 'dailyCallLimitReached'},
-  message: {
-    field: 'messageCount',
-    limitName: 'dailyMessageCount',
-    errorCode: 'dailyMessageLimitReached',
-  },
+const MESSAGE_USAGE = {
+  field: 'messageCount',
+  limitName: 'dailyMessageCount',
+  errorCode: 'dailyMessageLimitReached',
 } as const;
 
-/**
- * Counts up to requestedCount outbound calls or messages against today's plan limit and returns the
- * granted count. Throws dailyCallLimitReached or dailyMessageLimitReached if nothing is left.
- */
-export async function reserveDailyUsage(
-  context: WorkspaceContext,
-  kind: keyof typeof USAGE_KINDS,
-  requestedCount = 1,
-): Promise<number> {
-  const {field, limitName, errorCode} = USAGE_KINDS[kind];
+const USAGE_KINDS = {
+  call: {field: 'callCount', limitName: 'dailyCallCount', errorCode: 'dailyCallLimitReached'},
+  message: MESSAGE_USAGE,
+  campaignMessage: MESSAGE_USAGE,
+} as const;
+
+interface UsageRequest {
+  kind: keyof typeof USAGE_KINDS;
+  requestedCount: number;
+}
+
+/** Returns the usage after requests, and each request's granted count or refusal. */
+function applyRequests(
+  previousUsage: DailyUsage,
+  requests: readonly UsageRequest[],
+  {limits}: Plan,
+) {
+  const usage = {...previousUsage};
+  const results = requests.map(({kind, requestedCount}) => {
+    const {field, limitName, errorCode} = USAGE_KINDS[kind];
+    const limit =
+      kind === 'campaignMessage' ? getBulkDailyLimit(limits[limitName]) : limits[limitName];
+    const usedCount = usage[field] ?? 0;
+    if (usedCount >= limit) {
+      return new CommandError(errorCode, `${field} ${usedCount} reached limit ${limit}`, {limit});
+    }
+    const grantedCount = Math.min(requestedCount, limit - usedCount);
+    usage[field] = usedCount + grantedCount;
+    return grantedCount;
+  });
+  return {usage, results};
+}
+
+async function commitRequests(context: WorkspaceContext, requests: readonly UsageRequest[]) {
   const [{timezone}, plan] = await Promise.all([loadWorkspace(context), loadPlan(context)]);
-  const limit = plan.limits[limitName];
   const usageRef = getCollection(context, 'dailyUsage').doc(
     getLocalDate(context.clock.now(), timezone),
   );
 
   return retryOnConflict(async () => {
     const snapshot = await usageRef.get();
-    const usedCount = snapshot.data()?.[field] ?? 0;
-    if (usedCount >= limit) {
-      throw new CommandError(errorCode, `${field} ${usedCount} reached limit ${limit}`, {limit});
+    const {usage, results} = applyRequests(snapshot.data() ?? {}, requests, plan);
+    if (results.some(result => !(result instanceof CommandError))) {
+      await (snapshot.exists
+        ? usageRef.update(usage, {lastUpdateTime: snapshot.updateTime})
+        : usageRef.create(usage));
     }
-    const grantedCount = Math.min(requestedCount, limit - usedCount);
-    const usage = {[field]: usedCount + grantedCount};
-    await (snapshot.exists
-      ? usageRef.update(usage, {lastUpdateTime: snapshot.updateTime})
-      : usageRef.create(usage));
-    return grantedCount;
+    return results;
   });
+}
+
+/**
+ * Every outbound call and message changes one document, and a dialer run places many calls at once.
+ * An instance therefore has one commit in progress, and the requests that arrive during it share the next.
+ */
+const getUsageLoader = defineInstanceState(
+  (context: WorkspaceContext) => {
+    const mutex = new Mutex();
+    return new DataLoader<UsageRequest, number>(
+      requests => commitRequests(context, requests).finally(() => mutex.release()),
+      {cache: false, batchScheduleFn: dispatchBatch => mutex.acquire().then(dispatchBatch)},
+    );
+  },
+  ({workspaceId}) => workspaceId,
+);
+
+/**
+ * Counts up to requestedCount outbound calls or messages against today's plan limit and returns the
+ * granted count. Throws dailyCallLimitReached or dailyMessageLimitReached if nothing is left.
+ */
+export function reserveDailyUsage(
+  context: WorkspaceContext,
+  kind: UsageRequest['kind'],
+  requestedCount = 1,
+): Promise<number> {
+  return getUsageLoader(context).load({kind, requestedCount});
 }

@@ -1,5 +1,8 @@
+import {range} from 'es-toolkit';
+
+import {writeDocuments} from '@dev/seed/writeDocuments';
 import {createDialerTestContext} from '@dev/testing/createDialerTestContext';
-import {DEFAULT_DIALER_SETTINGS} from '@domain';
+import {DEFAULT_DIALER_SETTINGS, MAX_LEAD_LIST_SIZE, type Contact} from '@domain';
 
 import {loadLeadListContactIds} from './loadLeadListContactIds';
 import {getWorkspaceRef} from '../server';
@@ -24,6 +27,19 @@ describe('a lead list', () => {
     await expect(
       runCommand(alex, 'saveLeadList', {leadListId: 'empty', fields}),
     ).rejects.toMatchObject({code: 'leadListEmpty'});
+  });
+
+  it('is refused if its tags match more than 10,000 contacts', async () => {
+    const {workspace, alex, runCommand} = await createDialerTestContext({leadCount: 1});
+    const contacts = range(MAX_LEAD_LIST_SIZE).map(
+      index => ({id: `extra-${index}`, tags: ['lead']}) as Contact,
+    );
+    await writeDocuments(workspace, 'contacts', contacts);
+    const fields = {name: 'Everyone', tags: ['lead'], contactIds: []};
+
+    await expect(
+      runCommand(alex, 'saveLeadList', {leadListId: 'everyone', fields}),
+    ).rejects.toMatchObject({code: 'leadListTooLarge', params: {limit: 10_000}});
   });
 
   it('renames its unfinished session', async () => {
@@ -72,6 +88,18 @@ describe('a dialer session', () => {
 
     expect(results.map(({status}) => status).sort()).toEqual(['fulfilled', 'rejected']);
     expect(await listLeads()).toHaveLength(2);
+  });
+
+  it('waits once only the reserved tenth of the daily calls is left', async () => {
+    const limits = {seatCount: 5, numberCount: 1, dailyCallCount: 100, dailyMessageCount: 0};
+    const {workspace, maya, startDialing, getStatus} = await createDialerTestContext({
+      plan: {limits},
+    });
+    await workspace.setDocument('dailyUsage', '2027-01-12', {callCount: 90});
+
+    await startDialing(maya);
+
+    expect((await getStatus()).wait).toMatchObject({reason: 'dailyLimit'});
   });
 
   it('cannot be deleted before it has finished', async () => {

@@ -5,17 +5,15 @@ import {
   CommandError,
   createCall,
   getDestinationBlock,
-  getPhoneCountry,
   isWithinDailyWindow,
-  selectSenderNumber,
   type Call,
   type NewCall,
-  type PhoneNumber,
 } from '@domain';
 
 import {loadPhoneConsent, resolveRecipientTimezones} from '../../compliance';
-import {getCollection, loadDocuments, type WorkspaceContext} from '../../server';
+import {getCollection, type WorkspaceContext} from '../../server';
 import {loadCallSetup, type CallSetup} from '../callSetup';
+import {loadCallerId} from './loadCallerId';
 
 export interface OutboundCallRequest {
   /** The idempotency key, which becomes the id of the call. */
@@ -25,27 +23,6 @@ export interface OutboundCallRequest {
   callerIdNumberId?: string | null;
   isOutsideHoursConfirmed?: boolean | null;
   fields?: Pick<NewCall, 'queueId' | 'queueName' | 'callbackId' | 'dialer' | 'saleProbability'>;
-}
-
-/** A callback whose number has since been released falls back to the default caller ID. */
-function selectCallerId(
-  numbers: PhoneNumber[],
-  {to, callerIdNumberId, fields}: OutboundCallRequest,
-  {settings}: CallSetup,
-): PhoneNumber {
-  const requestedNumbers = numbers.filter(({id}) => id === callerIdNumberId);
-  const usesDefault = !callerIdNumberId || (fields?.callbackId && requestedNumbers.length === 0);
-  const callerId = selectSenderNumber(
-    usesDefault ? numbers : requestedNumbers,
-    'voice',
-    getPhoneCountry(to),
-    settings.defaultNumberId,
-  );
-  if (!callerId) {
-    const message = `No active voice number matches callerIdNumberId ${callerIdNumberId}`;
-    throw new CommandError('noVoiceNumber', message);
-  }
-  return callerId;
 }
 
 async function assertWithinCallingHours(phone: string, {contact, policy}: CallSetup, now: number) {
@@ -64,11 +41,13 @@ export async function prepareOutboundCall(
   context: WorkspaceContext,
   request: OutboundCallRequest,
 ): Promise<Call> {
-  const {callId, to} = request;
-  const [setup, consent, numbers] = await Promise.all([
-    loadCallSetup(context, to),
+  const {callId, to, callerIdNumberId} = request;
+  const numberRefs = callerIdNumberId
+    ? [getCollection(context, 'numbers').doc(callerIdNumberId)]
+    : [];
+  const [setup, consent] = await Promise.all([
+    loadCallSetup(context, to, numberRefs),
     loadPhoneConsent(context, to),
-    loadDocuments(getCollection(context, 'numbers')),
   ]);
   const block =
     getDestinationBlock(to, setup.settings.blockedCountries) ??
@@ -76,7 +55,7 @@ export async function prepareOutboundCall(
   if (block) {
     throw new CommandError(block, `The destination of call ${callId} is refused: ${block}`);
   }
-  const callerId = selectCallerId(numbers, request, setup);
+  const callerId = await loadCallerId(context, setup, request);
   if (!request.isOutsideHoursConfirmed) {
     await assertWithinCallingHours(to, setup, context.clock.now());
   }

@@ -3,6 +3,7 @@ import {DateTime} from 'luxon';
 
 import {
   canPlaceCalls,
+  getBulkDailyLimit,
   getLocalDate,
   type CountryCode,
   type DialerLead,
@@ -31,18 +32,25 @@ export interface RunInput extends DialerRunState {
   blockedCountries: CountryCode[];
 }
 
-async function loadLimits(context: WorkspaceContext, timezone: string): Promise<DialerLimits> {
+async function loadLimits(
+  context: WorkspaceContext,
+  timezone: string,
+  defaultNumberId: string | null,
+): Promise<DialerLimits> {
   const now = context.clock.now();
-  const [plan, numbers, usage] = await Promise.all([
+  const [plan, hasVoiceNumber, usage] = await Promise.all([
     loadPlan(context),
-    loadDocuments(getCollection(context, 'numbers')),
+    // A default number is always an active voice number.
+    defaultNumberId !== null ||
+      loadDocuments(getCollection(context, 'numbers')).then(numbers => numbers.some(canPlaceCalls)),
     getCollection(context, 'dailyUsage').doc(getLocalDate(now, timezone)).get(),
   ]);
   const tomorrow = DateTime.fromMillis(now, {zone: timezone}).plus({days: 1}).startOf('day');
   return {
     isInPlan: plan.features.includes('dialer'),
-    hasVoiceNumber: numbers.some(canPlaceCalls),
-    remainingCallCount: plan.limits.dailyCallCount - (usage.data()?.callCount ?? 0),
+    hasVoiceNumber,
+    remainingCallCount:
+      getBulkDailyLimit(plan.limits.dailyCallCount) - (usage.data()?.callCount ?? 0),
     usageResetsAt: tomorrow.toMillis(),
   };
 }
@@ -56,7 +64,7 @@ export async function loadRunInput(
   context: WorkspaceContext,
   sessionId: string,
 ): Promise<RunInput | null> {
-  const [statusSnapshot, {timezone}, {blockedCountries}] = await Promise.all([
+  const [statusSnapshot, {timezone}, {blockedCountries, defaultNumberId}] = await Promise.all([
     getCollection(context, 'dialerStatuses').doc(sessionId).get(),
     loadWorkspace(context),
     loadSettings(context),
@@ -65,7 +73,7 @@ export async function loadRunInput(
     findSession(context, sessionId),
     queryActiveLeads(context, sessionId).get(),
     loadDocuments(getCollection(context, 'queueEntries').limit(MAX_QUEUE_ENTRY_COUNT)),
-    loadLimits(context, timezone),
+    loadLimits(context, timezone, defaultNumberId),
   ]);
   if (!session) {
     return null;

@@ -4,6 +4,7 @@ import type {QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import {
   getLeadFeatures,
   isWithinCallingHours,
+  MAX_FILTER_VALUE_COUNT,
   partitionTimezoneKeys,
   screenLeads,
   type DialerAgentPlan,
@@ -18,7 +19,6 @@ import {loadLeadContacts, queryLeads} from '../dialerDocuments';
 import {getAgentAdvantage, predictSale} from '../saleModel/predictSale';
 import {loadSaleModel} from '../saleModel/storedModel';
 
-const MAX_IN_FILTER_SIZE = 30;
 /** Due leads beyond the required ones, from which preview mode picks each agent's best match. */
 const PREVIEW_LOOKAHEAD_COUNT = 9;
 
@@ -35,7 +35,7 @@ export interface LeadSelection {
 async function loadPendingLeads(scope: WorkspaceScope, {session, now}: RunInput, limit: number) {
   const {insideKeys} = partitionTimezoneKeys(session, now);
   const pages = await Promise.all(
-    chunk(insideKeys, MAX_IN_FILTER_SIZE).map(timezoneKeys =>
+    chunk(insideKeys, MAX_FILTER_VALUE_COUNT).map(timezoneKeys =>
       queryLeads(scope, session.id)
         .where('state', '==', 'pending')
         .where('timezoneKey', 'in', timezoneKeys)

@@ -6,6 +6,7 @@ import {usePlan} from '@core/workspace';
 import {
   estimateTotalSegments,
   findMergeTags,
+  getBulkDailyLimit,
   type CampaignContent,
   type CampaignPreview,
 } from '@domain';
@@ -25,7 +26,7 @@ export function DeliverySummary({
   const {t} = useTranslation();
   const planAction = usePlanAction();
   const now = useNow();
-  const {dailyMessageCount} = usePlan().limits;
+  const dailyLimit = getBulkDailyLimit(usePlan().limits.dailyMessageCount);
   const body = useDebouncedValue(content.body);
   const segmentCount = useMemo(
     () => estimateTotalSegments(body, sample, recipientCount),
@@ -68,10 +69,10 @@ export function DeliverySummary({
           message={t('campaigns.estimate.expired', {count: delivery.expiredCount})}
         />
       )}
-      {recipientCount > dailyMessageCount && (
+      {recipientCount > dailyLimit && (
         <Banner
           tone="warning"
-          message={t('campaigns.estimate.dailyLimit', {limit: dailyMessageCount})}
+          message={t('campaigns.estimate.dailyLimit', {limit: dailyLimit})}
           action={planAction}
         />
       )}
