@@ -9,7 +9,7 @@ import {TEST_TIME} from '@dev/builders/workspace';
 
 import {getKpiIncrements, recountKpiDays} from './kpiRollup';
 import type {KpiScope} from './kpiScope';
-import {sumKpiDays} from './kpiSeries';
+import {sumKpiDays, sumQueueCounters} from './kpiSeries';
 import type {Call} from '../calls/call';
 
 function selectDays(calls: Call[], {queueId = null, agentId = null}: Partial<KpiScope> = {}) {
@@ -73,6 +73,13 @@ describe('a call that is answered, transferred and abandoned in the second queue
     ['billing', {offeredCount: 1, answeredCount: 0, abandonedCount: 1}],
   ])('has its own outcome for queueId %s', (queueId, expectedCounters) => {
     expect(countCall(call, {queueId})).toMatchObject(expectedCounters);
+  });
+
+  it.each([
+    ['support', {offeredCount: 1, withinServiceLevelCount: 1}],
+    ['billing', {offeredCount: 1, withinServiceLevelCount: 0}],
+  ])("adds the service level of %s to the workspace's day", (queueId, expectedCounters) => {
+    expect(sumQueueCounters(selectDays([call]), queueId)).toMatchObject(expectedCounters);
   });
 });
 

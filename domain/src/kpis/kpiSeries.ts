@@ -24,6 +24,11 @@ export function sumKpiDays(days: KpiDay[]): KpiCounters {
   return sumKpiCounters(days.flatMap(({hours}) => Object.values(hours)));
 }
 
+/** Only offeredCount and withinServiceLevelCount are kept per queue. The other counters are 0. */
+export function sumQueueCounters(workspaceDays: KpiDay[], queueId: string): KpiCounters {
+  return sumKpiCounters(workspaceDays.flatMap(({queues}) => queues?.[queueId] ?? []));
+}
+
 export function sumDispositionCounts(days: KpiDay[]): Partial<Record<string, number>> {
   return sumCountMaps(days.map(({dispositionCounts = {}}) => dispositionCounts));
 }

@@ -15,7 +15,7 @@ export function addRollupWrites(
   {previous, next}: CallChange,
   batch: WriteBatch,
 ): void {
-  for (const {hours, dispositionCounts, ...keyFields} of getKpiIncrements(previous, next)) {
+  for (const {hours, dispositionCounts, queues, ...keyFields} of getKpiIncrements(previous, next)) {
     batch.set(
       getCollection(scope, 'kpiRollups').doc(keyFields.id),
       {
@@ -23,6 +23,7 @@ export function addRollupWrites(
         // Merging an empty map would erase the stored counters.
         ...(Object.keys(hours).length > 0 && {hours: mapValues(hours, convertToIncrements)}),
         ...(dispositionCounts && {dispositionCounts: convertToIncrements(dispositionCounts)}),
+        ...(queues && {queues: mapValues(queues, convertToIncrements)}),
       },
       {merge: true},
     );

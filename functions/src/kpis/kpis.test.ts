@@ -62,10 +62,11 @@ it('counts an answered call in the workspace, its queue, its agent and both toge
     conversionCount: 1,
   };
   const day = {date: '2027-01-12', hours: {15: counters}, dispositionCounts: {sale: 1}};
+  const queues = {support: {offeredCount: 1, withinServiceLevelCount: 1}};
   expect(mergeKpiDays(await context.workspace.listDocuments('kpiRollups'))).toEqual([
     {...day, queueId: 'support', agentId: null},
     {...day, queueId: 'support', agentId: 'maya'},
-    {...day, queueId: null, agentId: null},
+    {...day, queueId: null, agentId: null, queues},
     {...day, queueId: null, agentId: 'maya'},
   ]);
 });

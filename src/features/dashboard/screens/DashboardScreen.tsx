@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {combineResults} from '@core/data';
 import {useUsers, useWorkspace} from '@core/workspace';
-import {sumKpiCounters, WORKSPACE_KPI_SCOPE, type Queue, type User} from '@domain';
-import {TodayKpiCards, useKpiBreakdown, useTodayRange, useTodayReport} from '@features/insights';
+import {sumQueueCounters, WORKSPACE_KPI_SCOPE, type Queue, type User} from '@domain';
+import {TodayKpiCards, useTodayReport} from '@features/insights';
 import {PresenceBanners} from '@features/presence';
 import {NewVoicemailCard} from '@features/voicemail';
 import {QueryView, Screen, Section} from '@shared/components';
@@ -38,14 +38,12 @@ export function DashboardScreen() {
   const workspace = useWorkspace();
   const dashboard = combineResults({
     report: useTodayReport(WORKSPACE_KPI_SCOPE),
-    queueRows: useKpiBreakdown('queue', {scope: WORKSPACE_KPI_SCOPE, range: useTodayRange()}),
     statuses: useQueueStatuses(),
     users: useUsers(),
   });
 
   function getQueueCounters(queue: Queue) {
-    const row = dashboard.data?.queueRows.find(({id}) => id === queue.id);
-    return row?.counters ?? sumKpiCounters([]);
+    return sumQueueCounters(dashboard.data?.report.days ?? [], queue.id);
   }
 
   return (

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useCollection, type QueryResult} from '@core/data';
 import {sumKpiDays, type KpiCounters, type KpiDay, type KpiScope, type ReportRange} from '@domain';
 
+import {useDayRollups} from './useDayRollups';
 import {useLocalHour} from './useLocalHour';
 import {buildRollupQuery, type KpiFilter} from '../services/kpiQueries';
 
@@ -12,11 +13,13 @@ export interface KpiReport extends KpiFilter {
   counters: KpiCounters;
 }
 
-/** Listens to the roll-ups of one scope. The report keeps its identity until one of them changes. */
-export function useKpiReport(filter: KpiFilter): QueryResult<KpiReport> {
+/** The report keeps its identity until one of the roll-ups changes. */
+function useReportOfRollups(
+  filter: KpiFilter,
+  rollups: QueryResult<KpiDay[]>,
+): QueryResult<KpiReport> {
   const {queueId, agentId} = filter.scope;
   const {startDate, endDate} = filter.range;
-  const rollups = useCollection('kpiRollups', buildRollupQuery(filter));
   const days = rollups.data;
   const report = useMemo(
     () =>
@@ -31,11 +34,17 @@ export function useKpiReport(filter: KpiFilter): QueryResult<KpiReport> {
   return {...rollups, data: report};
 }
 
+/** Listens to the roll-ups of one scope. */
+export function useKpiReport(filter: KpiFilter): QueryResult<KpiReport> {
+  return useReportOfRollups(filter, useCollection('kpiRollups', buildRollupQuery(filter)));
+}
+
 export function useTodayRange(): ReportRange {
   const {date} = useLocalHour();
   return {startDate: date, endDate: date};
 }
 
 export function useTodayReport(scope: KpiScope): QueryResult<KpiReport> {
-  return useKpiReport({scope, range: useTodayRange()});
+  const range = useTodayRange();
+  return useReportOfRollups({scope, range}, useDayRollups(scope, range.startDate));
 }
