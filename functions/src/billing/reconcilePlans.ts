@@ -1,19 +1,26 @@
 import {isEqual} from 'es-toolkit';
 
-import {HOUR_MS, type EpochMs} from '@domain';
+import {HOUR_MS} from '@domain';
 
-import {getCollectionGroup, getParentWorkspaceId, waitForAll, type ServerContext} from '../server';
+import {
+  defineInstanceState,
+  getCollectionGroup,
+  getParentWorkspaceId,
+  waitForAll,
+  type ServerContext,
+} from '../server';
 import {syncPlan} from './syncPlan';
 
 /** A pass reads one document per workspace. A deployment starts a new instance, which runs one. */
 const RECONCILE_INTERVAL_MS = HOUR_MS;
 
-const nextRunTimes = new WeakMap<object, EpochMs>();
+const getSchedule = defineInstanceState(() => ({nextRunAt: 0}));
 
 /** Applies plan changes that were made outside the app. */
 export async function reconcilePlans(context: ServerContext): Promise<void> {
-  const {billing, clock, firestore, instanceKey} = context;
-  if (clock.now() < (nextRunTimes.get(instanceKey) ?? 0)) {
+  const {billing, clock, firestore} = context;
+  const schedule = getSchedule(context);
+  if (clock.now() < schedule.nextRunAt) {
     return;
   }
   const {docs} = await getCollectionGroup(firestore, 'plan').get();
@@ -25,5 +32,5 @@ export async function reconcilePlans(context: ServerContext): Promise<void> {
       }
     }),
   );
-  nextRunTimes.set(instanceKey, clock.now() + RECONCILE_INTERVAL_MS);
+  schedule.nextRunAt = clock.now() + RECONCILE_INTERVAL_MS;
 }

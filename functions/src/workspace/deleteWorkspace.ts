@@ -14,6 +14,8 @@ import {countMembers} from '../team/seats';
 
 /** The app cannot open a workspace without these, so they are deleted last and in one commit. */
 const SESSION_COLLECTIONS = ['users', 'settings', 'plan'];
+/** Deleted first, because their workers would otherwise write to collections already deleted. */
+const WORKER_COLLECTIONS = ['integrations', 'campaigns', 'dialerStatuses'] as const;
 
 export async function assertWorkspaceDeletable(scope: WorkspaceScope): Promise<void> {
   const [memberCount, liveCalls] = await Promise.all([
@@ -42,6 +44,9 @@ async function releaseAllNumbers(context: WorkspaceContext): Promise<void> {
 }
 
 async function deleteAllDocuments(scope: WorkspaceScope): Promise<void> {
+  for (const name of WORKER_COLLECTIONS) {
+    await scope.firestore.recursiveDelete(getCollection(scope, name));
+  }
   const workspaceRef = getWorkspaceRef(scope);
   const finalBatch = scope.firestore.batch().delete(workspaceRef);
   for (const collection of await workspaceRef.listCollections()) {
