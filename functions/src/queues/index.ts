@@ -1,7 +1,7 @@
 import type {ServerFeature} from '../server';
 import {createQueue, deleteQueue, setMemberSkills, updateQueue} from './commandHandlers';
 
-export {addUserQueueWrites, setUserQueues} from './membership';
+export {addUserQueueWrites} from './membership';
 
 export const queueFeature: ServerFeature = {
   commandHandlers: {createQueue, updateQueue, deleteQueue, setMemberSkills},

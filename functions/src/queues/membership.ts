@@ -1,17 +1,10 @@
-import {difference, uniq} from 'es-toolkit';
+import {difference, unionBy} from 'es-toolkit';
 import {FieldValue, type WriteBatch} from 'firebase-admin/firestore';
 
 import {CommandError} from '@domain';
 
-import {routeWaitingCalls} from '../routing';
-import {changeRoutingConfig, loadDocumentsById} from '../routingConfig';
-import {
-  getCollection,
-  loadDocument,
-  loadDocuments,
-  type WorkspaceContext,
-  type WorkspaceScope,
-} from '../server';
+import {loadDocumentsById} from '../routingConfig';
+import {getCollection, loadDocuments, type WorkspaceScope} from '../server';
 
 function assertAllFound(ids: string[], documents: {id: string}[], collectionName: string): void {
   const missingIds = ids.filter(id => !documents.some(document => document.id === id));
@@ -50,9 +43,12 @@ export async function addUserQueueWrites(
   userId: string,
   queueIds: string[],
 ): Promise<void> {
-  const queues = await loadDocuments(getCollection(scope, 'queues'));
-  assertAllFound(queueIds, queues, 'queues');
-  for (const {id, memberIds} of queues) {
+  const [previousQueues, nextQueues] = await Promise.all([
+    loadDocuments(getCollection(scope, 'queues').where('memberIds', 'array-contains', userId)),
+    loadDocumentsById(scope, 'queues', queueIds),
+  ]);
+  assertAllFound(queueIds, nextQueues, 'queues');
+  for (const {id, memberIds} of unionBy(previousQueues, nextQueues, queue => queue.id)) {
     const isMember = queueIds.includes(id);
     if (isMember !== memberIds.includes(userId)) {
       batch.update(getCollection(scope, 'queues').doc(id), {
@@ -60,19 +56,4 @@ export async function addUserQueueWrites(
       });
     }
   }
-}
-
-/** Makes the user a member of exactly queueIds, then offers them any waiting caller. */
-export async function setUserQueues(
-  context: WorkspaceContext,
-  userId: string,
-  queueIds: string[],
-): Promise<void> {
-  const userRef = getCollection(context, 'users').doc(userId);
-  await changeRoutingConfig(context, async batch => {
-    await loadDocument(userRef);
-    await addUserQueueWrites(context, batch, userId, queueIds);
-    batch.update(userRef, {queueIds: uniq(queueIds)});
-  });
-  await routeWaitingCalls(context);
 }

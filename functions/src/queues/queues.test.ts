@@ -1,7 +1,5 @@
 import {createAdminTestContext} from '@dev/testing/createAdminTestContext';
-import {DEFAULT_QUEUE_SETTINGS, SECOND_MS, type QueueSettings} from '@domain';
-
-import {setUserQueues} from './membership';
+import {ALWAYS_OPEN_HOURS, DEFAULT_QUEUE_SETTINGS, SECOND_MS, type QueueSettings} from '@domain';
 
 const SUPPORT_TARGET = {type: 'queue', id: 'support'} as const;
 
@@ -90,21 +88,20 @@ it('offers a waiting caller to a member who gains the required skill', async () 
   expect(await driver.getRingingAgentId(callId)).toBe('maya');
 });
 
-it("mirrors a user's queues on both sides", async () => {
-  const {workspace, workspaceContext} = await createAdminTestContext();
-  await workspace.addQueue({memberIds: ['alex']});
-  await workspace.addQueue({id: 'sales'});
-
-  await setUserQueues(workspaceContext, 'alex', ['sales']);
-
-  expect((await workspace.getDocument('users', 'alex'))?.queueIds).toEqual(['sales']);
-  expect(await workspace.listDocuments('queues')).toMatchObject([
-    {id: 'sales', memberIds: ['alex']},
-    {id: 'support', memberIds: []},
-  ]);
-});
-
 describe('deleteQueue', () => {
+  it('refuses a closedTarget and an overflowTarget, and names what uses it', async () => {
+    const {runAdminCommand, workspace} = await createAdminTestContext();
+    const target = {type: 'queue', id: 'support'} as const;
+    await workspace.addQueue();
+    await workspace.addQueue({id: 'sales', name: 'Sales', overflowTarget: target});
+    await workspace.addNumber({businessHours: {...ALWAYS_OPEN_HOURS, closedTarget: target}});
+
+    await expect(runAdminCommand('deleteQueue', {queueId: 'support'})).rejects.toMatchObject({
+      code: 'targetInUse',
+      params: {usages: expect.stringMatching(/0100, Sales$/)},
+    });
+  });
+
   it("removes the queue from its members' queueIds", async () => {
     const {runAdminCommand, workspace} = await createAdminTestContext();
     await workspace.addQueue({memberIds: ['alex']});

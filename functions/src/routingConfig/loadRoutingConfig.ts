@@ -1,4 +1,4 @@
-import {compact, uniq} from 'es-toolkit';
+import {compact, unionBy, uniq} from 'es-toolkit';
 
 import {
   getIvrVersionId,
@@ -50,11 +50,22 @@ export function loadPublishedVersions(
   return loadDocumentsById(scope, 'ivrVersions', versionIds);
 }
 
-export async function loadRoutingConfig(scope: WorkspaceScope): Promise<RoutingConfig> {
-  const [numbers, queues, menus] = await Promise.all([
-    loadDocuments(getCollection(scope, 'numbers')),
-    loadDocuments(getCollection(scope, 'queues')),
+/** Loads the numbers and queues that name targetId, and all menus, whose trees cannot be queried. */
+export async function loadRoutingConfig(
+  scope: WorkspaceScope,
+  targetId: string,
+): Promise<RoutingConfig> {
+  const numbers = getCollection(scope, 'numbers');
+  const [assignedNumbers, closedTargetNumbers, queues, menus] = await Promise.all([
+    loadDocuments(numbers.where('assignedTo.id', '==', targetId)),
+    loadDocuments(numbers.where('businessHours.closedTarget.id', '==', targetId)),
+    loadDocuments(getCollection(scope, 'queues').where('overflowTarget.id', '==', targetId)),
     loadDocuments(getCollection(scope, 'ivrMenus')),
   ]);
-  return {numbers, queues, menus, publishedVersions: await loadPublishedVersions(scope, menus)};
+  return {
+    numbers: unionBy(assignedNumbers, closedTargetNumbers, ({id}) => id),
+    queues,
+    menus,
+    publishedVersions: await loadPublishedVersions(scope, menus),
+  };
 }

@@ -28,7 +28,8 @@ export async function assertTargetUnused(
   scope: WorkspaceScope,
   reference: TargetReference,
 ): Promise<void> {
-  const usages = listTargetUsages(reference, await loadRoutingConfig(scope)).join(', ');
+  const config = await loadRoutingConfig(scope, reference.id);
+  const usages = listTargetUsages(reference, config).join(', ');
   if (usages) {
     const message = `${reference.type} ${reference.id} is a target of ${usages}`;
     throw new CommandError('targetInUse', message, {usages});
