@@ -73,6 +73,7 @@ test('a caller goes through the number, menu and queue that an admin builds', as
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await phone.openTab('Home');
+  await pressButton(page, 'Your status, Offline');
   await chooseRadio(page, 'Available');
 
   const legId = await carrier.placeCall({
