@@ -1,11 +1,9 @@
-import type {EpochMs} from '../common';
-import {classifySmsReply, type SmsReplyKind} from './classifySmsReply';
+import {DAY_MS, type EpochMs} from '../common';
+import {classifySmsReply, type AutoReplyKind, type SmsReplyKind} from './classifySmsReply';
 import {isMessageInThread, type Message} from './message';
-import {REPLY_ATTRIBUTION_WINDOW_MS} from './messages.config';
+import {MAX_AUTO_REPLIES_PER_DAY, REPLY_ATTRIBUTION_WINDOW_MS} from './messages.config';
 import {addMessageToThread, type MessageThread} from './messageThread';
 import type {PhoneConsent} from '../compliance/consent';
-
-export type AutoReplyKind = Extract<SmsReplyKind, 'optOut' | 'optIn' | 'help'>;
 
 interface ReplyEffects {
   threadChange?: Partial<MessageThread>;
@@ -46,6 +44,24 @@ function getReplyEffects(
   };
 }
 
+/** Records effects.autoReply in the thread, or drops it if its kind has reached the daily limit. */
+function applyAutoReplyLimit(
+  effects: ReplyEffects,
+  thread: MessageThread,
+  receivedAt: EpochMs,
+): ReplyEffects {
+  const {autoReply: kind, threadChange} = effects;
+  if (!kind) {
+    return effects;
+  }
+  const replies = thread.recentAutoReplies.filter(({at}) => receivedAt - at < DAY_MS);
+  if (replies.filter(reply => reply.kind === kind).length >= MAX_AUTO_REPLIES_PER_DAY) {
+    return {...effects, autoReply: undefined};
+  }
+  const recentAutoReplies = [...replies, {kind, at: receivedAt}];
+  return {...effects, threadChange: {...threadChange, recentAutoReplies}};
+}
+
 /** Returns what a received message does to its thread and to the sender's consent. */
 export function applyInboundMessage(
   previousThread: MessageThread | null,
@@ -54,11 +70,10 @@ export function applyInboundMessage(
 ): InboundMessageResult {
   const kind = classifySmsReply(message.body);
   const thread = addMessageToThread(previousThread, message);
-  const {threadChange, ...effects} = getReplyEffects(
-    kind,
-    message,
-    consent,
-    thread.consentChangedAt,
+  const {threadChange, ...effects} = applyAutoReplyLimit(
+    getReplyEffects(kind, message, consent, thread.consentChangedAt),
+    thread,
+    message.at,
   );
   // A keyword that is answered automatically needs a member only if its thread already exists.
   const isHandled = effects.autoReply !== undefined && previousThread === null;

@@ -1,4 +1,5 @@
 export type SmsReplyKind = 'optOut' | 'optIn' | 'help' | 'possibleOptOut' | 'message';
+export type AutoReplyKind = Extract<SmsReplyKind, 'optOut' | 'optIn' | 'help'>;
 
 const OPT_OUT_KEYWORD = /^(stop|stopall|quit|end|revoke|optout|cancel|unsubscribe|remove|arret)$/;
 const OPT_IN_KEYWORD = /^(start|unstop)$/;

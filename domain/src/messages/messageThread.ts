@@ -1,6 +1,7 @@
 import {pick} from 'es-toolkit';
 
 import type {EpochMs} from '../common';
+import type {AutoReplyKind} from './classifySmsReply';
 import type {Message} from './message';
 import {normalizePhone} from '../phone';
 
@@ -27,6 +28,8 @@ export interface MessageThread {
   possibleOptOutBody: string | null;
   /** When the customer last opted out or in. An older keyword that arrives later is ignored. */
   consentChangedAt: EpochMs | null;
+  /** The automatic replies that count towards MAX_AUTO_REPLIES_PER_DAY. */
+  recentAutoReplies: {kind: AutoReplyKind; at: EpochMs}[];
 }
 
 /** Returns a valid document id for the address that a message came from. */
@@ -46,6 +49,7 @@ export function addMessageToThread(thread: MessageThread | null, message: Messag
     isUnread: false,
     possibleOptOutBody: null,
     consentChangedAt: null,
+    recentAutoReplies: [],
     ...thread,
     contactName: message.contactName,
     numberId: message.numberId,

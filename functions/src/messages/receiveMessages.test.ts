@@ -1,5 +1,5 @@
 import {createMessagingTestContext, LENA_PHONE} from '@dev/testing/messaging';
-import {SECOND_MS} from '@domain';
+import {DAY_MS, SECOND_MS} from '@domain';
 
 describe('the inbox', () => {
   it('counts each message as unread once, although every webhook arrives twice', async () => {
@@ -109,6 +109,46 @@ it('answers HELP with the workspace’s help message', async () => {
   await driver.receiveMessage('help');
 
   expect(driver.listSentMessages()).toMatchObject([{to: LENA_PHONE, body: 'Call us any time.'}]);
+});
+
+describe('the daily limit on automatic replies', () => {
+  async function createContextWithMessages(bodies: string[]) {
+    const context = await createMessagingTestContext();
+    for (const body of bodies) {
+      await context.driver.receiveMessage(body);
+    }
+    return context;
+  }
+
+  it('leaves a sender’s fourth HELP unanswered', async () => {
+    const {driver} = await createContextWithMessages(['HELP', 'HELP', 'HELP', 'HELP']);
+
+    expect(driver.listSentMessages()).toHaveLength(3);
+  });
+
+  it('answers HELP again after 24 hours', async () => {
+    const {driver, advanceClock} = await createContextWithMessages(['HELP', 'HELP', 'HELP']);
+    await advanceClock(DAY_MS);
+
+    await driver.receiveMessage('HELP');
+
+    expect(driver.listSentMessages()).toHaveLength(4);
+  });
+
+  it('confirms STOP after HELP has reached the limit', async () => {
+    const {driver} = await createContextWithMessages(['HELP', 'HELP', 'HELP', 'STOP']);
+
+    expect(driver.listSentMessages().at(-1)?.body).toMatch(/you have opted out/);
+  });
+
+  it('applies a fourth STOP without confirming it', async () => {
+    const bodies = ['STOP', 'START', 'STOP', 'START', 'STOP', 'START', 'STOP'];
+
+    const {driver, workspace} = await createContextWithMessages(bodies);
+
+    expect((await workspace.getDocument('phoneConsents', LENA_PHONE))?.optOutSms).toBe(true);
+    expect(driver.listSentMessages()).toHaveLength(6);
+  });
 });
 
 describe('a possible opt-out', () => {
