@@ -13,6 +13,7 @@ export {SenderSheet} from './components/SenderSheet';
 export {useMessageSearch} from './hooks/useMessageSearch';
 export {useUnsentMessageCount} from './hooks/useOutbox';
 export {useSmsSenders} from './hooks/useSmsSenders';
+export {loadUnsentMessageCount} from './services/outbox';
 
 export type MessagesRoutes = {MessageThread: {phone: string}};
 

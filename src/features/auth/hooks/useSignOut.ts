@@ -1,5 +1,4 @@
 import {noop} from 'es-toolkit';
-import {useTranslation} from 'react-i18next';
 
 import {useBackend} from '@core/backend';
 import {useAsyncAction, useDatabase, useIsOnline} from '@core/data';
@@ -7,33 +6,25 @@ import {ClientError} from '@core/errors';
 import {useCurrentUser} from '@core/workspace';
 import {useUnsentMessageCount} from '@features/messages';
 import {useCallDevice} from '@features/presence';
-import {useConfirm, useToast} from '@shared/components';
+import {useToast} from '@shared/components';
+
+import {useSignOutConfirmation} from './useSignOutConfirmation';
 
 export function useSignOut() {
-  const {t} = useTranslation();
   const {auth} = useBackend();
   const database = useDatabase();
   const isOnline = useIsOnline();
   const user = useCurrentUser();
   const {isThisDevice} = useCallDevice();
   const unsentCount = useUnsentMessageCount();
-  const requestConfirmation = useConfirm();
+  const confirmSignOut = useSignOutConfirmation();
   const {dismissToast} = useToast();
 
   return useAsyncAction(async () => {
     if (isOnline && isThisDevice && user.activeCallId) {
       throw new ClientError('signOutDuringCall', `activeCallId is ${user.activeCallId}`);
     }
-    const isConfirmed = await requestConfirmation({
-      title: t('auth.signOut.title'),
-      message:
-        unsentCount > 0
-          ? t('auth.signOut.messageWithUnsent', {count: unsentCount})
-          : t('auth.signOut.message'),
-      confirmLabel: t('auth.signOut.action'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
+    if (!(await confirmSignOut(unsentCount))) {
       return;
     }
     if (isThisDevice && user.requestedStatus !== 'offline') {

@@ -38,6 +38,14 @@ export function syncOutbox(...statements: SqlStatement[]): AppThunk<Promise<void
   };
 }
 
+/** Reads the table, since the store holds the outbox only while a workspace is open. */
+export function loadUnsentMessageCount(): AppThunk<Promise<number>> {
+  return async (dispatch, getState) => {
+    await dispatch(syncOutbox());
+    return selectMessagesState(getState()).outbox.length;
+  };
+}
+
 export function addOutboxEntry(entry: Omit<OutboxEntry, 'error'>) {
   const {messageId, workspaceId, phone, numberId, body, createdAt} = entry;
   return syncOutbox({
