@@ -58,7 +58,7 @@ test('a member joins a second workspace from Settings and leaves it', async ({
   await openSettingsRow(phone, 'Leave workspace');
   await pressButton(page, 'Leave');
 
-  await expect(page.getByText('You no longer have access to Contoso')).toBeVisible();
+  await expect(page.getByText('You left Contoso')).toBeVisible();
 });
 
 test('an admin changes workspace settings', async ({workspace, openPhone}) => {

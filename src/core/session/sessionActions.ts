@@ -2,6 +2,7 @@ import {isEqual} from 'es-toolkit';
 
 import {eraseCache} from '@core/cache';
 import {
+  exitReasonChanged,
   resetWorkspaceState,
   sendCommand,
   workspaceAccessLost,
@@ -9,6 +10,8 @@ import {
   type AppThunk,
 } from '@core/store';
 import type {Membership, WorkspaceClaims} from '@domain';
+
+const EXIT_REASONS = {leaveWorkspace: 'left', deleteWorkspace: 'deleted'} as const;
 
 function applyClaims(claims: WorkspaceClaims): AppThunk {
   return (dispatch, getState, {listenerRetries}) => {
@@ -36,6 +39,19 @@ export function openOnlyWorkspace({workspaceId, role}: Membership): AppThunk<Pro
       dispatch(applyClaims({workspaceId, role}));
     } else {
       await dispatch(openWorkspace(workspaceId));
+    }
+  };
+}
+
+/** Records the reason first, since a listener can close the workspace before the command returns. */
+export function exitWorkspace(commandName: keyof typeof EXIT_REASONS): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(exitReasonChanged(EXIT_REASONS[commandName]));
+    try {
+      await dispatch(sendCommand(commandName, {}));
+    } catch (error) {
+      dispatch(exitReasonChanged('removed'));
+      throw error;
     }
   };
 }

@@ -18,11 +18,15 @@ export interface StoredSession {
   workspaceData: WorkspaceData | null;
 }
 
+export type WorkspaceExitReason = 'removed' | 'left' | 'deleted';
+
 export interface SessionState extends StoredSession {
   /** False until it is known whether an account is signed in. */
   isRestored: boolean;
   /** The workspace that the server last closed, by removal or by a switch on another device. */
   lostWorkspace: Workspace | null;
+  /** Explains an ended membership. It is `removed` unless this device requested the exit. */
+  exitReason: WorkspaceExitReason;
 }
 
 const initialState: SessionState = {
@@ -31,6 +35,7 @@ const initialState: SessionState = {
   workspaceData: null,
   isRestored: false,
   lostWorkspace: null,
+  exitReason: 'removed',
 };
 
 export const sessionSlice = createSlice({
@@ -52,9 +57,13 @@ export const sessionSlice = createSlice({
       }
       state.claims = payload;
       state.lostWorkspace = null;
+      state.exitReason = initialState.exitReason;
     },
     workspaceDataLoaded(state, {payload}: PayloadAction<WorkspaceData>) {
       state.workspaceData = payload;
+    },
+    exitReasonChanged(state, {payload}: PayloadAction<WorkspaceExitReason>) {
+      state.exitReason = payload;
     },
     workspaceAccessLost(state) {
       state.lostWorkspace = state.workspaceData?.workspace ?? null;
@@ -70,6 +79,7 @@ export const {
   accountChanged,
   workspaceOpened,
   workspaceDataLoaded,
+  exitReasonChanged,
   workspaceAccessLost,
   signedOut,
 } = sessionSlice.actions;

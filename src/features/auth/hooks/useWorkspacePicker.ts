@@ -6,7 +6,7 @@ import {useAppDispatch, useAppSelector} from '@core/store';
 import type {Membership} from '@domain';
 
 /** Erases local data if the user is no longer a member of the lost workspace, and returns its name. */
-function useRemovedWorkspaceName(memberships: Membership[] | undefined): string | null {
+function useFormerWorkspaceName(memberships: Membership[] | undefined): string | null {
   const dispatch = useAppDispatch();
   const lostWorkspace = useAppSelector(state => state.session.lostWorkspace);
   const isRemoved = memberships?.every(({workspaceId}) => workspaceId !== lostWorkspace?.id);
@@ -23,10 +23,10 @@ function useRemovedWorkspaceName(memberships: Membership[] | undefined): string 
 
 export function useWorkspacePicker() {
   const dispatch = useAppDispatch();
-  const {claims, lostWorkspace} = useAppSelector(state => state.session);
+  const {claims, lostWorkspace, exitReason} = useAppSelector(state => state.session);
   const memberships = useCommandQuery('listMemberships', {});
   const invitations = useCommandQuery('listInvitations', {});
-  const removedWorkspaceName = useRemovedWorkspaceName(memberships.data);
+  const formerWorkspaceName = useFormerWorkspaceName(memberships.data);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // After losing a workspace the user must see why, even if exactly one remains.
   const isFirstChoice = !claims && !lostWorkspace;
@@ -57,7 +57,8 @@ export function useWorkspacePicker() {
   return {
     memberships,
     invitations: invitations.data ?? [],
-    removedWorkspaceName,
+    formerWorkspaceName,
+    exitReason,
     currentId: claims?.workspaceId ?? null,
     openingId: isPending ? selectedId : null,
     /** True until it is known that the user has to choose. */

@@ -15,7 +15,7 @@ export function WorkspacePickerScreen({navigation}: RouteProps<'WorkspacePicker'
   const {t} = useTranslation();
   const email = useAccount()?.email ?? '';
   const picker = useWorkspacePicker();
-  const {memberships, removedWorkspaceName, refreshLists} = picker;
+  const {memberships, formerWorkspaceName, exitReason, refreshLists} = picker;
 
   if (picker.isResolving) {
     return <WorkspaceLoadingScreen error={memberships.error} onRetry={refreshLists} />;
@@ -42,8 +42,11 @@ export function WorkspacePickerScreen({navigation}: RouteProps<'WorkspacePicker'
           ? t('workspace.picker.emptySubtitle')
           : t('auth.workspaces.choose.subtitle', {email})
       }>
-      {removedWorkspaceName && (
-        <Banner tone="warning" title={t('auth.workspaces.removed', {name: removedWorkspaceName})} />
+      {formerWorkspaceName && (
+        <Banner
+          tone={exitReason === 'removed' ? 'warning' : 'success'}
+          title={t(`auth.workspaces.exitReasons.${exitReason}`, {name: formerWorkspaceName})}
+        />
       )}
       <ErrorBanner error={picker.error} />
       {isEmpty ? (

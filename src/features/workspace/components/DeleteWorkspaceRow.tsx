@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import {useSendCommand} from '@core/data';
+import {exitWorkspace} from '@core/session';
+import {useAppDispatch} from '@core/store';
 import {useUsers, useWorkspace} from '@core/workspace';
 import {Banner, ListRow, Sheet} from '@shared/components';
 import {FormTextField, SubmitButton, useSchemaForm} from '@shared/forms';
@@ -13,7 +14,7 @@ export function DeleteWorkspaceRow() {
   const {name} = useWorkspace();
   const hasOtherMembers = (useUsers().data?.length ?? 0) > 1;
   const sheet = useDisclosure();
-  const sendCommand = useSendCommand();
+  const dispatch = useAppDispatch();
   const form = useSchemaForm({
     schema: z.object({
       name: z
@@ -22,7 +23,7 @@ export function DeleteWorkspaceRow() {
         .refine(text => text === name, 'workspace.delete.mismatch'),
     }),
     defaultValues: {name: ''},
-    onSubmit: () => sendCommand('deleteWorkspace', {}),
+    onSubmit: () => dispatch(exitWorkspace('deleteWorkspace')),
   });
 
   return (

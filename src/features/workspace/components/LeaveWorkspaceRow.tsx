@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCommand} from '@core/data';
+import {useAsyncAction} from '@core/data';
+import {exitWorkspace} from '@core/session';
+import {useAppDispatch} from '@core/store';
 import {useWorkspace} from '@core/workspace';
 import {ListRow, useConfirm} from '@shared/components';
 
@@ -9,7 +11,8 @@ export function LeaveWorkspaceRow() {
   const {t} = useTranslation();
   const {name} = useWorkspace();
   const requestConfirmation = useConfirm();
-  const {execute, isPending} = useCommand('leaveWorkspace');
+  const dispatch = useAppDispatch();
+  const {execute, isPending} = useAsyncAction(() => dispatch(exitWorkspace('leaveWorkspace')));
 
   async function leaveWorkspace() {
     const isConfirmed = await requestConfirmation({
@@ -19,7 +22,7 @@ export function LeaveWorkspaceRow() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await execute({});
+      await execute();
     }
   }
 

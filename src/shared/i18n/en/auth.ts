@@ -92,7 +92,11 @@ export const auth = {
     opening: 'Opening your workspace',
     switchTitle: 'Switch workspace',
     current: 'Current',
-    removed: 'You no longer have access to {{name}}',
+    exitReasons: {
+      removed: 'You no longer have access to {{name}}',
+      left: 'You left {{name}}',
+      deleted: 'You deleted {{name}}',
+    },
     checkAgain: 'Check again',
     choose: {title: 'Choose a workspace', subtitle: 'Signed in as {{email}}'},
     none: {

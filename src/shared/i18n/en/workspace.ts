@@ -77,7 +77,8 @@ export const workspace = {
   leave: {
     action: 'Leave workspace',
     title: 'Leave {{name}}?',
-    message: 'You’ll need a new invitation to come back. Your calls and notes stay with the team.',
+    message:
+      'You’ll need a new invitation to come back. Your calls and notes stay with the team. Any unsent texts on this phone are deleted.',
     confirm: 'Leave',
   },
   delete: {
