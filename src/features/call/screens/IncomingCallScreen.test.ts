@@ -57,6 +57,24 @@ it('answers from the notification', async () => {
   expect(services.voice.sessions).toMatchObject([{token: 'answer'}]);
 });
 
+it('rings again after a restart', async () => {
+  const {services, restartApp} = await renderAppWithCall('ringing', buildRingingCall());
+
+  await restartApp();
+
+  expect(services.callAudio.activeTone.getValue()).toBe('ringtone');
+  expect(services.notifications.incomingCall?.title).toBe('Lena Weber');
+});
+
+it('answers the same offer after a restart', async () => {
+  const {user, backend, restartApp} = await renderAppWithCall('ringing', buildRingingCall());
+  await restartApp();
+
+  await user.press(screen.getByRole('button', {name: 'Answer'}));
+
+  expect(backend.getCommandInputs('answerCall')).toEqual([{callId: 'call-1', offerId: 'offer-1'}]);
+});
+
 it('declines the offer', async () => {
   const {user, backend} = await renderAppWithCall('ringing', buildRingingCall());
 
