@@ -9,7 +9,7 @@ import {reservePortBlock} from './ports';
 import {assertEmulatorPrerequisites} from './prerequisites';
 import {startProcess, type RunningService} from './startProcess';
 
-/** The Functions emulator starts one process per concurrent request, up to this many requests. */
+/** Bounds the emulator's worker processes, since each request in flight needs its own. */
 const MAX_CONCURRENT_FUNCTION_REQUESTS = 4;
 
 export interface EmulatorOptions {

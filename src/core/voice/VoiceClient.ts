@@ -5,7 +5,7 @@ import type {AudioPeerFactory} from './AudioPeer';
 import type {Voice, VoiceState} from './Voice';
 import {VoiceConnection} from './VoiceConnection';
 
-/** WebRTC with one SDP offer and answer over HTTPS. */
+/** Carries call audio over WebRTC. A single HTTPS request exchanges the session descriptions. */
 export class VoiceClient implements Voice {
   readonly state = new ObservableValue<VoiceState>('idle');
   private connection: VoiceConnection | null = null;
