@@ -47,7 +47,7 @@ test(
     await pressButton(page, 'Back');
     await phone.openTab('Home');
     await page.getByRole('button', {name: /^Maya Okafor/}).click();
-    await expect(page.getByText('Said a warning word in 1 call')).toBeVisible();
+    await expect(page.getByText('Said a keyword in 1 call')).toBeVisible();
   },
 );
 

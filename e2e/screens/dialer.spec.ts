@@ -93,7 +93,7 @@ test('preview mode', async ({workspace, admin, createSession, openPhone, carrier
   await expect(page.getByText('Next try')).toBeVisible();
   await captureScreen(page, 'dialer/attempts');
 
-  await pressButton(page, 'Open contact');
+  await pressButton(page, 'View contact');
   await pressButton(page, 'Dialing January leads');
   await phone.setAirplaneMode(true);
   await expect(page.getByRole('button', {name: 'Skip'})).toBeDisabled();

@@ -8,7 +8,7 @@ import {CallScreen} from './screens/CallScreen';
 export {AudioRouteControl, MuteControl} from './components/AudioControls';
 export {CallControl} from './components/CallControl';
 export {CallingBlockBanner} from './components/CallingBlockBanner';
-export {OpenContactButton} from './components/OpenContactButton';
+export {ViewContactButton} from './components/ViewContactButton';
 export {getCustomerName} from './getCustomerName';
 export {getCustomerTimezone} from './getCustomerTimezone';
 export {useAudioControls} from './hooks/useAudioControls';

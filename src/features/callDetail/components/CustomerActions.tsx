@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {usePhoneNumbers} from '@core/workspace';
 import {canPlaceCalls, type Call} from '@domain';
-import {CallingBlockBanner, OpenContactButton, useStartCall} from '@features/call';
+import {CallingBlockBanner, ViewContactButton, useStartCall} from '@features/call';
 import {Button, Row} from '@shared/components';
 
 export function CustomerActions({call}: {call: Call}) {
@@ -30,7 +30,7 @@ export function CustomerActions({call}: {call: Call}) {
           isDisabled={isBlocked}
           onPress={() => placeCall(customerPhone, callerId?.id)}
         />
-        <OpenContactButton contactId={call.contactId} />
+        <ViewContactButton contactId={call.contactId} />
       </Row>
       {isBlocked && <CallingBlockBanner />}
     </>

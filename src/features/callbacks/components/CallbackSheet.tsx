@@ -10,7 +10,7 @@ import {
   SECOND_MS,
   type Callback,
 } from '@domain';
-import {CallingBlockBanner, OpenContactButton, useStartCall} from '@features/call';
+import {CallingBlockBanner, ViewContactButton, useStartCall} from '@features/call';
 import {Avatar, Banner, Button, CardSkeleton, QueryView, Sheet, Timeline} from '@shared/components';
 import {getErrorMessage} from '@shared/i18n';
 import {formatDurationUnits} from '@shared/utils';
@@ -90,7 +90,7 @@ export function CallbackSheet({callbackId, onClose}: CallbackSheetProps) {
     leading: <Avatar name={callback.contactName} />,
     title: formatCallbackName(callback),
     subtitle: callback.contactName && formatPhone(callback.contactPhone),
-    trailing: <OpenContactButton contactId={callback.contactId} />,
+    trailing: <ViewContactButton contactId={callback.contactId} />,
     footer: <CallButton callback={callback} />,
   };
   return (

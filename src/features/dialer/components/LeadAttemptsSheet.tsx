@@ -48,7 +48,7 @@ export function LeadAttemptsSheet({lead, ...sheetProps}: LeadAttemptsSheetProps)
   const navigation = useNavigation();
   const phone = formatPhone(lead.phone);
 
-  function openContact() {
+  function viewContact() {
     sheetProps.onClose();
     navigation.navigate('ContactDetail', {contactId: lead.contactId});
   }
@@ -61,7 +61,7 @@ export function LeadAttemptsSheet({lead, ...sheetProps}: LeadAttemptsSheetProps)
       subtitle={lead.name ? phone : undefined}
       footer={
         lead.exclusion !== 'contactDeleted' && (
-          <Button variant="tinted" label={t('dialer.leads.openContact')} onPress={openContact} />
+          <Button variant="tinted" label={t('dialer.leads.viewContact')} onPress={viewContact} />
         )
       }>
       <AttemptTimeline lead={lead} />

@@ -40,7 +40,7 @@ it('releases the number only after confirmation', async () => {
   await user.press(screen.getByRole('button', {name: 'Release number'}));
   expect(backend.getCommandInputs('releaseNumber')).toEqual([]);
 
-  await user.press(screen.getByRole('button', {name: 'Give it up'}));
+  await user.press(screen.getByRole('button', {name: 'Release'}));
 
   expect(backend.getCommandInputs('releaseNumber')).toEqual([{numberId: 'london'}]);
 });

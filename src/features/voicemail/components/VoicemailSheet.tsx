@@ -5,7 +5,7 @@ import {useRecordingPlayer} from '@core/playback';
 import {useSession} from '@core/session';
 import {usePhoneNumbers, useWorkspace} from '@core/workspace';
 import {canPlaceCalls, type Voicemail} from '@domain';
-import {CallingBlockBanner, OpenContactButton, useStartCall} from '@features/call';
+import {CallingBlockBanner, ViewContactButton, useStartCall} from '@features/call';
 import {
   Avatar,
   Banner,
@@ -125,7 +125,7 @@ export function VoicemailSheet({voicemailId, onClose}: VoicemailSheetProps) {
       formatDayAndTime(voicemail.receivedAt, timezone, now),
       formatVoicemailSource(voicemail, userId),
     ),
-    trailing: <OpenContactButton contactId={voicemail.contactId} />,
+    trailing: <ViewContactButton contactId={voicemail.contactId} />,
     footer: <VoicemailActions voicemail={voicemail} onDone={onClose} />,
   };
   return (

@@ -8,7 +8,7 @@ export const call = {
     transfer: 'Transfer',
     waited: 'waited',
   },
-  openContact: 'View contact',
+  viewContact: 'View contact',
   previousCall: {
     self: 'Spoke with you',
     other: 'Spoke with {{agentName}}',

@@ -91,7 +91,7 @@ export const callDetail = {
     basis_other: 'From the last {{count, number}} scored calls',
     shortfalls: {
       greeting: 'No greeting in {{calls}}',
-      keywords: 'Said a warning word in {{calls}}',
+      keywords: 'Said a keyword in {{calls}}',
       talkRatio: 'Talked too much or too little in {{calls}}',
       holds: 'Long or repeated holds in {{calls}}',
       closing: 'No closing in {{calls}}',

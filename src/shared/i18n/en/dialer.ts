@@ -177,7 +177,7 @@ export const dialer = {
     nextAttempt: 'Next try',
     nextAttemptDue: 'When its turn comes, within calling hours',
     nextAttemptFrom: '{{time}} or later',
-    openContact: 'Open contact',
+    viewContact: 'View contact',
   },
   sessionEditor: {
     create: 'New session',

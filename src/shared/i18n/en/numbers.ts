@@ -59,7 +59,7 @@ export const numbers = {
   },
   release: {
     title: 'Release {{phone}}?',
-    confirm: 'Give it up',
+    confirm: 'Release',
     keep: 'Keep it',
     active: {
       action: 'Release number',

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '@shared/components';
 
 /** For a sheet's header. Renders nothing for a customer who is not a contact. */
-export function OpenContactButton({contactId}: {contactId: string | null}) {
+export function ViewContactButton({contactId}: {contactId: string | null}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,7 +13,7 @@ export function OpenContactButton({contactId}: {contactId: string | null}) {
         icon="account-outline"
         variant="tinted"
         size={32}
-        label={t('call.openContact')}
+        label={t('call.viewContact')}
         onPress={() => navigation.navigate('ContactDetail', {contactId})}
       />
     )
