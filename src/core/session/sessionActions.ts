@@ -64,11 +64,11 @@ export function closeWorkspace(): AppThunk {
   };
 }
 
-/** Removes every SQLite table and displayed notification, since both hold customer data. */
-export function eraseLocalData(): AppThunk<Promise<void>> {
+/** Removes customer data: the displayed notifications, and the cache of one or every workspace. */
+export function eraseLocalData(workspaceId?: string): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, {services}) => {
     await Promise.all([
-      eraseCache(services.cache),
+      eraseCache(services.cache, workspaceId),
       services.notifications.cancelAllNotifications(),
     ]);
   };

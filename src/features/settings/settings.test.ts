@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime, applyChange, renderScreen} from '@dev/testing/app';
+import {messagesFeature} from '@features/messages';
 import {darkTheme} from '@shared/theme';
 
 import {AppearanceScreen} from './screens/AppearanceScreen';
@@ -53,7 +54,7 @@ it('shares the diagnostics log without the device name', async () => {
 });
 
 it('saves a new profile name', async () => {
-  const {user, backend} = await renderScreen(SettingsTab);
+  const {user, backend} = await renderScreen(SettingsTab, {features: [messagesFeature]});
   await user.press(screen.getByRole('button', {name: /Maya Okafor/}));
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Maya Hale');
 

@@ -10,15 +10,15 @@ function useFormerWorkspaceName(memberships: Membership[] | undefined): string |
   const dispatch = useAppDispatch();
   const lostWorkspace = useAppSelector(state => state.session.lostWorkspace);
   const isRemoved = memberships?.every(({workspaceId}) => workspaceId !== lostWorkspace?.id);
-  const workspaceName = lostWorkspace && isRemoved ? lostWorkspace.name : null;
+  const formerWorkspace = isRemoved ? lostWorkspace : null;
 
   useEffect(() => {
-    if (workspaceName) {
-      void dispatch(eraseLocalData());
+    if (formerWorkspace) {
+      void dispatch(eraseLocalData(formerWorkspace.id));
     }
-  }, [dispatch, workspaceName]);
+  }, [dispatch, formerWorkspace]);
 
-  return workspaceName;
+  return formerWorkspace?.name ?? null;
 }
 
 export function useWorkspacePicker() {

@@ -65,6 +65,17 @@ it('is empty after the cache is erased', async () => {
   expect(await listCallIds()).toEqual([]);
 });
 
+it("keeps other workspaces' calls when one workspace is erased", async () => {
+  const otherSession = {...SESSION, workspaceId: 'contoso'};
+  await storeCalls(cache, SESSION, [buildRecordedCall()]);
+  await storeCalls(cache, otherSession, [buildRecordedCall()]);
+
+  await eraseCache(cache, 'northwind');
+
+  expect(await listCallIds()).toEqual([]);
+  expect(await listCallIds({}, otherSession)).toHaveLength(1);
+});
+
 it('keeps the newest 1,000 calls', async () => {
   const call = buildRecordedCall();
   const startTimes = range(MAX_MIRRORED_CALL_COUNT + 1);

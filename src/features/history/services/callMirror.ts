@@ -10,11 +10,13 @@ export const MAX_MIRRORED_CALL_COUNT = 1000;
 
 /** Run with every access, because signing out drops the tables. */
 const SCHEMA_STATEMENTS: SqlStatement[] = [
-  `CREATE TABLE IF NOT EXISTS mirrored_calls (
-    scope TEXT NOT NULL, id TEXT NOT NULL, started_at INTEGER NOT NULL, document TEXT NOT NULL,
-    PRIMARY KEY (scope, id))`,
-  'CREATE INDEX IF NOT EXISTS mirrored_calls_by_time ON mirrored_calls (scope, started_at)',
-  'CREATE TABLE IF NOT EXISTS call_mirrors (scope TEXT PRIMARY KEY, synced_at INTEGER NOT NULL)',
+  `CREATE TABLE IF NOT EXISTS mirroredCalls (
+    workspaceId TEXT NOT NULL, userId TEXT NOT NULL, id TEXT NOT NULL, startedAt INTEGER NOT NULL,
+    document TEXT NOT NULL, PRIMARY KEY (workspaceId, userId, id))`,
+  'CREATE INDEX IF NOT EXISTS mirroredCallsByTime ON mirroredCalls (workspaceId, userId, startedAt)',
+  `CREATE TABLE IF NOT EXISTS callMirrors (
+    workspaceId TEXT NOT NULL, userId TEXT NOT NULL, syncedAt INTEGER NOT NULL,
+    PRIMARY KEY (workspaceId, userId))`,
 ].map(sql => ({sql}));
 
 export interface MirroredCalls {
@@ -23,8 +25,10 @@ export interface MirroredCalls {
   syncedAt: EpochMs | null;
 }
 
-function getScope({userId, workspaceId}: Session): string {
-  return `${workspaceId}/${userId}`;
+const SCOPE_CONDITION = 'workspaceId = ? AND userId = ?';
+
+function getScope({workspaceId, userId}: Session): SqlValue[] {
+  return [workspaceId, userId];
 }
 
 /** Supports the operators of buildCallFilters. SQLite reads a JSON boolean as 0 or 1. */
@@ -43,13 +47,14 @@ export function storeCalls(cache: Cache, session: Session, calls: Call[]): Promi
   return cache.executeTransaction([
     ...SCHEMA_STATEMENTS,
     ...calls.map(call => ({
-      sql: 'INSERT OR REPLACE INTO mirrored_calls VALUES (?, ?, ?, ?)',
-      params: [scope, call.id, call.startedAt, JSON.stringify(call)],
+      sql: 'INSERT OR REPLACE INTO mirroredCalls VALUES (?, ?, ?, ?, ?)',
+      params: [...scope, call.id, call.startedAt, JSON.stringify(call)],
     })),
     {
-      sql: `DELETE FROM mirrored_calls WHERE rowid IN (
-        SELECT rowid FROM mirrored_calls WHERE scope = ? ORDER BY started_at DESC LIMIT -1 OFFSET ?)`,
-      params: [scope, MAX_MIRRORED_CALL_COUNT],
+      sql: `DELETE FROM mirroredCalls WHERE rowid IN (
+        SELECT rowid FROM mirroredCalls WHERE ${SCOPE_CONDITION}
+        ORDER BY startedAt DESC LIMIT -1 OFFSET ?)`,
+      params: [...scope, MAX_MIRRORED_CALL_COUNT],
     },
   ]);
 }
@@ -58,8 +63,8 @@ export function storeSyncTime(cache: Cache, session: Session, syncedAt: EpochMs)
   return cache.executeTransaction([
     ...SCHEMA_STATEMENTS,
     {
-      sql: 'INSERT OR REPLACE INTO call_mirrors VALUES (?, ?)',
-      params: [getScope(session), syncedAt],
+      sql: 'INSERT OR REPLACE INTO callMirrors VALUES (?, ?, ?)',
+      params: [...getScope(session), syncedAt],
     },
   ]);
 }
@@ -72,18 +77,18 @@ export async function loadMirroredCalls(
 ): Promise<MirroredCalls> {
   const scope = getScope(session);
   const conditions = [
-    {sql: 'scope = ?', params: [scope]},
+    {sql: SCOPE_CONDITION, params: scope},
     ...buildCallFilters(session, criteria).map(convertFilter),
   ];
   await cache.executeTransaction(SCHEMA_STATEMENTS);
   const rows = await cache.queryRows<{document: string}>(
-    `SELECT document FROM mirrored_calls WHERE ${conditions.map(({sql}) => sql).join(' AND ')}
-      ORDER BY started_at DESC, id DESC LIMIT ?`,
+    `SELECT document FROM mirroredCalls WHERE ${conditions.map(({sql}) => sql).join(' AND ')}
+      ORDER BY startedAt DESC, id DESC LIMIT ?`,
     [...conditions.flatMap(({params}) => params), limit],
   );
   const [mirror] = await cache.queryRows<{syncedAt: EpochMs}>(
-    'SELECT synced_at AS syncedAt FROM call_mirrors WHERE scope = ?',
-    [scope],
+    `SELECT syncedAt FROM callMirrors WHERE ${SCOPE_CONDITION}`,
+    scope,
   );
   return {
     calls: rows.map(({document}) => JSON.parse(document) as Call),

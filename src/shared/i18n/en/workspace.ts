@@ -78,7 +78,7 @@ export const workspace = {
     action: 'Leave workspace',
     title: 'Leave {{name}}?',
     message:
-      'You’ll need a new invitation to come back. Your calls and notes stay with the team. Any unsent texts on this phone are deleted.',
+      'You’ll need a new invitation to come back. Your calls and notes stay with the team. Its unsent texts on this phone are deleted.',
     confirm: 'Leave',
   },
   delete: {
