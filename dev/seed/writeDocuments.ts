@@ -12,11 +12,9 @@ export async function writeDocuments<Name extends CollectionName>(
   documents: (WorkspaceCollections[Name] & {id: string})[],
 ): Promise<void> {
   const collection = getCollection(scope, name);
-  await Promise.all(
-    chunk(documents, BATCH_SIZE).map(batchDocuments => {
-      const batch = scope.firestore.batch();
-      batchDocuments.forEach(document => batch.set(collection.doc(document.id), document));
-      return batch.commit();
-    }),
-  );
+  for (const batchDocuments of chunk(documents, BATCH_SIZE)) {
+    const batch = scope.firestore.batch();
+    batchDocuments.forEach(document => batch.set(collection.doc(document.id), document));
+    await batch.commit();
+  }
 }
