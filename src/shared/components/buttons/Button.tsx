@@ -1,7 +1,9 @@
+import {useContext} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {createStyles, radii, spacing, type ColorName} from '@shared/theme';
 
+import {ButtonRowContext} from './ButtonRow';
 import {Icon, type IconName} from '../primitives/Icon';
 import {Spinner} from '../primitives/Spinner';
 import {Text} from '../primitives/Text';
@@ -45,6 +47,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const styles = useStyles();
+  const isInButtonRow = useContext(ButtonRowContext);
   const appearance = isDisabled ? 'disabled' : variant;
   const color = CONTENT_COLORS[appearance];
   const isLarge = size === 'large';
@@ -55,7 +58,13 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       hitSlop={getHitSlop(styles[size].minHeight)}
-      style={[styles.button, styles[size], styles[appearance], style]}>
+      style={[
+        styles.button,
+        styles[size],
+        styles[appearance],
+        isInButtonRow && styles.inButtonRow,
+        style,
+      ]}>
       {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon name={icon} size={isLarge ? 22 : 18} color={color} />}
       <Text variant={isLarge ? 'button' : 'title'} color={color} align="center">
@@ -77,6 +86,7 @@ const useStyles = createStyles(({colors, tints}) => {
     },
     large: {minHeight: 50, gap: spacing.sm, paddingHorizontal: 20},
     small: {minHeight: 36, gap: 6, paddingHorizontal: 14},
+    inButtonRow: {paddingHorizontal: 10},
     primary: {backgroundColor: colors.primaryFill},
     success: {backgroundColor: colors.successFill},
     danger: {backgroundColor: colors.dangerFill},

@@ -12,6 +12,9 @@ import {Column, Row} from '../primitives/Flex';
 import {Icon, type IconName} from '../primitives/Icon';
 import {Text} from '../primitives/Text';
 
+/** Hex alpha suffix. Without a border, some tints are indistinguishable from the background. */
+const BORDER_ALPHA = '33';
+
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
   success: 'check-circle-outline',
@@ -32,10 +35,11 @@ interface BannerProps {
 
 export function Banner({title, message, tone = 'primary', icon, action, onDismiss}: BannerProps) {
   const {t} = useTranslation();
-  const {tints} = useTheme();
+  const {tints, indicators} = useTheme();
+  const borderColor = indicators[tone] + BORDER_ALPHA;
   const isUrgent = tone === 'warning' || tone === 'danger';
   return (
-    <Row style={[styles.banner, {backgroundColor: tints[tone]}]}>
+    <Row style={[styles.banner, {backgroundColor: tints[tone], borderColor}]}>
       <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
       <Row flex={1} gap="sm" isWrapping>
         <Column
@@ -86,7 +90,7 @@ export function ErrorBanner({error, onRetry}: {error: unknown; onRetry?: () => v
 }
 
 const styles = StyleSheet.create({
-  banner: {padding: spacing.md, borderRadius: radii.card},
+  banner: {padding: spacing.md - 1, borderWidth: 1, borderRadius: radii.card},
   // The action wraps below the text when less than flexBasis remains beside it.
   text: {flexGrow: 1, flexShrink: 1, flexBasis: 190},
 });

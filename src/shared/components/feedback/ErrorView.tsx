@@ -3,8 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {getErrorMessage, hasErrorCode} from '@shared/i18n';
 
 import {EmptyView} from './EmptyView';
+import {IconButton} from '../buttons/IconButton';
+import {ListGroup} from '../lists/ListGroup';
+import {ListRow} from '../lists/ListRow';
 
-interface ErrorViewProps {
+export interface ErrorViewProps {
   error: unknown;
   onRetry?: () => void;
   isCompact?: boolean;
@@ -34,5 +37,31 @@ export function ErrorView({error, onRetry, isCompact}: ErrorViewProps) {
       action={onRetry && {label: t('common.retry'), icon: 'refresh', onPress: onRetry}}
       isCompact={isCompact}
     />
+  );
+}
+
+/** A one-row card, for a screen on which several sections can fail at once. */
+export function ErrorCard({error, onRetry}: Omit<ErrorViewProps, 'isCompact'>) {
+  const {t} = useTranslation();
+  const isOffline = hasErrorCode(error, 'offline');
+  return (
+    <ListGroup>
+      <ListRow
+        icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+        tone={isOffline ? 'neutral' : 'danger'}
+        title={t(getErrorPresentation(error).titleKey)}
+        subtitle={getErrorMessage(error)}
+        action={
+          onRetry && (
+            <IconButton
+              icon="refresh"
+              label={t('common.retry')}
+              variant="tinted"
+              onPress={onRetry}
+            />
+          )
+        }
+      />
+    </ListGroup>
   );
 }

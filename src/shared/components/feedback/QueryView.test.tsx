@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {renderWithUi} from '@dev/testing/renderWithUi';
 
+import {ErrorCard} from './ErrorView';
 import {QueryView, type QueryState} from './QueryView';
 import {Text} from '../primitives/Text';
 
@@ -43,6 +44,20 @@ it('keeps showing data after an error', () => {
 it('offers a retry after an error without data', () => {
   const retry = jest.fn();
   renderQuery({error: {code: 'timeout'}, retry});
+
+  fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+
+  expect(retry).toHaveBeenCalledTimes(1);
+});
+
+it('offers a retry in an ErrorCard', () => {
+  const retry = jest.fn();
+  const query = {data: undefined, isLoading: false, error: {code: 'offline'}, retry};
+  renderWithUi(
+    <QueryView query={query} ErrorComponent={ErrorCard}>
+      {() => null}
+    </QueryView>,
+  );
 
   fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
 

@@ -1,7 +1,7 @@
 import {isNil} from 'es-toolkit';
-import {useContext, type ReactNode} from 'react';
+import {useContext, type ComponentType, type ReactNode} from 'react';
 
-import {ErrorView} from './ErrorView';
+import {ErrorView, type ErrorViewProps} from './ErrorView';
 import {ListSkeleton} from './Skeleton';
 import {ContentLayoutContext} from '../layout/contentLayout';
 import {ScrollContent} from '../layout/ScrollContent';
@@ -25,6 +25,8 @@ interface QueryViewProps<Data> {
   isEmpty?: (data: Data) => boolean;
   /** Sizes the error views for one section of a screen. */
   isCompact?: boolean;
+  /** Defaults to ErrorView. */
+  ErrorComponent?: ComponentType<ErrorViewProps>;
   children: (data: Data) => ReactNode;
 }
 
@@ -39,6 +41,7 @@ export function QueryView<Data>({
   empty,
   isEmpty = isEmptyArray,
   isCompact,
+  ErrorComponent = ErrorView,
   children,
 }: QueryViewProps<Data>) {
   const isInFixedBody = useContext(ContentLayoutContext) !== null;
@@ -52,20 +55,20 @@ export function QueryView<Data>({
     return children(data);
   }
   if (error) {
-    return renderState(<ErrorView error={error} onRetry={retry} isCompact={isCompact} />);
+    return renderState(<ErrorComponent error={error} onRetry={retry} isCompact={isCompact} />);
   }
   if (isLoading) {
     return renderState(skeleton);
   }
   if (isFromCache) {
     return renderState(
-      <ErrorView error={{code: 'offline'}} onRetry={retry} isCompact={isCompact} />,
+      <ErrorComponent error={{code: 'offline'}} onRetry={retry} isCompact={isCompact} />,
     );
   }
   if (empty !== undefined) {
     return renderState(empty);
   }
   return isNil(data)
-    ? renderState(<ErrorView error={{code: 'notFound'}} isCompact={isCompact} />)
+    ? renderState(<ErrorComponent error={{code: 'notFound'}} isCompact={isCompact} />)
     : children(data);
 }

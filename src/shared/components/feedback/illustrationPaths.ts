@@ -26,8 +26,13 @@ function buildCircle(centerX: number, centerY: number, radius: number): string {
   return buildRect(centerX - radius, centerY - radius, 2 * radius, 2 * radius, radius);
 }
 
+/** A stroke wider than the circle leaves a hole at the center, which the short line covers. */
+function buildDot(centerX: number, centerY: number, radius = 2): string {
+  return `${buildCircle(centerX, centerY, radius)}M${centerX} ${centerY}h0.1`;
+}
+
 function buildDotGrid(columnOffsets: number[], rowOffsets: number[]): string {
-  return rowOffsets.flatMap(y => columnOffsets.map(x => buildCircle(x, y, 2))).join('');
+  return rowOffsets.flatMap(y => columnOffsets.map(x => buildDot(x, y))).join('');
 }
 
 const ROUND_EMBLEM = buildCircle(132, 98, 30);
@@ -128,7 +133,7 @@ export const ILLUSTRATION_PATHS = {
     emblem: ROUND_EMBLEM,
     symbol: 'M122 88l20 20M142 88l-20 20',
   },
-  error: {...TEXT_CARD, emblem: ROUND_EMBLEM, symbol: `M132 84v17${buildCircle(132, 111, 0.6)}`},
+  error: {...TEXT_CARD, emblem: ROUND_EMBLEM, symbol: `M132 84v17${buildDot(132, 111, 0.6)}`},
   locked: {
     card: TEXT_CARD.card,
     details: buildDotGrid([39, 61, 83, 105], [58]),

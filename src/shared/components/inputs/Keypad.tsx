@@ -46,7 +46,7 @@ export function Keypad({onPressDigit, hasPlus, variant = 'raised', keySize}: Key
         onLongPress={isPlusKey ? () => onPressDigit('+') : undefined}
         style={[styles.key, styles[variant], {width: size, height: size}]}>
         {digit === '*' ? (
-          <Icon name="asterisk" size={Math.round(size * 0.28)} />
+          <Icon name="asterisk" size={Math.round(size * 0.34)} />
         ) : (
           <Text
             weight="medium"
@@ -60,7 +60,7 @@ export function Keypad({onPressDigit, hasPlus, variant = 'raised', keySize}: Key
             weight="semibold"
             color="textSecondary"
             allowFontScaling={false}
-            style={styles.letters}>
+            style={[styles.letters, isPlusKey && styles.plus]}>
             {letters}
           </Text>
         ) : null}
@@ -84,4 +84,5 @@ const useStyles = createStyles(({colors, tints, shadows}) => ({
   raised: {backgroundColor: colors.surface, boxShadow: shadows.card},
   inset: {backgroundColor: tints.neutral},
   letters: {fontSize: 9, lineHeight: 12, letterSpacing: 1},
+  plus: {fontSize: 12, letterSpacing: 0},
 }));

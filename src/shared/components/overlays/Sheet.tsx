@@ -138,5 +138,11 @@ const useStyles = createStyles(({colors, tints}) => ({
   closeButton: {backgroundColor: tints.neutral},
   scroll: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
   rows: {paddingBottom: spacing.md},
-  footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm},
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));
