@@ -4,14 +4,14 @@ import {addSupportQueue, answerCall, chooseStatus} from '../support/agentSteps';
 test('transfer sheet', async ({workspace, openPhone, carrier}) => {
   test.slow();
   const {agent, businessPhone} = await addSupportQueue(workspace);
-  await workspace.addUser({id: 'tom', name: 'Tom Hale', status: 'available'});
+  const tom = await workspace.addMember({name: 'Tom Hale', status: 'available'});
   await workspace.addUser({id: 'ben', name: 'Ben Carter', status: 'busy', activity: 'onCall'});
   await workspace.addUser({
     id: 'max',
     name: 'Maximiliana Featherstonehaugh-Wolkenberg',
     status: 'away',
   });
-  await workspace.addQueue({id: 'billing', name: 'Billing', memberIds: ['tom', 'ben']});
+  await workspace.addQueue({id: 'billing', name: 'Billing', memberIds: [tom.id, 'ben']});
   const phone = await openPhone(agent);
   const {page} = phone;
   await chooseStatus(phone, 'Available');
