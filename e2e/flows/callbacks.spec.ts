@@ -25,7 +25,7 @@ test(
       timeout: 40_000,
     });
     await expect(page.getByRole('heading', {name: 'Callbacks', exact: true})).toBeVisible();
-    await expect(page.getByRole('button', {name: /Still on the line.*Pending/})).toBeVisible({
+    await expect(page.getByRole('button', {name: /still on the line.*Pending/})).toBeVisible({
       timeout: 30_000,
     });
 

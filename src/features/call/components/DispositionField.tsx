@@ -23,7 +23,7 @@ export function DispositionField({control}: {control: WrapUpControl}) {
         placeholder={t('call.wrapUp.dispositionPlaceholder')}
         options={options}
       />
-      <ChipRow>
+      <ChipRow isScrollable>
         {options.slice(0, QUICK_OPTION_COUNT).map(({value, label}) => (
           <Chip
             key={value}

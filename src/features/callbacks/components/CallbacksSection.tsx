@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useOpenRoute} from '@core/registry';
 import {useCurrentUser} from '@core/workspace';
 import {getCallbackClaimBlock, isCallbackAssignedTo} from '@domain';
-import {ListGroup, ListSkeleton, QueryView, Section} from '@shared/components';
+import {ErrorCard, ListGroup, ListSkeleton, QueryView, Section} from '@shared/components';
 
 import {CallbackRow, NoCallbacksRow} from './CallbackRow';
 import {CallbackSheet} from './CallbackSheet';
@@ -40,6 +40,7 @@ export function CallbacksSection() {
       <QueryView
         query={{...query, data}}
         skeleton={<ListSkeleton rowCount={2} leading="avatar" />}
+        ErrorComponent={ErrorCard}
         isCompact>
         {callbacks => (
           <ListGroup>

@@ -34,6 +34,7 @@ export function LeadSourceFields({form: {control, clearErrors}}: {form: LeadList
           variant="row"
           icon="tag-outline"
           label={t('dialer.lists.tags')}
+          placeholder={t('dialer.lists.noSelection')}
           options={tags.map(({name, contactCount}) => ({
             value: name,
             label: name,
@@ -53,6 +54,7 @@ export function LeadSourceFields({form: {control, clearErrors}}: {form: LeadList
           icon="account-multiple-check-outline"
           tone="success"
           label={t('dialer.lists.selection')}
+          placeholder={t('dialer.lists.noSelection')}
           valueText={contactIds.length > 0 ? formatContactCount(contactIds.length) : null}
           error={error}
           onPress={picker.open}

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {useWorkspace} from '@core/workspace';
 import {getLocalDate} from '@domain';
-import {Chip, ChipRow, DateRangeSheet} from '@shared/components';
+import {Caption, Chip, ChipRow, DateRangeSheet, Divider} from '@shared/components';
 import {useDisclosure, useNow} from '@shared/hooks';
 import {i18n} from '@shared/i18n';
 import {formatDateRange} from '@shared/utils';
@@ -56,6 +56,8 @@ export function PeriodChip({value, onChange}: {value: Period; onChange: (period:
             />
           ))}
         </ChipRow>
+        <Divider />
+        <Caption>{t('history.filters.customRange')}</Caption>
       </DateRangeSheet>
     </View>
   );

@@ -5,7 +5,15 @@ import {combineResults} from '@core/data';
 import {useOpenRoute} from '@core/registry';
 import {useCurrentUser, useQueues} from '@core/workspace';
 import type {Queue, QueueEntry} from '@domain';
-import {Badge, ListGroup, ListRow, ListSkeleton, QueryView, Section} from '@shared/components';
+import {
+  Badge,
+  ErrorCard,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  Section,
+} from '@shared/components';
 import {formatList, joinDetails} from '@shared/utils';
 
 import {WaitBadge} from './WaitBadge';
@@ -67,7 +75,11 @@ export function OwnQueuesSection() {
     <Section
       title={t('queueBoard.home.title')}
       action={{label: t('common.seeAll'), onPress: openQueueBoard}}>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />} isCompact>
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton rowCount={2} />}
+        ErrorComponent={ErrorCard}
+        isCompact>
         {({queues, entries}) => {
           const ownQueues = queues.filter(({id}) => queueIds.includes(id));
           return (

@@ -48,7 +48,7 @@ it('claims a callback with Call', async () => {
 it('offers no Call while the caller is still connected', async () => {
   await renderBoard({callbacks: [buildCallback({waitingCallId: 'call-1'})]});
 
-  expect(screen.getByText('Support · Still on the line')).toBeVisible();
+  expect(screen.getByText('Support · still on the line')).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Call Lena Weber'})).toBeNull();
 });
 

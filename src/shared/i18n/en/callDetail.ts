@@ -12,7 +12,7 @@ export const callDetail = {
   recording: {
     live: {
       title: 'This call is still going',
-      message: 'The recording is ready soon after it ends.',
+      message: 'The recording appears once it ends.',
     },
     processing: {title: 'Preparing the recording', message: 'It appears here when it’s ready.'},
     offline: {title: 'Can’t play while offline', message: 'Reconnect to hear this recording.'},
@@ -32,7 +32,7 @@ export const callDetail = {
     title: 'Comments',
     placeholder: 'Add a comment',
     placeholderAt: 'Comment at {{time}}',
-    audience: 'The agent can read this',
+    audience: 'Visible to the agent',
     at: 'At {{time}}',
     label: 'Comment',
     edit: 'Edit comment',

@@ -4,7 +4,7 @@ export const callbacks = {
   callName: 'Call {{name}}',
   callNow: 'Call now',
   callAgain: 'Call again',
-  empty: {title: 'No callbacks to make', message: 'Requested and scheduled ones appear here.'},
+  empty: {title: 'No callbacks to make', message: 'New ones appear here.'},
   states: {
     reserved: 'Reserved',
     pending: 'Pending',
@@ -13,7 +13,7 @@ export const callbacks = {
     failed: 'Not reached',
   },
   summary: {
-    waiting: 'Still on the line',
+    waiting: 'still on the line',
     asked: 'asked {{time}}',
     due: 'due {{time}}',
     dueNow: 'due now',

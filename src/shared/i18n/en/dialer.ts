@@ -75,7 +75,7 @@ export const dialer = {
     dialing: {
       title_one: 'Calling {{count}} lead',
       title_other: 'Calling {{count}} leads',
-      message: 'You’ll be connected the moment someone answers.',
+      message: 'You’re connected when someone answers.',
     },
     waiting: {title: 'You’re ready', message: 'Stay on. Dialing continues by itself.'},
     draining: {
@@ -217,6 +217,7 @@ export const dialer = {
     noTagsMessage: 'Tag some contacts, or give an import a tag.',
     selection: 'Pick contacts',
     import: 'Import a file',
+    noSelection: 'None chosen',
     importHint: 'Give the import a tag, then choose that tag here',
     deletedContact: 'Deleted contact',
     setUpSession: 'Set up a dialer session',

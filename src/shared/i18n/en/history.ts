@@ -4,6 +4,7 @@ export const history = {
     direction: 'Direction',
     agent: 'Agent',
     date: 'Date',
+    customRange: 'Or choose your own dates',
     disposition: 'Outcome',
     flagged: 'Flagged',
     recorded: 'Has recording',

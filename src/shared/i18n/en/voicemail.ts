@@ -8,7 +8,7 @@ export const voicemail = {
   filters: {new: 'New', handled: 'Handled'},
   sources: {self: 'Your line', user: 'Direct line', afterHours: 'After hours'},
   transcript: 'Transcript',
-  noTranscript: 'No transcript. Play the message to hear it.',
+  noTranscript: 'This message has no transcript.',
   callBack: 'Call back',
   withheld: 'The caller withheld their number. Listen for one in the message.',
   markHandled: 'Mark as handled',
