@@ -29,7 +29,7 @@ test('first run and purchase', async ({workspace, openPhone}) => {
   await page.getByLabel('Area code').fill('999');
   await expect(page.getByText('No numbers found')).toBeVisible();
   await captureScreen(page, 'numbers/no-results');
-  await page.getByLabel('Area code').clear();
+  await pressButton(page, 'Clear filters');
 
   await result.click();
   await phone.setAirplaneMode(true);

@@ -33,7 +33,7 @@ export function formatInterval(interval: DailyInterval): string {
 function formatWeekdayRange({firstWeekday, lastWeekday, intervals}: WeekdayRange): string {
   const [start, end] = [formatWeekday(firstWeekday), formatWeekday(lastWeekday)];
   const days = start === end ? start : i18n.t('businessHours.range', {start, end});
-  return `${days} ${intervals.map(formatInterval).join(', ')}`;
+  return `${days}\u00A0${intervals.map(formatInterval).join(', ')}`;
 }
 
 /** "Mon–Fri 08:00–18:00 · then voicemail" */

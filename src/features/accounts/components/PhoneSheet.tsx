@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSendCommand} from '@core/data';
 import {formatPhone, type CodeAnswer} from '@domain';
 import {AddressForm, CodeForm, runAuthRequest, useCodeRequest} from '@features/auth';
-import {IconTile, Sheet, useToast} from '@shared/components';
+import {Column, IconTile, LinkButton, Sheet, useToast} from '@shared/components';
 
 interface PhoneSheetProps {
   isOpen: boolean;
@@ -40,12 +40,15 @@ export function PhoneSheet({isOpen, onClose, onAdded}: PhoneSheetProps) {
       onClose={onClose}
       onClosed={isOpen ? undefined : clearRequest}>
       {request ? (
-        <CodeForm
-          request={request}
-          submitLabel={t('accounts.phone.verify')}
-          onSubmit={verifyPhone}
-          onResend={requestCode}
-        />
+        <Column gap="xl">
+          <CodeForm
+            request={request}
+            submitLabel={t('accounts.phone.verify')}
+            onSubmit={verifyPhone}
+            onResend={requestCode}
+          />
+          <LinkButton label={t('auth.code.phone.change')} align="center" onPress={clearRequest} />
+        </Column>
       ) : (
         <AddressForm type="phone" submitLabel={t('auth.code.send')} onSubmit={requestCode} />
       )}

@@ -1,9 +1,12 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Headline, IconTile, Logo, Screen, type IconName} from '@shared/components';
 import {useIsSmallScreen} from '@shared/hooks';
 import {spacing} from '@shared/theme';
+
+/** Below this window height, the logo would push the sign-up link out of the viewport. */
+const MIN_LOGO_WINDOW_HEIGHT = 620;
 
 interface AuthLayoutProps {
   title: string;
@@ -15,6 +18,7 @@ interface AuthLayoutProps {
 /** The frame of every screen that precedes an open workspace. */
 export function AuthLayout({title, subtitle, icon, children}: PropsWithChildren<AuthLayoutProps>) {
   const isSmallScreen = useIsSmallScreen();
+  const hasLogo = useWindowDimensions().height >= MIN_LOGO_WINDOW_HEIGHT && !icon;
   const contentStyle = [
     styles.content,
     isSmallScreen && styles.compact,
@@ -22,7 +26,7 @@ export function AuthLayout({title, subtitle, icon, children}: PropsWithChildren<
   ];
   return (
     <Screen background="waves" contentStyle={contentStyle}>
-      {!icon && <Logo size={isSmallScreen ? 44 : 60} />}
+      {hasLogo && <Logo size={isSmallScreen ? 44 : 60} />}
       {icon && !isSmallScreen && <IconTile icon={icon} size={56} />}
       <Headline title={title} subtitle={subtitle} />
       {children}

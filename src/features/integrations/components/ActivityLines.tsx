@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWorkspace} from '@core/workspace';
 import {getLocalDate, type CrmDeal, type CrmNote, type CrmTicket} from '@domain';
 import {Badge, Caption, Column, Row, Text} from '@shared/components';
-import {useNow} from '@shared/hooks';
+import {useIsSmallScreen, useNow} from '@shared/hooks';
 import {formatDay, joinDetails} from '@shared/utils';
 
 import {formatDealAmount, formatDealDetails} from '../services/formatDeal';
@@ -38,6 +38,7 @@ export function TicketLine({ticket}: {ticket: CrmTicket}) {
 
 export function NoteLine({note, isPreview}: {note: CrmNote; isPreview?: boolean}) {
   const {t} = useTranslation();
+  const isSingleLine = useIsSmallScreen() && isPreview;
   const byline = joinDetails(
     note.authorName,
     formatDay(note.createdAt, useWorkspace().timezone, useNow()),
@@ -45,13 +46,13 @@ export function NoteLine({note, isPreview}: {note: CrmNote; isPreview?: boolean}
   return (
     <Column gap="xxs">
       {isPreview ? (
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={isSingleLine ? 1 : 2}>
           {t('integrations.card.quote', {text: note.text.replace(/\s+/g, ' ')})}
         </Text>
       ) : (
         <Text selectable>{note.text}</Text>
       )}
-      <Caption>{byline}</Caption>
+      {!isSingleLine && <Caption>{byline}</Caption>}
     </Column>
   );
 }

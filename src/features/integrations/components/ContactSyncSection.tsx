@@ -24,7 +24,7 @@ export function ContactSyncSection({integration}: {integration: Integration}) {
         onPress: () => execute({system}),
       }}>
       <ListGroup>
-        {syncProgress && (
+        {syncProgress && (isSyncing || syncProgress.contactCount > 0) && (
           <DetailRow
             label={
               isSyncing ? t('integrations.states.syncing') : t('integrations.detail.syncPaused')

@@ -11,11 +11,18 @@ export function useIssueOutline(texts: string[]): ViewStyle | null {
     : null;
 }
 
-export function IssueTexts({texts}: {texts: string[]}) {
+const TONE_ICONS = {danger: 'alert-circle-outline', warning: 'alert-outline'} as const;
+
+interface IssueTextsProps {
+  texts: string[];
+  tone?: keyof typeof TONE_ICONS;
+}
+
+export function IssueTexts({texts, tone = 'danger'}: IssueTextsProps) {
   return texts.map(text => (
     <Row key={text} gap="xs" align="flex-start">
-      <Icon name="alert-circle-outline" size={18} color="danger" />
-      <Caption color="danger">{text}</Caption>
+      <Icon name={TONE_ICONS[tone]} size={18} color={tone} />
+      <Caption color={tone}>{text}</Caption>
     </Row>
   ));
 }

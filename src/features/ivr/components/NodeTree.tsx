@@ -60,7 +60,7 @@ export function NodeTree({model, branch}: NodeTreeProps) {
       />
       {node.options.length < IVR_DIGITS.length && (
         <Button
-          variant="tinted"
+          variant="outline"
           size="small"
           icon="plus"
           label={t('ivr.option.add')}

@@ -103,7 +103,7 @@ export function SimulationSheet({tree, directory, ...sheetProps}: SimulationShee
       subtitle={path ? t('ivr.simulation.path', {path}) : t('ivr.simulation.hint')}
       footer={footer}
       onClosed={restartSimulation}>
-      {failureText ? <Banner tone="warning" icon="timer-sand" message={failureText} /> : null}
+      {failureText ? <Banner tone="warning" message={failureText} /> : null}
       {action.type === 'prompt' ? (
         <>
           <Card variant="inset" gap="xs" padding="md">

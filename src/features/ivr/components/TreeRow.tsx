@@ -79,7 +79,7 @@ export function TreeRow({
           </Column>
           {share !== null && <Caption isTabular>{formatPercent(share)}</Caption>}
         </Row>
-        {warning ? <Caption color="warning">{warning}</Caption> : null}
+        {warning ? <IssueTexts texts={[warning]} tone="warning" /> : null}
         <IssueTexts texts={issueTexts} />
       </Card>
     </Row>

@@ -26,13 +26,15 @@ export function NumberHeader({number}: {number: PhoneNumber}) {
           </Text>
           <Caption align="center">{formatLocation(number)}</Caption>
         </Column>
-        <Button
-          variant="tinted"
-          size="small"
-          icon="content-copy"
-          label={t('common.copy')}
-          onPress={copyNumber}
-        />
+        {number.state !== 'failed' && (
+          <Button
+            variant="tinted"
+            size="small"
+            icon="content-copy"
+            label={t('common.copy')}
+            onPress={copyNumber}
+          />
+        )}
       </Column>
     </Card>
   );

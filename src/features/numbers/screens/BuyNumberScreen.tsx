@@ -22,14 +22,15 @@ import {PurchaseSheet} from '../components/PurchaseSheet';
 import {formatCapabilities, formatMonthlyCost} from '../formatNumberDetails';
 import {useNumberPurchase} from '../hooks/useNumberPurchase';
 
+const DEFAULT_FILTERS = {areaCode: '', capabilities: {voice: true, sms: false}};
+
 export function BuyNumberScreen({navigation}: RouteProps<'BuyNumber'>) {
   const {t} = useTranslation();
   const plan = usePlan();
   const {data: numbers = []} = usePhoneNumbers();
   const [search, setSearch] = useState<NumberSearch>({
     country: useWorkspaceSettings().defaultCountry,
-    areaCode: '',
-    capabilities: {voice: true, sms: false},
+    ...DEFAULT_FILTERS,
   });
   const offers = useCommandQuery('searchNumbers', useDebouncedValue(search));
   const purchase = useNumberPurchase({
@@ -51,11 +52,17 @@ export function BuyNumberScreen({navigation}: RouteProps<'BuyNumber'>) {
       </Screen>
     );
   }
+  const hasFilters = search.areaCode !== '' || search.capabilities.sms;
+  const clearAction = {
+    label: t('common.states.clearFilters'),
+    onPress: () => setSearch({...search, ...DEFAULT_FILTERS}),
+  };
   const empty = (
     <EmptyView
       illustration="search"
       title={t('numbers.buy.emptyTitle')}
       message={t('numbers.buy.emptyMessage')}
+      action={hasFilters ? clearAction : undefined}
     />
   );
   return (

@@ -38,7 +38,8 @@ export function OfferCard({offer, usage, isPurchasable}: OfferCardProps) {
       t('plan.limits.seatCount', {count: limits.seatCount}),
       t('plan.limits.numberCount', {count: limits.numberCount}),
     ),
-    t('plan.limits.dailyVolume', limits),
+    t('plan.limits.dailyCalls', limits),
+    t('plan.limits.dailyMessages', limits),
     ...features.map(feature => t(`plan.features.${feature}`)),
   ];
 

@@ -14,7 +14,7 @@ export function useSendInvitation() {
   return async function sendInvitation({email, role, skills, queueIds}: InvitationInput) {
     const {isMailSent} = await sendCommand('inviteMember', {email, role, skills, queueIds});
     if (isMailSent) {
-      toast.showSuccess(t('team.invite.sent', {email}));
+      toast.showSuccess(t('team.invite.sent'));
     } else {
       await requestConfirmation({
         title: t('team.invite.mailFailedTitle'),

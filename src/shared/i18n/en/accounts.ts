@@ -20,7 +20,7 @@ export const accounts = {
     section: 'Texted code',
     hint: 'Only used for sign-in codes. Your team and customers never see it.',
     add: 'Add a mobile number',
-    subtitle: 'We’ll text you a code to check that it’s yours.',
+    subtitle: 'We’ll text you a code to verify it.',
     codeSent: 'Sent to {{phone}}',
     verify: 'Verify number',
     verified: 'Verified',

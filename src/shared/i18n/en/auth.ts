@@ -16,7 +16,7 @@ export const auth = {
     phone: {label: 'Text me a code', description: 'Sent to the number you added in Settings'},
     passkey: {
       label: 'Use a passkey',
-      description: 'With your face, fingerprint or screen lock',
+      description: 'Face, fingerprint or screen lock',
       unsupported: 'This phone doesn’t support passkeys',
       notUsed: 'No passkey was used. You can add one in Settings after signing in.',
     },
@@ -46,7 +46,7 @@ export const auth = {
     subtitle: 'We’ll email you a link to choose a new one.',
     submit: 'Send reset link',
     sentTitle: 'Check your email',
-    sentSubtitle: 'If {{email}} has an account, a link to reset its password is on its way.',
+    sentSubtitle: 'A reset link is on its way if there’s an account for {{email}}.',
     back: 'Back to sign in',
   },
   sso: {

@@ -8,7 +8,8 @@ export const businessHours = {
   alwaysOpen: 'Always open',
   alwaysClosed: 'Closed all week',
   closedUntilReopened: 'Closed until you reopen',
-  range: '{{start}}–{{end}}',
+  // U+2060 (word joiner) prevents a line break after the dash.
+  range: '{{start}}–\u2060{{end}}',
   closedNow: 'Closed now',
   closedNowHint: 'Overrides your hours until you switch it off',
   closedTarget: 'When closed',

@@ -23,7 +23,7 @@ export const integrations = {
   capabilities: {
     lookup: 'Caller lookup',
     lookupDetail: 'Agents see who is calling',
-    activityDetail: 'Agents see the caller’s latest activity',
+    activityDetail: 'Agents see recent activity',
     contactSync: 'Sync contacts',
     contactSyncDetail: 'Daily, keeping opt-outs',
     callLog: 'Log calls',
@@ -75,7 +75,7 @@ export const integrations = {
     submit: 'Connect',
     signIn: 'Sign in to {{name}}',
     redirectUrl: 'Redirect address',
-    redirectUrlHint: 'Enter this when you create the OAuth client in {{name}}.',
+    redirectUrlHint: 'Enter this exactly as shown when you create the OAuth client in {{name}}.',
     copyRedirectUrl: 'Copy redirect address',
     privacy: 'Credentials stay on the server. No one can read them back, not even admins.',
     success: '{{name}} is connected',

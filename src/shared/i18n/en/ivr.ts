@@ -32,7 +32,7 @@ export const ivr = {
   },
   numbers: {
     none: 'No number yet',
-    publishFirst: 'Publish this menu, then connect one',
+    publishFirst: 'Publish, then connect one',
     connect: 'Connect a number',
     connectHint: 'Its callers will hear this menu first',
     currentTarget: 'Now goes to {{name}}',
@@ -82,11 +82,11 @@ export const ivr = {
     duplicateDigit: 'Another option uses this key.',
     targetMissing: 'Choose where this goes.',
     targetUnpublished: 'Publish that menu first.',
-    timeoutLoop: 'A silent caller would loop back here forever.',
+    timeoutLoop: 'A silent caller would loop forever.',
   },
   conflict: {
     title: 'Someone else changed this menu',
-    message: 'Load their version, or replace it with the one you see.',
+    message: 'Load their version, or replace it with yours.',
     load: 'Load theirs',
     overwrite: 'Keep mine',
   },

@@ -23,7 +23,8 @@ export const plan = {
     seatCount_other: '{{count, number}} seats',
     numberCount_one: '{{count, number}} number',
     numberCount_other: '{{count, number}} numbers',
-    dailyVolume: '{{dailyCallCount, number}} calls and {{dailyMessageCount, number}} texts a day',
+    dailyCalls: '{{dailyCallCount, number}} outbound calls a day',
+    dailyMessages: '{{dailyMessageCount, number}} texts a day',
   },
   features: {
     campaigns: 'Text campaigns',

@@ -17,7 +17,7 @@ export const queues = {
   },
   editor: {
     name: 'Name',
-    namePlaceholder: 'Support',
+    namePlaceholder: 'Such as Support',
     requiredSkills: 'Required skills',
     requiredSkillsPlaceholder: 'Optional, such as German',
     members: 'Members',
@@ -48,7 +48,7 @@ export const queues = {
   skills: {
     label: 'Skills',
     placeholder: 'Add a skill',
-    hint: 'Skills apply in all of their queues',
+    hint: 'Skills apply in every queue',
     save: 'Save skills',
   },
 } as const;

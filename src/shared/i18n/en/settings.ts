@@ -16,7 +16,7 @@ export const settings = {
     route: 'Start calls on',
     routeHint: 'You can switch during a call.',
     routes: {
-      earpiece: {label: 'Phone', description: 'Or a headset, if one is connected'},
+      earpiece: {label: 'Phone', description: 'Or a connected headset'},
       speaker: {label: 'Speaker', description: 'Hands-free'},
     },
     microphone: 'Microphone',

@@ -23,7 +23,7 @@ export const team = {
     email: 'Their email',
     emailHint: 'Only this address can accept, within {{dayCount}} days.',
     submit: 'Send invitation',
-    sent: 'Invitation sent to {{email}}',
+    sent: 'Invitation sent',
     mailFailedTitle: 'Invited, but the email didn’t go out',
     mailFailedMessage:
       'Ask them to sign in to Dialtide with {{email}}. The invitation is waiting there.',

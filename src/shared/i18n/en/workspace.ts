@@ -21,12 +21,12 @@ export const workspace = {
   create: {
     title: 'New workspace',
     headline: 'Tell us about\nyour business',
-    nameHint: 'Your team and your customers see this name.',
+    nameHint: 'Your team and customers see it.',
     timezoneHint: 'For opening hours and reports.',
     countryHint: 'For numbers typed without a country code.',
     trialTitle: 'Your free trial has every feature',
     trialMessage:
-      'Up to {{seatCount, number}} people, {{numberCount, number}} numbers, and {{dailyCallCount, number}} outbound calls and {{dailyMessageCount, number}} texts a day.',
+      'Up to {{seatCount, number}} people and {{numberCount, number}} numbers, with {{dailyCallCount, number}} outbound calls and {{dailyMessageCount, number}} texts a day.',
     submit: 'Create workspace',
   },
   general: 'General',
@@ -46,7 +46,7 @@ export const workspace = {
   },
   sendWindow: {
     title: 'Quiet hours',
-    hint: 'Campaign texts wait, in each recipient’s own time zone.',
+    hint: 'In each recipient’s own time zone.',
     summary: 'No campaigns from {{end}} to {{start}}',
     off: 'Off',
     isEnabled: 'Hold campaigns overnight',
