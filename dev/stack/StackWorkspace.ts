@@ -12,7 +12,7 @@ import {
   WorkspaceFixture,
   type WorkspaceFixtureOptions,
 } from '../builders/WorkspaceFixture';
-import {TEST_PASSWORD} from '../seed/testLogins';
+import {TEST_LOGINS, TEST_PASSWORD} from '../seed/testLogins';
 
 // Both pools lie in ranges reserved for fiction, apart from those of the seed and the carrier.
 const BUSINESS_NUMBERS = range(500, 1000).map(suffix => `+442079460${suffix}`);
@@ -37,17 +37,28 @@ async function reserveNumber(firestore: Firestore, pool: string[]): Promise<stri
 
 /** A workspace on a shared stack, where logins and phone numbers must be unique. */
 export class StackWorkspace extends WorkspaceFixture {
-  /** Adds a member who can sign in with TEST_PASSWORD. The id and email derive from the name. */
-  async addMember(overrides: Partial<User> = {}): Promise<User> {
-    const {auth} = getAdminServices();
+  /** Adds a member without an Auth account. The default id and email derive from the name. */
+  override async addUser(overrides: Partial<User> = {}): Promise<User> {
     const {workspaceId} = this;
+    if (TEST_LOGINS.some(({id}) => id === overrides.id)) {
+      throw new Error(
+        `overrides.id "${overrides.id}" would add a seeded login to ${workspaceId}: omit the id`,
+      );
+    }
     const username = kebabCase(deburr(buildUser(overrides).name));
-    const member = await this.addUser({
+    return super.addUser({
       id: `${username}-${workspaceId}`,
       email: `${username}@${workspaceId}.example`,
       statusSince: Date.now(),
       ...overrides,
     });
+  }
+
+  /** Adds a member who can sign in with TEST_PASSWORD. */
+  async addMember(overrides: Partial<User> = {}): Promise<User> {
+    const {auth} = getAdminServices();
+    const {workspaceId} = this;
+    const member = await this.addUser(overrides);
     await auth.createUser({
       uid: member.id,
       email: member.email,

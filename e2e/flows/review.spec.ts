@@ -93,7 +93,13 @@ test('history pages through older calls and combines every filter', async ({
 }) => {
   const maya = await workspace.addUser();
   const startedAt = Date.now() - HOUR_MS;
-  const match = buildRecordedCall({id: 'match', startedAt, flagged: true});
+  const match = buildRecordedCall({
+    id: 'match',
+    startedAt,
+    flagged: true,
+    agentId: maya.id,
+    participantIds: [maya.id],
+  });
   const differences = [
     {direction: 'outbound' as const},
     {participantIds: ['tom']},

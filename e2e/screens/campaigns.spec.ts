@@ -46,6 +46,8 @@ test('seeded editor', async ({config, openPhone}) => {
   await page.getByRole('button', {name: 'Edit audience'}).click();
   await captureScreen(page, 'campaigns/audience-sheet');
   await page.getByRole('button', {name: 'Continue'}).click();
+  // A closing sheet restores the focus, which resets the scroll position.
+  await expect(page.getByRole('button', {name: 'Continue'})).toBeHidden();
 
   await page.getByText('Estimated finish').evaluate(element => element.scrollIntoView());
   await captureScreen(page, 'campaigns/editor-preview');

@@ -13,12 +13,12 @@ import {getNoonTimezone, scrollToHeading, storeKpiDocuments} from '../support/kp
 const LONG_NAME = 'Maximiliane von Hohenzollern-Sigmaringen';
 const BILLING = {queueId: 'billing', queueName: 'Billing'};
 const AGENTS: (Partial<User> & Pick<User, 'id' | 'name' | 'status'>)[] = [
-  {id: 'maya', name: 'Maya Okafor', status: 'busy', activity: 'onCall', activeCallId: 'live'},
-  {id: 'tom', name: 'Tom Hale', status: 'busy', activity: 'wrapUp', activeCallId: 'live'},
-  {id: 'ben', name: 'Ben Carter', status: 'available'},
-  {id: 'chloe', name: 'Chloé Dubois', status: 'available'},
-  {id: 'max', name: LONG_NAME, status: 'away', statusReason: 'ringTimeout'},
-  {id: 'isla', name: 'Isla MacLeod', status: 'away'},
+  {id: 'okafor', name: 'Maya Okafor', status: 'busy', activity: 'onCall', activeCallId: 'live'},
+  {id: 'hale', name: 'Tom Hale', status: 'busy', activity: 'wrapUp', activeCallId: 'live'},
+  {id: 'carter', name: 'Ben Carter', status: 'available'},
+  {id: 'dubois', name: 'Chloé Dubois', status: 'available'},
+  {id: 'hohenzollern', name: LONG_NAME, status: 'away', statusReason: 'ringTimeout'},
+  {id: 'macleod', name: 'Isla MacLeod', status: 'away'},
 ];
 
 const timezone = getNoonTimezone();
@@ -56,13 +56,14 @@ async function addBusyMorning(workspace: StackWorkspace): Promise<User> {
     await workspace.addUser({...agent, requestedStatus, statusSince: now - index * 47 * SECOND_MS});
     await workspace.setDocument('heartbeats', agent.id, {deviceId: agent.id, deviceName: '', at});
   }
-  await workspace.addQueue({memberIds: ['maya', 'tom', 'ben', 'chloe']});
-  await workspace.addQueue({id: 'billing', name: 'Billing', memberIds: ['maya', 'max', 'isla']});
+  await workspace.addQueue({memberIds: ['okafor', 'hale', 'carter', 'dubois']});
+  await workspace.addQueue({id: 'billing', name: 'Billing', memberIds: ['okafor', 'hohenzollern', 'macleod']});
   await workspace.addNumber({assignedTo: {type: 'queue', id: 'support'}});
   await storeKpiDocuments(workspace, sampleMorningCalls());
   // reconcileState would end a call with a connected leg that the carrier does not have.
   const legFields = {customerLeg: {id: 'live', state: 'pending' as const}, appLegs: []};
-  await workspace.setDocument('calls', 'live', buildActiveCall({id: 'live', ...legFields}));
+  const liveCall = buildActiveCall({id: 'live', agentId: 'okafor', ...legFields});
+  await workspace.setDocument('calls', liveCall.id, liveCall);
   for (const [index, contactName] of ['Jonas Becker', null].entries()) {
     const enqueuedAt = now - (40 - 30 * index) * SECOND_MS;
     const entry = buildQueueEntry({...BILLING, id: `entry-${index}`, contactName, enqueuedAt});

@@ -43,6 +43,8 @@ async function captureScreens(phone: Phone, directory: string, stateLocator: Loc
   await phone.openTab('Insights');
   await captureState('insights');
   await openCallsSegment(phone, 'History');
+  // HistoryMirror has already loaded the unfiltered query.
+  await page.getByRole('checkbox', {name: 'Flagged'}).click();
   await captureState('history');
   await openContacts(phone);
   await captureState('contacts');
@@ -83,7 +85,13 @@ test('errors with Retry', async ({config, workspace, openPhone}) => {
     ({port}) => Number(port) === config.ports.firestore,
     route => route.fulfill({status: 503}),
   );
-  await page.route('**/executeCommand', route => route.abort());
+  await page.route(
+    ({port}) => Number(port) === config.ports.functions,
+    route => route.abort(),
+  );
 
-  await captureScreens(phone, 'errors', page.getByRole('button', {name: 'Retry', exact: true}));
+  // History falls back to its saved calls, so it has no Retry.
+  const retryButton = page.getByRole('button', {name: 'Retry', exact: true});
+  const clearFiltersButton = page.getByRole('button', {name: 'Clear filters'});
+  await captureScreens(phone, 'errors', retryButton.or(clearFiltersButton));
 });
