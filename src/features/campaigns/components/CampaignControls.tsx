@@ -51,7 +51,7 @@ export function CampaignControls({campaign: {id: campaignId, state}}: {campaign:
   return (
     <ButtonRow>
       <Button
-        label={t('common.cancel')}
+        label={t('campaigns.detail.cancelSend')}
         variant="dangerOutline"
         isLoading={cancelCampaign.isPending}
         onPress={confirmCancellation}

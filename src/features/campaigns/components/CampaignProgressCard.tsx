@@ -11,8 +11,8 @@ import {CampaignRow} from './CampaignRow';
 const MAIN_COUNTS: CampaignCountName[] = ['targeted', 'sent', 'delivered', 'failed'];
 const OTHER_COUNTS: CampaignCountName[] = ['held', 'skipped', 'replied', 'optedOut'];
 
-/** The widths of the longest label and of one character of a figure, at the default text size. */
-const MIN_CELL_WIDTH = 64;
+/** The widths of the longest label with its gap and of one digit, at the default text size. */
+const MIN_CELL_WIDTH = 70;
 const DIGIT_WIDTH = 14;
 
 interface CampaignProgressCardProps {

@@ -19,13 +19,14 @@ export function ScheduleRow({control, onChange}: ScheduleFieldsProps) {
         time: formatWallClock(localTime, 'time'),
       })
     : t('campaigns.schedule.choose');
+  const rowError = error && !localTime ? t('campaigns.schedule.missing') : error;
   return (
     <>
       <ListRow
         icon="calendar-clock"
         tone="accent"
         title={title}
-        subtitle={<FieldSubtitle text={formatTimezone(timezone)} error={error} />}
+        subtitle={<FieldSubtitle text={formatTimezone(timezone)} error={rowError} />}
         onPress={sheet.open}
       />
       <Sheet

@@ -47,7 +47,7 @@ it.each([
   ['Keep it', []],
 ])('after "%s" in the confirmation, cancelCampaign has the inputs %j', async (name, expected) => {
   const {backend, user} = await renderDetail('admin', [], 'scheduled');
-  await user.press(screen.getByRole('button', {name: 'Cancel'}));
+  await user.press(screen.getByRole('button', {name: 'Cancel send'}));
 
   await user.press(screen.getByRole('button', {name}));
 

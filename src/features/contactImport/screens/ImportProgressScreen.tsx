@@ -58,6 +58,7 @@ export function ImportProgressScreen({run}: {run: ImportRun}) {
         ) : (
           <Button
             variant="outline"
+            icon={isUploading ? 'pause' : undefined}
             label={t(isUploading ? 'contactImport.progress.pause' : 'common.cancel')}
             isLoading={status === 'aborting'}
             onPress={run.abortTask}

@@ -7,6 +7,9 @@ import {IconButton, ListGroup, ListRow, useToast} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatDayAndTime, formatDuration, getCountryName, joinDetails} from '@shared/utils';
 
+/** Lets a long email address wrap before its domain. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 function CopyButton({label, text}: {label: string; text: string}) {
   const {t} = useTranslation();
   const {device} = useServices();
@@ -47,7 +50,7 @@ export function ContactInfoGroup({contact}: {contact: Contact}) {
           icon="email-outline"
           tone="accent"
           title={t('contacts.fields.email')}
-          subtitle={email}
+          subtitle={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
           action={<CopyButton label={t('contacts.detail.copyEmail')} text={email} />}
         />
       )}

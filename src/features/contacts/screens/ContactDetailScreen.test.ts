@@ -49,7 +49,7 @@ it("has no switch for a customer's own opt-out", async () => {
 it('opens the message thread of the contact’s number', async () => {
   const {user, openedRoutes} = await renderContact('agent');
 
-  await user.press(screen.getByRole('button', {name: 'Message'}));
+  await user.press(screen.getByRole('button', {name: 'Text'}));
 
   expect(openedRoutes).toEqual([{name: 'MessageThread', params: {phone: '+491713920012'}}]);
 });

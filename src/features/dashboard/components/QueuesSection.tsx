@@ -17,6 +17,7 @@ interface QueuesSectionProps {
 function NoQueuesView() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useHasRole('admin');
   const createAction = {
     label: t('dashboard.queues.create'),
     onPress: () => navigation.navigate('QueueEditor', {}),
@@ -25,8 +26,8 @@ function NoQueuesView() {
     <EmptyView
       illustration="queue"
       title={t('dashboard.queues.emptyTitle')}
-      message={t('dashboard.queues.emptyMessage')}
-      action={useHasRole('admin') ? createAction : undefined}
+      message={t(isAdmin ? 'dashboard.queues.emptyMessage' : 'dashboard.queues.askAdmin')}
+      action={isAdmin ? createAction : undefined}
       isCompact
     />
   );

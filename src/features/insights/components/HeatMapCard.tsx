@@ -1,3 +1,4 @@
+import {scaleLinear} from 'd3-scale';
 import {clamp, range as listIndexes} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {Rect} from 'react-native-svg';
@@ -22,7 +23,7 @@ const MIN_CELL_OPACITY = 0.14;
 
 export function HeatMapCard({report: {days}}: {report: KpiReport}) {
   const {t} = useTranslation();
-  const {colors, indicators, tints} = useTheme();
+  const {colors, indicators} = useTheme();
   const title = t('insights.heatMap.title');
   const hours = listChartHours(days);
   const hourSpans = hours.map(formatHourSpan);
@@ -35,6 +36,7 @@ export function HeatMapCard({report: {days}}: {report: KpiReport}) {
     });
   });
   const maxCount = Math.max(...cells.map(({count}) => count));
+  const getOpacity = scaleLinear([0, maxCount], [MIN_CELL_OPACITY, 1]);
   const getColumnWidth = (width: number) => (width - GRID_LEFT) / hours.length;
 
   function getCellIndex({x, y}: {x: number; y: number}, width: number): number {
@@ -71,8 +73,8 @@ export function HeatMapCard({report: {days}}: {report: KpiReport}) {
             width={columnWidth - CELL_GAP}
             height={ROW_HEIGHT - CELL_GAP}
             rx={Math.min(5, columnWidth / 4)}
-            fill={count > 0 ? indicators.primary : tints.neutral}
-            fillOpacity={count > 0 ? Math.max(count / maxCount, MIN_CELL_OPACITY) : 1}
+            fill={count > 0 ? indicators.primary : colors.background}
+            fillOpacity={count > 0 ? getOpacity(count) : 1}
             stroke={index === selectedIndex ? colors.text : 'none'}
             strokeWidth={2}
           />

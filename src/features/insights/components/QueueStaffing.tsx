@@ -30,7 +30,7 @@ function StaffingChart({estimates}: {estimates: QueueStaffingEstimate[]}) {
       lowerCount: requiredAgentCount - additionalAgentCount,
       upperCount: additionalAgentCount,
       valueText: joinDetails(
-        t('insights.staffing.agentCount', {count: requiredAgentCount}),
+        t('insights.staffing.requiredCount', {count: requiredAgentCount}),
         additionalAgentCount > 0 &&
           t('insights.staffing.additionalCount', {count: additionalAgentCount}),
       ),
@@ -72,7 +72,7 @@ function StaffingRow({estimate}: {estimate: QueueStaffingEstimate}) {
       )}
       trailing={
         <Text variant="label">
-          {t('insights.staffing.agentCount', {count: requiredAgentCount})}
+          {t('insights.staffing.requiredCount', {count: requiredAgentCount})}
         </Text>
       }
     />

@@ -37,6 +37,7 @@ export function KpiCallsScreen({route, navigation}: RouteProps<'KpiCalls'>) {
     () => groupByDay(records.data ?? [], ({countedAt}) => countedAt, timezone, now),
     [now, records.data, timezone],
   );
+  const isSingleDay = filter.range.startDate === filter.range.endDate;
   const category = 'category' in selection ? selection.category : null;
   const title =
     'category' in selection
@@ -69,9 +70,9 @@ export function KpiCallsScreen({route, navigation}: RouteProps<'KpiCalls'>) {
             message={t('insights.calls.emptyMessage')}
           />
         }>
-        {() => (
+        {items => (
           <GroupedList
-            sections={sections}
+            sections={isSingleDay ? [{items}] : sections}
             header={hasCallBack && callingBlock && <CallingBlockBanner />}
             getKey={({id}) => id}
             renderItem={renderRecord}

@@ -37,7 +37,7 @@ function renderStaffing(visits: CallVisit[]) {
 it('opens with the advice for the understaffed queue', async () => {
   await renderStaffing(VISITS);
 
-  expect(await screen.findByText('Add 2 agents, 14:00–15:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Add 2 agents, 14:00–\u206015:00')).toBeOnTheScreen();
   expect(screen.getByRole('radio', {name: 'Support'})).toBeChecked();
 });
 

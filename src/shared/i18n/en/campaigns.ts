@@ -114,6 +114,7 @@ export const campaigns = {
   schedule: {
     title: 'When to send',
     choose: 'Choose when to send',
+    missing: 'Pick a date and time.',
     start: 'Date and time',
     soon: 'In {{minutes}} minutes',
     timezone: 'Time zone',
@@ -188,6 +189,7 @@ export const campaigns = {
     duplicate: 'Duplicate',
     pause: 'Pause',
     resume: 'Resume',
+    cancelSend: 'Cancel send',
     cancel: 'Cancel campaign',
     cancelTitle: 'Cancel this campaign?',
     cancelMessage: 'No one will get it. You can still duplicate it later.',

@@ -38,7 +38,7 @@ export const contacts = {
   },
   detail: {
     title: 'Contact',
-    message: 'Message',
+    message: 'Text',
     localTime: '{{time}} in {{city}}',
     copyPhone: 'Copy number',
     copyEmail: 'Copy email',

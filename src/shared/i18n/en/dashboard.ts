@@ -25,6 +25,7 @@ export const dashboard = {
     noMembers: 'no agents',
     emptyTitle: 'No queues yet',
     emptyMessage: 'A queue shares incoming calls among your agents.',
+    askAdmin: 'Ask an admin to create one, so that calls can reach your agents.',
     create: 'Create a queue',
   },
   overdueCallbacks: 'Overdue callbacks',
