@@ -57,7 +57,11 @@ async function addBusyMorning(workspace: StackWorkspace): Promise<User> {
     await workspace.setDocument('heartbeats', agent.id, {deviceId: agent.id, deviceName: '', at});
   }
   await workspace.addQueue({memberIds: ['okafor', 'hale', 'carter', 'dubois']});
-  await workspace.addQueue({id: 'billing', name: 'Billing', memberIds: ['okafor', 'hohenzollern', 'macleod']});
+  await workspace.addQueue({
+    id: 'billing',
+    name: 'Billing',
+    memberIds: ['okafor', 'hohenzollern', 'macleod'],
+  });
   await workspace.addNumber({assignedTo: {type: 'queue', id: 'support'}});
   await storeKpiDocuments(workspace, sampleMorningCalls());
   // reconcileState would end a call with a connected leg that the carrier does not have.

@@ -7,6 +7,8 @@ const THIRD_PARTY_MESSAGE_PATTERNS = [
   /about:invalid/,
   // The Firestore SDK logs each lost connection.
   /@firebase\/firestore:.*(transport errored|Could not reach Cloud Firestore backend)/s,
+  // After a channel error it probes the network with an image, which the preview CSP blocks.
+  /cleardot\.gif.*Content Security Policy/,
   // react-native-web lacks or deprecates these APIs, which are correct on a phone.
   /`useNativeDriver` is not supported/,
   /BackHandler is not supported on web/,
