@@ -1,6 +1,6 @@
 import {expect, test} from '../support';
 import {addSupportQueue, chooseStatus} from '../support/agentSteps';
-import {getNoonTimezone} from '../support/kpiSteps';
+import {getNoonTimezone} from '../support/timezones';
 
 const timezone = getNoonTimezone();
 test.use({workspaceOptions: {workspace: {timezone}}});

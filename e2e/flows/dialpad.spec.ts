@@ -1,19 +1,11 @@
-import {CALLING_WINDOW, formatPhone, HOUR_MS, isWithinDailyWindow} from '@domain';
+import {formatPhone} from '@domain';
 
 import {expect, test} from '../support';
 import {getButton, openDialpad, pressDigits} from '../support/contacts';
+import {findTimezone} from '../support/timezones';
 
 const BERLIN_NUMBER = '+493023125905';
 const CONTACT_PHONE = '+493023125906';
-
-/** Returns a time zone that stays inside calling hours for the next hour. */
-function findDaytimeTimezone() {
-  return ['Europe/Berlin', 'Asia/Tokyo', 'America/Denver'].find(timezone =>
-    [Date.now(), Date.now() + HOUR_MS].every(at =>
-      isWithinDailyWindow(CALLING_WINDOW, [timezone], at),
-    ),
-  );
-}
 
 test(
   'an admin without a number buys one from the Dialpad',
@@ -50,7 +42,7 @@ test(
     const londonNumber = await workspace.addNumber();
     await workspace.addNumber({id: 'berlin', e164: BERLIN_NUMBER, country: 'DE'});
     await workspace.updateDocument('settings', 'current', {defaultNumberId: londonNumber.id});
-    await workspace.addContact({phone: CONTACT_PHONE, timezone: findDaytimeTimezone()});
+    await workspace.addContact({phone: CONTACT_PHONE, timezone: findTimezone({isCallable: true})});
     const page = await openDialpad(await openPhone(await workspace.addMember()));
     await expect(page.getByLabel(/^Caller ID/)).toContainText(formatPhone(londonNumber.e164));
 

@@ -5,7 +5,8 @@ import {buildAnsweredVisit, buildCallWithVisits} from '@dev/builders/kpis';
 
 import {expect, test} from '../support';
 import {addSupportQueue, answerCall, chooseStatus, endCall} from '../support/agentSteps';
-import {getNoonTimezone, storeKpiDocuments} from '../support/kpiSteps';
+import {storeKpiDocuments} from '../support/kpiSteps';
+import {getNoonTimezone} from '../support/timezones';
 
 test.describe('with real calls', () => {
   test.use({workspaceOptions: {workspace: {timezone: getNoonTimezone()}}});

@@ -8,7 +8,8 @@ import type {StackWorkspace} from '@dev/stack/StackWorkspace';
 import {HOUR_MS, MINUTE_MS, SECOND_MS, type User} from '@domain';
 
 import {captureScreen, ensureSeedData, expect, test} from '../support';
-import {getNoonTimezone, scrollToHeading, storeKpiDocuments} from '../support/kpiSteps';
+import {scrollToHeading, storeKpiDocuments} from '../support/kpiSteps';
+import {getNoonTimezone} from '../support/timezones';
 
 const LONG_NAME = 'Maximiliane von Hohenzollern-Sigmaringen';
 const BILLING = {queueId: 'billing', queueName: 'Billing'};

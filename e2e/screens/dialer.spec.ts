@@ -3,12 +3,12 @@ import {chooseRadio, pressButton, submitSheet} from '../support/adminSteps';
 import {
   addLeads,
   completeCall,
-  findTimezone,
   openDialer,
   resolveDial,
   startDialing,
 } from '../support/dialerSteps';
 import {test} from '../support/dialerTest';
+import {findTimezone} from '../support/timezones';
 
 const LONG_LIST_NAME = 'Spring trade fair follow-ups, Benelux 27';
 const LEAD_NAMES = [

@@ -5,21 +5,12 @@ import {storeContacts} from '@dev/builders/storeContacts';
 import type {CarrierControlClient} from '@dev/carrier/CarrierControlClient';
 import type {DialOutcome} from '@dev/carrier/control/types';
 import type {StackWorkspace} from '@dev/stack/StackWorkspace';
-import {HOUR_MS, isWithinCallingHours, type Contact} from '@domain';
+import type {Contact} from '@domain';
 
 import {chooseRadio, pressButton} from './adminSteps';
 import {endCall} from './agentSteps';
 import type {Phone} from './Phone';
-
-const TIMEZONES = ['Europe/Rome', 'America/New_York', 'Pacific/Honolulu', 'Asia/Tokyo'];
-
-/** Returns a time zone that stays inside, or outside, calling hours for the next hour. */
-export function findTimezone({isCallable}: {isCallable: boolean}): string {
-  const instants = [Date.now(), Date.now() + HOUR_MS];
-  return TIMEZONES.find(zone =>
-    instants.every(at => isWithinCallingHours(zone, at) === isCallable),
-  )!;
-}
+import {findTimezone} from './timezones';
 
 /** Adds callable contacts with the tag "lead", and returns their numbers. */
 export async function addLeads<const Names extends string[]>(

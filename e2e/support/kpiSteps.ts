@@ -12,13 +12,6 @@ export async function storeKpiDocuments(workspace: StackWorkspace, calls: Call[]
   await writeDocuments(workspace, 'kpiRecords', kpiRecords);
 }
 
-/** Returns a time zone in which it is between 12:00 and 13:00, so that no test crosses midnight. */
-export function getNoonTimezone(): string {
-  // The sign of an Etc zone is the opposite of its UTC offset.
-  const hourOffset = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hourOffset < 0 ? '' : '+'}${hourOffset}`;
-}
-
 /** Scrolls the heading's card or section to the top of the screen. */
 export async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', {name}).evaluate(heading => {
