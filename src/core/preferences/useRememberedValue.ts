@@ -4,6 +4,8 @@ import type {z} from 'zod';
 import {useSession} from '@core/session';
 import {useAppDispatch, useAppSelector, valuesRemembered} from '@core/store';
 
+const WORKSPACE_KEY_SEPARATOR = '/';
+
 /** Declare it as a module constant. The value must survive JSON serialization. */
 export interface RememberedValue<Value> {
   key: string;
@@ -22,7 +24,7 @@ export function useRememberedValue<Value>(
   definition: RememberedValue<Value>,
 ): [Value, Dispatch<SetStateAction<Value>>] {
   const dispatch = useAppDispatch();
-  const key = `${useSession().workspaceId}/${definition.key}`;
+  const key = [useSession().workspaceId, definition.key].join(WORKSPACE_KEY_SEPARATOR);
   const storedValue = useAppSelector(state => state.rememberedValues[key]);
   const value = useMemo(() => parseStoredValue(definition, storedValue), [definition, storedValue]);
 
@@ -37,4 +39,11 @@ export function useRememberedValue<Value>(
   );
 
   return [value, setValue];
+}
+
+/** True if useRememberedValue has stored a value for any workspace. */
+export function useHasWorkspaceValues(): boolean {
+  return useAppSelector(state =>
+    Object.keys(state.rememberedValues).some(key => key.includes(WORKSPACE_KEY_SEPARATOR)),
+  );
 }

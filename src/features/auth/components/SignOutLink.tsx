@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useBackend} from '@core/backend';
 import {useAsyncAction} from '@core/data';
-import {useAppDispatch, useAppSelector} from '@core/store';
+import {useHasWorkspaceValues} from '@core/preferences';
+import {useAppDispatch} from '@core/store';
 import {loadUnsentMessageCount} from '@features/messages';
 import {LinkButton} from '@shared/components';
 
@@ -15,13 +16,11 @@ export function SignOutLink() {
   const dispatch = useAppDispatch();
   const confirmSignOut = useSignOutConfirmation();
   // Message drafts and wrap-up notes are stored as remembered values.
-  const hasRememberedValues = useAppSelector(
-    state => Object.keys(state.rememberedValues).length > 0,
-  );
+  const hasWorkspaceValues = useHasWorkspaceValues();
 
   const {execute, isPending} = useAsyncAction(async () => {
     const unsentCount = await dispatch(loadUnsentMessageCount());
-    const needsConfirmation = unsentCount > 0 || hasRememberedValues;
+    const needsConfirmation = unsentCount > 0 || hasWorkspaceValues;
     if (!needsConfirmation || (await confirmSignOut(unsentCount))) {
       await auth.signOut();
     }
