@@ -94,5 +94,3 @@ export type AccountErrorCode =
   | 'ssoNotConfigured'
   | 'ssoRefused'
   | 'ssoUnavailable';
-
-export interface AccountCollections {}

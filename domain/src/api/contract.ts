@@ -1,9 +1,5 @@
 import type {ApiErrorCode} from './CommandError';
-import {
-  accountCommands,
-  type AccountCollections,
-  type AccountErrorCode,
-} from '../accounts/contract';
+import {accountCommands, type AccountErrorCode} from '../accounts/contract';
 import {billingCommands, type BillingCollections, type BillingErrorCode} from '../billing/contract';
 import {
   callbackCommands,
@@ -29,7 +25,7 @@ import {
   type IntegrationErrorCode,
 } from '../integrations/contract';
 import {ivrCommands, type IvrCollections, type IvrErrorCode} from '../ivr/contract';
-import {kpiCommands, type KpiCollections, type KpiErrorCode} from '../kpis/contract';
+import {type KpiCollections} from '../kpis/contract';
 import {
   messageCommands,
   type MessageCollections,
@@ -47,14 +43,10 @@ import {
   type PresenceErrorCode,
 } from '../presence/contract';
 import {queueCommands, type QueueCollections, type QueueErrorCode} from '../queues/contract';
-import {reviewCommands, type ReviewCollections, type ReviewErrorCode} from '../review/contract';
+import {reviewCommands, type ReviewCollections} from '../review/contract';
 import {sessionCommands, type SessionErrorCode} from '../session/contract';
 import {teamCommands, type TeamCollections, type TeamErrorCode} from '../team/contract';
-import {
-  voicemailCommands,
-  type VoicemailCollections,
-  type VoicemailErrorCode,
-} from '../voicemail/contract';
+import {voicemailCommands, type VoicemailCollections} from '../voicemail/contract';
 import {
   workspaceCommands,
   type SettingsCollections,
@@ -72,7 +64,6 @@ export const commandTable = {
   ...dialerCommands,
   ...integrationCommands,
   ...ivrCommands,
-  ...kpiCommands,
   ...messageCommands,
   ...monitoringCommands,
   ...numberCommands,
@@ -97,21 +88,17 @@ export type ErrorCode =
   | DialerErrorCode
   | IntegrationErrorCode
   | IvrErrorCode
-  | KpiErrorCode
   | MessageErrorCode
   | MonitoringErrorCode
   | NumberErrorCode
   | PresenceErrorCode
   | QueueErrorCode
-  | ReviewErrorCode
   | SessionErrorCode
   | TeamErrorCode
-  | VoicemailErrorCode
   | WorkspaceErrorCode;
 
 /** Maps each collection under workspaces/{workspaceId} to its document type. */
-export type WorkspaceCollections = AccountCollections &
-  BillingCollections &
+export type WorkspaceCollections = BillingCollections &
   CallbackCollections &
   CallCollections &
   CampaignCollections &

@@ -13,8 +13,6 @@ export const reviewCommands = {
   }),
 };
 
-export type ReviewErrorCode = never;
-
 export interface ReviewCollections {
   /** Stored under a call's id until its analysis commits, so that a lost timer can be recovered. */
   pendingAnalyses: {dueAt: EpochMs};

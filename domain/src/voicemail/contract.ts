@@ -19,8 +19,6 @@ export const voicemailCommands = {
   }),
 };
 
-export type VoicemailErrorCode = never;
-
 export interface VoicemailCollections {
   voicemails: Voicemail;
 }

@@ -12,16 +12,13 @@ import {contactErrors} from './contacts';
 import {dialerErrors} from './dialer';
 import {integrationErrors} from './integrations';
 import {ivrErrors} from './ivr';
-import {kpiErrors} from './kpis';
 import {messageErrors} from './messages';
 import {monitoringErrors} from './monitoring';
 import {numberErrors} from './numbers';
 import {presenceErrors} from './presence';
 import {queueErrors} from './queues';
-import {reviewErrors} from './review';
 import {sessionErrors} from './session';
 import {teamErrors} from './team';
-import {voicemailErrors} from './voicemail';
 import {workspaceErrors} from './workspace';
 
 export const errors = {
@@ -37,15 +34,12 @@ export const errors = {
   ...dialerErrors,
   ...integrationErrors,
   ...ivrErrors,
-  ...kpiErrors,
   ...messageErrors,
   ...monitoringErrors,
   ...numberErrors,
   ...presenceErrors,
   ...queueErrors,
-  ...reviewErrors,
   ...sessionErrors,
   ...teamErrors,
-  ...voicemailErrors,
   ...workspaceErrors,
 } satisfies Record<ErrorCode, string>;

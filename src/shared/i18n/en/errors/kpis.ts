@@ -1,3 +1,0 @@
-import type {KpiErrorCode} from '@domain';
-
-export const kpiErrors: Record<KpiErrorCode, string> = {};

@@ -1,3 +1,0 @@
-import type {ReviewErrorCode} from '@domain';
-
-export const reviewErrors: Record<ReviewErrorCode, string> = {};

@@ -1,3 +1,0 @@
-import type {VoicemailErrorCode} from '@domain';
-
-export const voicemailErrors: Record<VoicemailErrorCode, string> = {};
