@@ -23,10 +23,12 @@ export async function chooseStatus({page}: Phone, name: string): Promise<void> {
   await expect(page.getByRole('radio', {name, includeHidden: true})).toBeChecked();
 }
 
-/** Resolves once the audio has connected. */
+/** Resolves once the audio has connected and the server has confirmed it. */
 export async function answerCall(phone: Phone): Promise<void> {
   await phone.page.getByRole('button', {name: 'Answer', exact: true}).click();
   await expect.poll(async () => (await phone.getDeviceState()).voiceState).toBe('connected');
+  await expect(phone.page.getByRole('button', {name: 'End call'})).toBeVisible();
+  await expect(phone.page.getByText(/Connecting…/).filter({visible: true})).toHaveCount(0);
 }
 
 export async function endCall({page}: Phone): Promise<void> {
