@@ -6,7 +6,6 @@ import type {Backend} from '@core/backend';
 import {createFirebaseBackend, createFirebaseClients} from '@core/firebase';
 
 import {DEV_FIREBASE_OPTIONS, type DevConfig} from './devConfig';
-import {renewMissingDocumentListeners} from './renewMissingDocumentListeners';
 
 export function createEmulatorBackend(
   {host, ports, urls}: DevConfig,
@@ -16,6 +15,5 @@ export function createEmulatorBackend(
   connectAuthEmulator(clients.auth, urls.auth, {disableWarnings: true});
   connectFirestoreEmulator(clients.firestore, host, ports.firestore);
   connectFunctionsEmulator(clients.functions, host, ports.functions);
-  const backend = createFirebaseBackend(clients);
-  return {...backend, database: renewMissingDocumentListeners(backend.database)};
+  return createFirebaseBackend(clients);
 }
