@@ -13,6 +13,7 @@ import {nativeFiles} from '@core/files/nativeFiles';
 import {AndroidDateTimePicker} from '@core/nativeComponents/AndroidDateTimePicker';
 import {IosDateTimePicker} from '@core/nativeComponents/IosDateTimePicker';
 import {NativeIconGlyph} from '@core/nativeComponents/NativeIconGlyph';
+import {NativeStyledTextInput} from '@core/nativeComponents/NativeStyledTextInput';
 import {NativeWebView} from '@core/nativeComponents/NativeWebView';
 import {NotifeeNotifications} from '@core/notifications/NotifeeNotifications';
 import {nativePasskeys} from '@core/passkeys/nativePasskeys';
@@ -39,6 +40,7 @@ export function createNativeServices(): Services {
     nativeComponents: {
       IconGlyph: NativeIconGlyph,
       DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+      StyledTextInput: NativeStyledTextInput,
       WebView: NativeWebView,
     },
     notifications: new NotifeeNotifications(permissions),

@@ -1,5 +1,6 @@
 import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons';
-import {createContext, useContext, type ComponentType} from 'react';
+import {createContext, useContext, type ComponentType, type Ref} from 'react';
+import type {TextInput, TextInputProps} from 'react-native';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -23,6 +24,11 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+/** A multiline input whose child is a Text that repeats value with colored ranges. */
+export interface StyledTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
 export interface WebViewProps {
   url: string;
   /** A navigation to a URL with this prefix is cancelled and reported through onRedirect. */
@@ -35,6 +41,7 @@ export interface WebViewProps {
 export interface NativeComponents {
   IconGlyph: ComponentType<IconGlyphProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  StyledTextInput: ComponentType<StyledTextInputProps>;
   WebView: ComponentType<WebViewProps>;
 }
 

@@ -23,7 +23,7 @@ export function CampaignOverview({campaign}: {campaign: Campaign}) {
     <>
       <Section title={t('campaigns.editor.message')}>
         <Card>
-          <MergeTagText body={body} />
+          <MergeTagText selectable body={body} />
         </Card>
       </Section>
       <Section

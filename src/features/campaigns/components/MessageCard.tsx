@@ -12,6 +12,7 @@ import {EncodingHint, SegmentCounter} from '@features/messages';
 import {Card, Chip, ChipRow} from '@shared/components';
 import {FormTextField, useFormField} from '@shared/forms';
 
+import {MergeTagText} from './MergeTagText';
 import type {CampaignControl} from '../services/campaignForm';
 
 interface MessageCardProps {
@@ -29,13 +30,20 @@ function insertText(body: string, text: string, index: number): string {
 export function MessageCard({control, recipient}: MessageCardProps) {
   const {t} = useTranslation();
   const {value: body, onChange} = useFormField(control, 'body');
-  // Counted from the end, so that it stays valid after an insertion.
-  const lengthAfterCursor = useRef(0);
+  // Null until the input has reported a selection.
+  const cursorIndex = useRef<number | null>(null);
   const segments = useMemo(
     () => countSmsSegments(renderMergeTags(body, recipient)),
     [body, recipient],
   );
   const templateSegments = useMemo(() => countSmsSegments(body), [body]);
+
+  function insertMergeTag(name: string) {
+    const index = cursorIndex.current ?? body.length;
+    const nextBody = insertText(body, `{${name}}`, index);
+    cursorIndex.current = index + nextBody.length - body.length;
+    onChange(nextBody);
+  }
 
   return (
     <Card title={t('campaigns.editor.message')}>
@@ -49,18 +57,17 @@ export function MessageCard({control, recipient}: MessageCardProps) {
         maxLength={MAX_DRAFT_BODY_LENGTH}
         counter={<SegmentCounter segments={segments} minSegmentCount={1} />}
         onSelectionChange={({nativeEvent}) => {
-          lengthAfterCursor.current = Math.max(0, body.length - nativeEvent.selection.end);
-        }}
-      />
+          cursorIndex.current = nativeEvent.selection.end;
+        }}>
+        <MergeTagText body={body} />
+      </FormTextField>
       <ChipRow>
         {MERGE_TAGS.map(({name, field}) => (
           <Chip
             key={name}
             icon="plus"
             label={t(`campaigns.editor.mergeTags.${field}`)}
-            onPress={() =>
-              onChange(insertText(body, `{${name}}`, body.length - lengthAfterCursor.current))
-            }
+            onPress={() => insertMergeTag(name)}
           />
         ))}
         {!/\bSTOP\b/.test(body) && (

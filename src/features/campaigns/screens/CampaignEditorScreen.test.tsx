@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {buildCampaign, buildCampaignDraft} from '@dev/builders/campaigns';
 import {buildPhoneNumber} from '@dev/builders/workspace';
@@ -103,6 +103,28 @@ it('previews an inserted merge tag for a real recipient', async () => {
   await user.press(screen.getByRole('button', {name: 'First name'}));
 
   expect(screen.getByText('Hello Ana')).toBeOnTheScreen();
+});
+
+it('inserts a merge tag at a cursor that was reported before the typed text', async () => {
+  const {user} = await renderEditor(buildCampaignDraft({body: 'H, welcome'}));
+  const selection = {start: 2, end: 2};
+  fireEvent(screen.getByLabelText('Message'), 'selectionChange', {nativeEvent: {selection}});
+  await enterMessage('Hi, welcome');
+
+  await user.press(screen.getByRole('button', {name: 'First name'}));
+
+  expect(screen.getByText('Hi Ana, welcome')).toBeOnTheScreen();
+});
+
+it.each([
+  ['{first_name}', '#2563EB'],
+  ['{nickname}', '#B91C1C'],
+])('gives %s the color %s in the input', async (tag, color) => {
+  await renderEditor();
+
+  await enterMessage(`Hi ${tag}!`);
+
+  expect(within(screen.getByLabelText('Message')).getByText(tag)).toHaveStyle({color});
 });
 
 it('shows every error beside its field and schedules nothing', async () => {
