@@ -1,2 +1,3 @@
 export * from './Services';
 export * from './ServicesProvider';
+export * from './useCopyText';

@@ -28,3 +28,9 @@ export function useSession(): Session {
 export function useHasRole(minimumRole: Role): boolean {
   return hasRole(useSession().role, minimumRole);
 }
+
+/** Returns the query filters without which the rules refuse an agent's calls or voicemail. */
+export function useParticipantFilters(): ['participantIds', 'array-contains', string][] {
+  const {userId} = useSession();
+  return useHasRole('supervisor') ? [] : [['participantIds', 'array-contains', userId]];
+}

@@ -9,6 +9,7 @@ export {ContactListRow} from './components/ContactListRow';
 export {ContactPicker, MultiContactPicker} from './components/ContactPicker';
 export {useContactByPhone} from './hooks/useContactByPhone';
 export {useContactTags} from './hooks/useContactTags';
+export {useCustomerCalls} from './hooks/useCustomerCalls';
 export {useLocalTimeText} from './hooks/useLocalTimeText';
 
 export type ContactsRoutes = {

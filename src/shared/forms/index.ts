@@ -1,4 +1,5 @@
 export * from './FormFields';
+export * from './FormScreen';
 export * from './FormSheet';
 export * from './SubmitButton';
 export * from './useFormField';

@@ -9,11 +9,11 @@ import {
   Button,
   Caption,
   Card,
+  CardHeader,
   Column,
   HighlightedText,
   IconTile,
   Row,
-  Text,
 } from '@shared/components';
 import {formatTimeOfDay, getFirstName, joinDetails} from '@shared/utils';
 
@@ -30,20 +30,16 @@ export function AlertRow({alert}: {alert: Alert}) {
 
   return (
     <Column padding="lg">
-      <Row>
-        <IconTile {...SEVERITY_STYLES[severity]} />
-        <Column flex={1} gap="xxs">
-          <Text variant="title">{formatAlertHeadline(alert, userId)}</Text>
-          <Caption>
-            {joinDetails(
-              formatTimeOfDay(alert.raisedAt, timezone),
-              severity === 'critical' && t('alerts.severities.critical'),
-              formatAlertParties(alert),
-            )}
-          </Caption>
-        </Column>
-        {isLive && <Badge tone="success" dotTone="success" label={t('alerts.live')} />}
-      </Row>
+      <CardHeader
+        leading={<IconTile {...SEVERITY_STYLES[severity]} />}
+        title={formatAlertHeadline(alert, userId)}
+        subtitle={joinDetails(
+          formatTimeOfDay(alert.raisedAt, timezone),
+          severity === 'critical' && t('alerts.severities.critical'),
+          formatAlertParties(alert),
+        )}
+        trailing={isLive && <Badge tone="success" dotTone="success" label={t('alerts.live')} />}
+      />
       <Card variant="inset" padding="md">
         <HighlightedText text={excerpt} ranges={findKeywordHits(excerpt, [alert.phrase])} />
       </Card>

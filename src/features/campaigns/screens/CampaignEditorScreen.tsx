@@ -5,11 +5,23 @@ import {combineResults, useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import {useHasPaidFeature} from '@core/workspace';
 import {NoSenderView, useSmsSenders} from '@features/messages';
-import {FormSkeleton, QueryView, Screen} from '@shared/components';
+import {CardSkeleton, FormSkeleton, ListSkeleton} from '@shared/components';
+import {FormScreenFallback} from '@shared/forms';
 
 import {CampaignForm} from '../components/CampaignForm';
 import {CampaignsGate} from '../components/CampaignsGate';
 import type {CampaignEditorSource} from '../hooks/useCampaignEditor';
+
+function CampaignFormSkeleton() {
+  return (
+    <>
+      <FormSkeleton fieldCount={1} />
+      <ListSkeleton rowCount={2} />
+      <CardSkeleton />
+      <CardSkeleton height={160} />
+    </>
+  );
+}
 
 export function CampaignEditorScreen({route}: RouteProps<'CampaignEditor'>) {
   const {t} = useTranslation();
@@ -30,16 +42,13 @@ export function CampaignEditorScreen({route}: RouteProps<'CampaignEditor'>) {
     return <CampaignForm source={source} />;
   }
   return (
-    <Screen
+    <FormScreenFallback
       title={t(campaignId ? 'campaigns.detail.title' : 'campaigns.create')}
-      backButton="close">
-      <QueryView query={query} skeleton={<FormSkeleton />}>
-        {() => (
-          <CampaignsGate>
-            <NoSenderView />
-          </CampaignsGate>
-        )}
-      </QueryView>
-    </Screen>
+      query={query}
+      skeleton={<CampaignFormSkeleton />}>
+      <CampaignsGate>
+        <NoSenderView />
+      </CampaignsGate>
+    </FormScreenFallback>
   );
 }

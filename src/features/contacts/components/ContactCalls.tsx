@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import type {QueryFilter} from '@core/backend';
-import {usePagedCollection} from '@core/data';
-import {useHasRole, useSession} from '@core/session';
+import {useHasRole} from '@core/session';
 import {useWorkspace, useWorkspaceSettings} from '@core/workspace';
 import type {Call} from '@domain';
 import {describeCallResult} from '@features/history';
@@ -19,6 +17,8 @@ import {
 } from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatDayAndTime, formatDuration, joinDetails} from '@shared/utils';
+
+import {useCustomerCalls} from '../hooks/useCustomerCalls';
 
 const PAGE_SIZE = 5;
 
@@ -46,16 +46,8 @@ function ContactCallRow({call}: {call: Call}) {
 
 export function ContactCalls({phone}: {phone: string}) {
   const {t} = useTranslation();
-  const {userId} = useSession();
   const canReadAllCalls = useHasRole('supervisor');
-  const accessFilters: QueryFilter<'calls'>[] = canReadAllCalls
-    ? []
-    : [['participantIds', 'array-contains', userId]];
-  const calls = usePagedCollection(
-    'calls',
-    {where: [['customerPhone', '==', phone], ...accessFilters], orderBy: [['startedAt', 'desc']]},
-    PAGE_SIZE,
-  );
+  const calls = useCustomerCalls(phone, PAGE_SIZE);
 
   return (
     <QueryView

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '@core/services';
+import {useCopyText} from '@core/services';
 import {useWorkspace} from '@core/workspace';
 import {formatPhone, type Contact} from '@domain';
-import {IconButton, ListGroup, ListRow, useToast} from '@shared/components';
+import {IconButton, ListGroup, ListRow} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatDayAndTime, formatDuration, getCountryName, joinDetails} from '@shared/utils';
 
@@ -11,22 +11,14 @@ import {formatDayAndTime, formatDuration, getCountryName, joinDetails} from '@sh
 const ZERO_WIDTH_SPACE = '\u200B';
 
 function CopyButton({label, text}: {label: string; text: string}) {
-  const {t} = useTranslation();
-  const {device} = useServices();
-  const toast = useToast();
-
-  function copyText() {
-    device.copyText(text);
-    toast.showSuccess(t('common.copied'));
-  }
-
+  const copyText = useCopyText();
   return (
     <IconButton
       icon="content-copy"
       label={label}
       color="textSecondary"
       size={28}
-      onPress={copyText}
+      onPress={() => copyText(text)}
     />
   );
 }

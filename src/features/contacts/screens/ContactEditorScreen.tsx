@@ -4,16 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import type {Contact} from '@domain';
+import {Card, FormSkeleton, getTimezoneOptions, useToast} from '@shared/components';
 import {
-  Card,
-  FormSkeleton,
-  getTimezoneOptions,
-  QueryView,
-  Screen,
-  useDiscardGuard,
-  useToast,
-} from '@shared/components';
-import {FormOptionPicker, FormTagInput, FormTextField, SubmitButton} from '@shared/forms';
+  FormOptionPicker,
+  FormScreen,
+  FormScreenFallback,
+  FormTagInput,
+  FormTextField,
+} from '@shared/forms';
 import {formatTimezone} from '@shared/utils';
 
 import {ContactPhoneField} from '../components/ContactPhoneField';
@@ -33,43 +31,33 @@ function ContactForm({contact, initialPhone}: {contact: Contact | null; initialP
       navigation.goBack();
     },
   });
-  useDiscardGuard(form.hasUnsavedChanges);
-  // Autofill would offer the user's own details.
-  const textProps = {control: form.control, autoComplete: 'off'} as const;
+
+  function renderTextField(name: 'firstName' | 'lastName' | 'company' | 'email') {
+    return (
+      <FormTextField
+        control={form.control}
+        name={name}
+        type={name === 'email' ? 'email' : 'name'}
+        // Autofill would offer the user's own details.
+        autoComplete="off"
+        label={t(`contacts.fields.${name}`)}
+      />
+    );
+  }
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t(contact ? 'contacts.editor.editTitle' : 'contacts.editor.createTitle')}
-      backButton="close"
-      footer={<SubmitButton form={form} label={t('common.save')} />}>
+      submitLabel={t('common.save')}>
       <Card>
-        <FormTextField
-          {...textProps}
-          name="firstName"
-          type="name"
-          label={t('contacts.fields.firstName')}
-        />
-        <FormTextField
-          {...textProps}
-          name="lastName"
-          type="name"
-          label={t('contacts.fields.lastName')}
-        />
+        {renderTextField('firstName')}
+        {renderTextField('lastName')}
         <ContactPhoneField form={form} contact={contact} />
       </Card>
       <Card>
-        <FormTextField
-          {...textProps}
-          name="company"
-          type="name"
-          label={t('contacts.fields.company')}
-        />
-        <FormTextField
-          {...textProps}
-          name="email"
-          type="email"
-          label={t('contacts.fields.email')}
-        />
+        {renderTextField('company')}
+        {renderTextField('email')}
         <FormOptionPicker
           control={form.control}
           name="timezone"
@@ -90,7 +78,7 @@ function ContactForm({contact, initialPhone}: {contact: Contact | null; initialP
           suggestions={tags.map(({name}) => name)}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -103,10 +91,15 @@ export function ContactEditorScreen({route}: RouteProps<'ContactEditor'>) {
     return <ContactForm contact={contact.data ?? null} initialPhone={phone} />;
   }
   return (
-    <Screen title={t('contacts.editor.editTitle')} backButton="close">
-      <QueryView query={contact} skeleton={<FormSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <FormScreenFallback
+      title={t('contacts.editor.editTitle')}
+      query={contact}
+      skeleton={
+        <>
+          <FormSkeleton />
+          <FormSkeleton fieldCount={4} />
+        </>
+      }
+    />
   );
 }

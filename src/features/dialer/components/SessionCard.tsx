@@ -2,7 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {countOpenLeads, type DialerSession} from '@domain';
-import {Badge, Caption, Card, Column, IconTile, ProgressBar, Row, Text} from '@shared/components';
+import {
+  Badge,
+  Caption,
+  Card,
+  CardHeader,
+  Column,
+  IconTile,
+  ProgressBar,
+  Row,
+} from '@shared/components';
 import {joinDetails} from '@shared/utils';
 
 import {MODE_STYLES, SESSION_TONES} from '../services/dialerStyles';
@@ -38,19 +47,15 @@ export function SessionCard({session}: {session: DialerSession}) {
   const {id: sessionId, name, mode, counters} = session;
   return (
     <Card onPress={() => navigation.navigate('DialerSession', {sessionId})}>
-      <Row>
-        <IconTile {...MODE_STYLES[mode]} />
-        <Column flex={1} gap="xxs">
-          <Text variant="title">{name}</Text>
-          <Caption>
-            {joinDetails(
-              t(`dialer.modes.${mode}`),
-              t('dialer.progress.connectedCount', {count: counters.connected}),
-            )}
-          </Caption>
-        </Column>
-        <SessionStateBadge session={session} />
-      </Row>
+      <CardHeader
+        leading={<IconTile {...MODE_STYLES[mode]} />}
+        title={name}
+        subtitle={joinDetails(
+          t(`dialer.modes.${mode}`),
+          t('dialer.progress.connectedCount', {count: counters.connected}),
+        )}
+        trailing={<SessionStateBadge session={session} />}
+      />
       <SessionProgress session={session} />
     </Card>
   );

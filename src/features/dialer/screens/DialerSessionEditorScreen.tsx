@@ -3,15 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {combineResults} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import type {DialerSession, LeadList} from '@domain';
-import {
-  ErrorView,
-  FormSkeleton,
-  ListGroup,
-  QueryView,
-  Screen,
-  useDiscardGuard,
-} from '@shared/components';
-import {FormOptionPicker, SubmitButton} from '@shared/forms';
+import {ErrorView, FormSkeleton, ListGroup, ListSkeleton} from '@shared/components';
+import {FormOptionPicker, FormScreen, FormScreenFallback} from '@shared/forms';
 
 import {SessionSettingFields} from '../components/SessionSettingFields';
 import {useLeadLists, useOpenSessions} from '../hooks/dialerQueries';
@@ -19,6 +12,7 @@ import {useSessionForm} from '../hooks/useSessionForm';
 import {LEAD_LIST_ICON} from '../services/dialerStyles';
 
 interface SessionEditorProps {
+  title: string;
   /** Undefined for a new session. */
   session: DialerSession | undefined;
   leadListId: string | undefined;
@@ -26,10 +20,9 @@ interface SessionEditorProps {
   openSessions: DialerSession[];
 }
 
-function SessionEditor({session, leadListId, leadLists, openSessions}: SessionEditorProps) {
+function SessionEditor({title, session, leadListId, leadLists, openSessions}: SessionEditorProps) {
   const {t} = useTranslation();
   const form = useSessionForm(session, leadListId);
-  useDiscardGuard(form.hasUnsavedChanges);
 
   const listOptions = leadLists.map(({id, name, contactIds}) => {
     const isDisabled = openSessions.some(openSession => openSession.leadListId === id);
@@ -40,15 +33,10 @@ function SessionEditor({session, leadListId, leadLists, openSessions}: SessionEd
   });
 
   return (
-    <Screen
-      title={t(session ? 'dialer.sessionEditor.editTitle' : 'dialer.sessionEditor.create')}
-      backButton="close"
-      footer={
-        <SubmitButton
-          form={form}
-          label={t(session ? 'common.save' : 'dialer.sessionEditor.submit')}
-        />
-      }>
+    <FormScreen
+      form={form}
+      title={title}
+      submitLabel={t(session ? 'common.save' : 'dialer.sessionEditor.submit')}>
       {!session && (
         <ListGroup>
           <FormOptionPicker
@@ -62,7 +50,7 @@ function SessionEditor({session, leadListId, leadLists, openSessions}: SessionEd
         </ListGroup>
       )}
       <SessionSettingFields control={form.control} />
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -71,16 +59,29 @@ export function DialerSessionEditorScreen({route}: RouteProps<'DialerSessionEdit
   const {sessionId, leadListId} = route.params;
   const query = combineResults({leadLists: useLeadLists(), openSessions: useOpenSessions()});
   const session = query.data?.openSessions.find(({id}) => id === sessionId);
+  const title = t(sessionId ? 'dialer.sessionEditor.editTitle' : 'dialer.sessionEditor.create');
   if (query.data && (session || !sessionId)) {
     return (
-      <SessionEditor key={sessionId} {...query.data} session={session} leadListId={leadListId} />
+      <SessionEditor
+        key={sessionId}
+        {...query.data}
+        title={title}
+        session={session}
+        leadListId={leadListId}
+      />
     );
   }
   return (
-    <Screen title={t('dialer.sessionEditor.editTitle')} backButton="close">
-      <QueryView query={query} skeleton={<FormSkeleton />}>
-        {() => <ErrorView error={{code: 'dialerSessionFinished'}} />}
-      </QueryView>
-    </Screen>
+    <FormScreenFallback
+      title={title}
+      query={query}
+      skeleton={
+        <>
+          <ListSkeleton rowCount={2} />
+          <FormSkeleton fieldCount={2} />
+        </>
+      }>
+      <ErrorView error={{code: 'dialerSessionFinished'}} />
+    </FormScreenFallback>
   );
 }

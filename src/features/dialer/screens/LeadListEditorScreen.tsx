@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useDocument} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import type {LeadList} from '@domain';
-import {Banner, Card, FormSkeleton, QueryView, Screen, useDiscardGuard} from '@shared/components';
-import {FormTextField, SubmitButton} from '@shared/forms';
+import {Banner, Card, FormSkeleton, ListSkeleton} from '@shared/components';
+import {FormScreen, FormScreenFallback, FormTextField} from '@shared/forms';
 
 import {LeadSourceFields} from '../components/LeadSourceFields';
 import {useLeadListForm} from '../hooks/useLeadListForm';
@@ -13,15 +13,12 @@ function LeadListEditor({leadList, tag}: {leadList?: LeadList; tag?: string}) {
   const {t} = useTranslation();
   const form = useLeadListForm(leadList, tag);
   const {data: session} = useDocument('dialerSessions', leadList?.latestSessionId);
-  useDiscardGuard(form.hasUnsavedChanges);
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t(leadList ? 'dialer.lists.editTitle' : 'dialer.lists.create')}
-      backButton="close"
-      footer={
-        <SubmitButton form={form} label={t(leadList ? 'common.save' : 'dialer.lists.submit')} />
-      }>
+      submitLabel={t(leadList ? 'common.save' : 'dialer.lists.submit')}>
       <Card>
         <FormTextField
           control={form.control}
@@ -36,7 +33,7 @@ function LeadListEditor({leadList, tag}: {leadList?: LeadList; tag?: string}) {
       ) : (
         <LeadSourceFields form={form} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -48,10 +45,15 @@ export function LeadListEditorScreen({route}: RouteProps<'LeadListEditor'>) {
     return <LeadListEditor key={leadListId ?? tag} leadList={query.data ?? undefined} tag={tag} />;
   }
   return (
-    <Screen title={t('dialer.lists.editTitle')} backButton="close">
-      <QueryView query={query} skeleton={<FormSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <FormScreenFallback
+      title={t('dialer.lists.editTitle')}
+      query={query}
+      skeleton={
+        <>
+          <FormSkeleton fieldCount={1} />
+          <ListSkeleton rowCount={3} />
+        </>
+      }
+    />
   );
 }

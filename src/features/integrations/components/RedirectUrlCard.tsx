@@ -1,19 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '@core/services';
+import {useCopyText} from '@core/services';
 import {CRM_REDIRECT_URL} from '@domain';
-import {Caption, Card, Column, IconButton, Row, Text, useToast} from '@shared/components';
+import {Caption, Card, Column, IconButton, Row, Text} from '@shared/components';
 
 export function RedirectUrlCard({systemName}: {systemName: string}) {
   const {t} = useTranslation();
-  const {device} = useServices();
-  const toast = useToast();
-
-  function copyUrl() {
-    device.copyText(CRM_REDIRECT_URL);
-    toast.showInfo(t('common.copied'));
-  }
-
+  const copyText = useCopyText();
   return (
     <Card gap="sm">
       <Row>
@@ -25,7 +18,7 @@ export function RedirectUrlCard({systemName}: {systemName: string}) {
           icon="content-copy"
           variant="tinted"
           label={t('integrations.connect.copyRedirectUrl')}
-          onPress={copyUrl}
+          onPress={() => copyText(CRM_REDIRECT_URL)}
         />
       </Row>
       <Caption>{t('integrations.connect.redirectUrlHint', {name: systemName})}</Caption>

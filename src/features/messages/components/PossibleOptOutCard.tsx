@@ -1,17 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useCommand} from '@core/data';
-import {
-  Button,
-  ButtonRow,
-  Caption,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Text,
-  useConfirm,
-} from '@shared/components';
+import {Button, ButtonRow, Card, CardHeader, IconTile, Text, useConfirm} from '@shared/components';
 
 export function PossibleOptOutCard({threadId, body}: {threadId: string; body: string}) {
   const {t} = useTranslation();
@@ -31,16 +21,16 @@ export function PossibleOptOutCard({threadId, body}: {threadId: string; body: st
 
   return (
     <Card padding="md">
-      <Row role="alert" accessible align="flex-start">
-        <IconTile icon="message-alert-outline" tone="warning" />
-        <Column flex={1} gap="xxs">
-          <Text variant="title">{t('messages.possibleOptOut.title')}</Text>
-          <Caption color="text" numberOfLines={2}>
-            {t('messages.possibleOptOut.quote', {body})}
-          </Caption>
-          <Caption>{t('messages.possibleOptOut.message')}</Caption>
-        </Column>
-      </Row>
+      <CardHeader
+        role="alert"
+        accessible
+        leading={<IconTile icon="message-alert-outline" tone="warning" />}
+        title={t('messages.possibleOptOut.title')}
+        subtitle={t('messages.possibleOptOut.message')}
+      />
+      <Card variant="inset" padding="md">
+        <Text numberOfLines={2}>{t('messages.possibleOptOut.quote', {body})}</Text>
+      </Card>
       <ButtonRow>
         <Button
           label={t('messages.possibleOptOut.dismiss')}

@@ -3,10 +3,10 @@ import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 import {useCommand} from '@core/data';
-import {useServices} from '@core/services';
+import {useCopyText} from '@core/services';
 import {formatPhone, normalizePhone, type Contact} from '@domain';
 import {useStartCall} from '@features/call';
-import {ActionMenu, IconButton, useToast, type MenuAction} from '@shared/components';
+import {ActionMenu, IconButton, type MenuAction} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
 
 interface ThreadActionsProps {
@@ -19,9 +19,8 @@ interface ThreadActionsProps {
 export function ThreadActions({phone, contact, hasThread}: ThreadActionsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
   const menu = useDisclosure();
-  const {device} = useServices();
+  const copyText = useCopyText();
   const {placeCall, isPending} = useStartCall();
   const markUnread = useCommand('markThreadUnread');
   const isPhoneNumber = normalizePhone(phone) !== null;
@@ -50,10 +49,7 @@ export function ThreadActions({phone, contact, hasThread}: ThreadActionsProps) {
     {
       label: t('messages.thread.copyNumber'),
       icon: 'content-copy',
-      onPress: () => {
-        device.copyText(phone);
-        toast.showSuccess(t('common.copied'));
-      },
+      onPress: () => copyText(phone),
     },
   ]);
 
