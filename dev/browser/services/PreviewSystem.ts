@@ -69,6 +69,8 @@ export class PreviewSystem implements PreviewControl {
         return this.permissions.setStatus(command.name, command.status);
       case 'pressNotification':
         return this.notifications.pressNotification(command.id);
+      case 'emitNotificationPress':
+        return this.notifications.presses.emit(command.payload);
       case 'pressCallAction':
         return this.notifications.pressCallAction(command.action);
     }

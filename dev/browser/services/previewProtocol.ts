@@ -4,6 +4,7 @@ import type {
   IncomingCallAction,
   IncomingCallNotification,
   NotificationContent,
+  NotificationPayload,
 } from '@core/notifications';
 import type {PermissionName, PermissionState} from '@core/permissions';
 import type {VoiceState} from '@core/voice';
@@ -40,6 +41,7 @@ export type PreviewCommand =
   | {type: 'setAirplaneMode'; isEnabled: boolean}
   | {type: 'setPermission'; name: PermissionName; status: PermissionState}
   | {type: 'pressNotification'; id: string}
+  | {type: 'emitNotificationPress'; payload: NotificationPayload}
   | {type: 'pressCallAction'; action: IncomingCallAction['type']};
 
 /** Posted by the embedding page to the preview's window. */

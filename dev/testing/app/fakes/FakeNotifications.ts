@@ -14,8 +14,8 @@ export class FakeNotifications implements Notifications {
   incomingCall: IncomingCallNotification | null = null;
   foregroundService: NotificationContent | null = null;
   readonly changes = new Emitter();
+  readonly presses = new BufferedEmitter<NotificationPayload>();
 
-  private readonly presses = new BufferedEmitter<NotificationPayload>();
   private readonly callActions = new BufferedEmitter<IncomingCallAction>();
 
   async showNotification(notification: AppNotification) {
