@@ -10,11 +10,11 @@ import {
   choosePasswordlessMethod,
   fillField,
   openSignInMethods,
-  pressButton,
   signOut,
   signUp,
   waitForSmsCode,
 } from '../support/accountSteps';
+import {pressButton} from '../support/adminSteps';
 import {submitSignIn} from '../support/agentSteps';
 import {openPasswordResetLink, waitForMail} from '../support/mail';
 
@@ -30,13 +30,13 @@ test('a new user signs up, verifies the email and resets the password', async ({
   const phone = await openPhone(null);
   await signUp(phone, {name: 'Nina Castillo', email});
   await expect(phone.page.getByText(email)).toBeVisible();
-  await pressButton(phone, 'Sign out');
+  await pressButton(phone.page, 'Sign out');
 
   await fillField(phone, 'Work email', email);
-  await pressButton(phone, 'Forgot password?');
-  await pressButton(phone, 'Send reset link');
+  await pressButton(phone.page, 'Forgot password?');
+  await pressButton(phone.page, 'Send reset link');
   await openPasswordResetLink(email, NEW_PASSWORD);
-  await pressButton(phone, 'Back to sign in');
+  await pressButton(phone.page, 'Back to sign in');
 
   await submitSignIn(phone, email, TEST_PASSWORD);
   await expect(phone.page.getByRole('alert')).toContainText('don’t match');
@@ -55,7 +55,7 @@ test('an emailed code signs in, and the agent verifies a number', async ({
 
   await fillField(phone, 'Work email', email);
   await choosePasswordlessMethod(phone, 'Email me a code');
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   const code = extractCode((await waitForMail(email)).text);
   await fillField(phone, '6-digit code', buildIncorrectCode(code));
   await expect(phone.page.getByRole('alert')).toContainText('That code isn’t right');
@@ -64,7 +64,7 @@ test('an emailed code signs in, and the agent verifies a number', async ({
   await openSignInMethods(phone);
   await phone.page.getByRole('button', {name: 'Add a mobile number'}).click();
   await fillField(phone, 'Mobile number', mobileNumber);
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   await fillField(phone, '6-digit code', await waitForSmsCode(carrier, mobileNumber));
   await expect(phone.page.getByText('Verified')).toBeVisible();
 });
@@ -82,7 +82,7 @@ test('an SMS code signs in, and a later password change needs a confirmation', a
 
   await choosePasswordlessMethod(phone, 'Text me a code');
   await fillField(phone, 'Mobile number', phoneNumber);
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   await fillField(phone, '6-digit code', await waitForSmsCode(carrier, phoneNumber));
 
   await openSignInMethods(phone);
@@ -91,9 +91,9 @@ test('an SMS code signs in, and a later password change needs a confirmation', a
   await advanceDeviceClock(phone);
   await passwordRow.click();
   await fillField(phone, 'Current password', TEST_PASSWORD);
-  await pressButton(phone, 'Confirm');
+  await pressButton(phone.page, 'Confirm');
   await fillField(phone, 'New password', NEW_PASSWORD);
-  await pressButton(phone, 'Save password');
+  await pressButton(phone.page, 'Save password');
 
   await expect(phone.page.getByLabel('New password')).toBeHidden();
   expect(await runCommand({email, password: NEW_PASSWORD}, 'listMemberships', {})).toHaveLength(1);
@@ -107,14 +107,14 @@ test('SSO refuses an address outside the company, then signs in', async ({
   const phone = await openPhone(null);
   const providerPage = phone.page.getByTitle('Web view').contentFrame();
   await fillField(phone, 'Work email', email);
-  await pressButton(phone, 'Continue with SSO');
+  await pressButton(phone.page, 'Continue with SSO');
 
-  await pressButton(phone, 'Continue');
+  await pressButton(phone.page, 'Continue');
   await providerPage.getByLabel('Email').fill('maya@contoso.example');
   await providerPage.getByRole('button', {name: 'Allow'}).click();
   await expect(phone.page.getByRole('alert')).toContainText('Use your work account');
 
-  await pressButton(phone, 'Continue');
+  await pressButton(phone.page, 'Continue');
   await providerPage.getByRole('button', {name: 'Allow'}).click();
   await expect(getGreeting(phone)).toBeVisible();
 });
@@ -125,8 +125,8 @@ test('deleting the account signs out and leaves the workspace', async ({workspac
   await openSignInMethods(phone);
 
   await phone.page.getByRole('button', {name: 'Delete account'}).click();
-  await pressButton(phone, 'Delete my account');
-  await pressButton(phone, 'Delete');
+  await pressButton(phone.page, 'Delete my account');
+  await pressButton(phone.page, 'Delete');
 
   await expect(phone.page.getByLabel('Work email')).toBeVisible();
   expect(await workspace.listDocuments('users')).toMatchObject([{role: 'admin'}]);
@@ -146,7 +146,7 @@ test('a passkey signs in until it is removed', async ({workspace, openPhone}) =>
 
   await openSignInMethods(phone);
   await removeButton.click();
-  await pressButton(phone, 'Remove');
+  await pressButton(phone.page, 'Remove');
   await expect(phone.page.getByText('Passkey removed')).toBeVisible();
   await signOut(phone);
   await choosePasswordlessMethod(phone, 'Use a passkey');

@@ -8,10 +8,10 @@ import {
   choosePasswordlessMethod,
   fillField,
   openSignInMethods,
-  pressButton,
   submitSignUp,
   waitForSmsCode,
 } from '../support/accountSteps';
+import {pressButton} from '../support/adminSteps';
 import {waitForMail} from '../support/mail';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Montgomery';
@@ -26,17 +26,17 @@ test('sign-up and password reset', async ({workspace, openPhone}) => {
   const phone = await openPhone(null);
   await captureWithText(phone, 'Sign in to Dialtide', 'sign-in');
 
-  await pressButton(phone, 'Forgot password?');
+  await pressButton(phone.page, 'Forgot password?');
   await captureWithText(phone, 'Reset your password', 'reset');
   await fillField(phone, 'Work email', email);
-  await pressButton(phone, 'Send reset link');
+  await pressButton(phone.page, 'Send reset link');
   await captureWithText(phone, 'Check your email', 'reset-sent');
-  await pressButton(phone, 'Back to sign in');
+  await pressButton(phone.page, 'Back to sign in');
 
-  await pressButton(phone, 'Create a workspace');
+  await pressButton(phone.page, 'Create a workspace');
   await fillField(phone, 'Your name', LONG_NAME);
   await fillField(phone, 'Password', 'short');
-  await pressButton(phone, 'Create account');
+  await pressButton(phone.page, 'Create account');
   await captureWithText(phone, 'Use at least 8', 'sign-up-invalid');
   await submitSignUp(phone, {name: LONG_NAME, email});
   await captureWithText(phone, 'Link sent', 'verify-email');
@@ -46,31 +46,31 @@ test('codes and SSO', async ({workspace, openPhone}) => {
   const {email} = await workspace.addMember();
   const phone = await openPhone(null);
   await fillField(phone, 'Work email', email);
-  await pressButton(phone, 'Use a code or a passkey');
+  await pressButton(phone.page, 'Use a code or a passkey');
   await captureWithText(phone, 'Text me a code', 'passwordless');
 
   await phone.page.getByRole('button', {name: 'Text me a code'}).click();
   await phone.setAirplaneMode(true);
   await fillField(phone, 'Mobile number', '+49 171 3920012');
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   await captureWithText(phone, 'Can’t reach Dialtide', 'code-offline');
   await phone.setAirplaneMode(false);
-  await pressButton(phone, 'Back');
+  await pressButton(phone.page, 'Back');
 
   await choosePasswordlessMethod(phone, 'Email me a code');
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   const code = extractCode((await waitForMail(email)).text);
   await fillField(phone, '6-digit code', buildIncorrectCode(code));
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await fillField(phone, '6-digit code', code.slice(0, 3));
   await captureWithText(phone, 'isn’t right', 'code-incorrect');
-  await pressButton(phone, 'Back');
+  await pressButton(phone.page, 'Back');
 
-  await pressButton(phone, 'Continue with SSO');
-  await pressButton(phone, 'Continue');
+  await pressButton(phone.page, 'Continue with SSO');
+  await pressButton(phone.page, 'Continue');
   await captureWithText(phone, 'SSO isn’t set up', 'sso-refused');
   await fillField(phone, 'Work email', `maya@${DEV_SSO_DOMAIN}`);
-  await pressButton(phone, 'Continue');
+  await pressButton(phone.page, 'Continue');
   await expect(phone.page.getByTitle('Web view').contentFrame().getByText('Allow')).toBeVisible();
   await captureScreen(phone.page, 'accounts/sso-provider');
 });
@@ -92,10 +92,10 @@ test('sign-in methods', async ({workspace, openPhone, carrier}) => {
   await expect(page.getByRole('button', {name: 'Remove passkey'})).toBeVisible();
   await page.getByRole('button', {name: 'Add a mobile number'}).click();
   await fillField(phone, 'Mobile number', '0171 39200');
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   await captureWithText(phone, 'Enter a valid phone number', 'phone-invalid');
   await fillField(phone, 'Mobile number', mobileNumber);
-  await pressButton(phone, 'Send code');
+  await pressButton(phone.page, 'Send code');
   await captureWithText(phone, 'Verify number', 'phone-code');
   await fillField(phone, '6-digit code', await waitForSmsCode(carrier, mobileNumber));
   await captureWithText(phone, 'Verified', 'methods');
@@ -111,7 +111,7 @@ test('confirmation and password', async ({workspace, openPhone}) => {
   await passwordRow.click();
   await captureWithText(phone, 'Confirm it’s you', 'confirm');
 
-  await pressButton(phone, 'Email me a code');
+  await pressButton(phone.page, 'Email me a code');
   await captureWithText(phone, 'just emailed you', 'confirm-code');
   await fillField(phone, '6-digit code', extractCode((await waitForMail(member.email)).text));
   await captureWithText(phone, 'New password', 'password');

@@ -5,12 +5,9 @@ import {extractCode} from '@dev/mail/oneTimeCodes';
 import {TEST_PASSWORD} from '@dev/seed/testLogins';
 import {MINUTE_MS} from '@domain';
 
+import {pressButton} from './adminSteps';
 import {openVerificationLink} from './mail';
 import type {Phone} from './Phone';
-
-export function pressButton({page}: Phone, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 /** Screens lower in the stack stay in the page, with fields of the same label. */
 export function fillField({page}: Phone, label: string, text: string): Promise<void> {
@@ -21,19 +18,19 @@ export async function submitSignUp(phone: Phone, {name, email}: {name: string; e
   await fillField(phone, 'Your name', name);
   await fillField(phone, 'Work email', email);
   await fillField(phone, 'Password', TEST_PASSWORD);
-  await pressButton(phone, 'Create account');
+  await pressButton(phone.page, 'Create account');
 }
 
 /** Goes from Sign in to the workspace picker as a new, verified account with TEST_PASSWORD. */
 export async function signUp(phone: Phone, details: {name: string; email: string}): Promise<void> {
-  await pressButton(phone, 'Create a workspace');
+  await pressButton(phone.page, 'Create a workspace');
   await submitSignUp(phone, details);
   await openVerificationLink(details.email);
   await expect(phone.page.getByRole('heading', {name: 'Verify your email'})).toBeHidden();
 }
 
 export async function choosePasswordlessMethod(phone: Phone, name: string): Promise<void> {
-  await pressButton(phone, 'Use a code or a passkey');
+  await pressButton(phone.page, 'Use a code or a passkey');
   await phone.page.getByRole('button', {name}).click();
 }
 
@@ -44,7 +41,7 @@ export async function openSignInMethods(phone: Phone): Promise<void> {
 
 /** Starts on a screen that Settings opened. */
 export async function signOut(phone: Phone): Promise<void> {
-  await pressButton(phone, 'Back');
+  await pressButton(phone.page, 'Back');
   await phone.page.getByRole('button', {name: 'Sign out'}).click();
   await phone.page.getByRole('button', {name: 'Sign out', disabled: false}).click();
 }
