@@ -1,11 +1,13 @@
 import {browserLocalPersistence} from 'firebase/auth';
 import {AppRegistry} from 'react-native';
 
-import type {AuthClient} from '@core/backend';
+import type {AuthClient, Backend} from '@core/backend';
 import {createEmulatorBackend} from '@dev/createEmulatorBackend';
 import {getDevConfigForPage} from '@dev/devConfig';
 
 import {createBrowserServices} from './services';
+import {STALLED_READS_PARAMETER, type StalledReads} from './stalledReadsProtocol';
+import {stallReads} from './stallReads';
 import {App} from '../../src/App';
 
 const APP_KEY = 'Dialtide';
@@ -23,11 +25,14 @@ async function signInFromUrl(auth: AuthClient): Promise<void> {
   }
 }
 
+function createPreviewBackend({location}: Window): Backend {
+  const backend = createEmulatorBackend(getDevConfigForPage(location), browserLocalPersistence);
+  const stalledReads = new URLSearchParams(location.search).get(STALLED_READS_PARAMETER);
+  return stalledReads ? stallReads(backend, JSON.parse(stalledReads) as StalledReads) : backend;
+}
+
 const services = createBrowserServices();
-const backend = createEmulatorBackend(
-  getDevConfigForPage(window.location),
-  browserLocalPersistence,
-);
+const backend = createPreviewBackend(window);
 
 AppRegistry.registerComponent(APP_KEY, () => App);
 

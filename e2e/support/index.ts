@@ -2,6 +2,7 @@ export {expect} from '@playwright/test';
 
 export {ensureSeedData} from '@dev/stack/ensureSeedData';
 
+export {captureLoadStates} from './captureLoadStates';
 export {captureScreen} from './captureScreen';
 export {test} from './fixtures';
 export type {Phone} from './Phone';
