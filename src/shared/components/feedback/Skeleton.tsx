@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useReduceMotion} from '@shared/hooks';
-import {radii, useTheme} from '@shared/theme';
+import {radii, spacing, useTheme} from '@shared/theme';
 
 import {Card} from '../layout/Card';
 
@@ -34,18 +34,22 @@ export function Skeleton({height, children}: PropsWithChildren<{height: number}>
 
 interface ListSkeletonProps {
   rowCount?: number;
-  leading?: 'tile' | 'avatar';
+  leading?: 'tile' | 'avatar' | 'none';
 }
 
 export function ListSkeleton({rowCount = 6, leading = 'tile'}: ListSkeletonProps) {
   const radius = leading === 'tile' ? radii.input : TILE_SIZE / 2;
+  const hasLeading = leading !== 'none';
+  const textX = hasLeading ? TILE_SIZE + spacing.md : 0;
   return (
     <Card>
       <Skeleton height={(rowCount - 1) * ROW_HEIGHT + TILE_SIZE}>
         {range(0, rowCount * ROW_HEIGHT, ROW_HEIGHT).flatMap(y => [
-          <Rect key={`tile${y}`} y={y} width={TILE_SIZE} height={TILE_SIZE} rx={radius} />,
-          <Rect key={`title${y}`} x={52} y={y + 4} width="38%" height={13} rx={6} />,
-          <Rect key={`subtitle${y}`} x={52} y={y + 26} width="58%" height={10} rx={5} />,
+          hasLeading && (
+            <Rect key={`tile${y}`} y={y} width={TILE_SIZE} height={TILE_SIZE} rx={radius} />
+          ),
+          <Rect key={`title${y}`} x={textX} y={y + 4} width="38%" height={13} rx={6} />,
+          <Rect key={`subtitle${y}`} x={textX} y={y + 26} width="58%" height={10} rx={5} />,
         ])}
       </Skeleton>
     </Card>
