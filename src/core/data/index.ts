@@ -5,4 +5,5 @@ export type {QueryResult} from './QueryResult';
 export {combineResults} from './QueryResult';
 export * from './useAsyncAction';
 export * from './useDatabase';
+export * from './useOptimisticValue';
 export * from './usePagedCollection';

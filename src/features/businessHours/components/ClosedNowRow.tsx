@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCommand} from '@core/data';
+import {useOptimisticValue, useSendCommand} from '@core/data';
 import {ALWAYS_OPEN_HOURS, type PhoneNumber} from '@domain';
 import {SwitchRow, type SwitchRowProps} from '@shared/components';
 
@@ -19,15 +19,13 @@ export function ClosedNowSwitch(props: Pick<SwitchRowProps, 'value' | 'onChange'
 
 /** Closes or reopens the number at once. */
 export function ClosedNowRow({number}: {number: PhoneNumber}) {
-  const {execute, isPending} = useCommand('setBusinessHours');
+  const sendCommand = useSendCommand();
   const hours = number.businessHours ?? ALWAYS_OPEN_HOURS;
-  return (
-    <ClosedNowSwitch
-      value={hours.isClosedNow}
-      isDisabled={isPending}
-      onChange={isClosedNow =>
-        execute({numberIds: [number.id], businessHours: {...hours, isClosedNow}})
-      }
-    />
+  const switchProps = useOptimisticValue(hours.isClosedNow, isClosedNow =>
+    sendCommand('setBusinessHours', {
+      numberIds: [number.id],
+      businessHours: {...hours, isClosedNow},
+    }),
   );
+  return <ClosedNowSwitch {...switchProps} />;
 }

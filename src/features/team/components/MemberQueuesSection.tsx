@@ -1,37 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useCommand} from '@core/data';
+import {useOptimisticValue, useSendCommand} from '@core/data';
 import {hasSkills, type Queue, type User} from '@domain';
 import {ListGroup, ListRow, Section, SwitchRow, Text} from '@shared/components';
 import {formatList} from '@shared/utils';
 
 function QueueSwitch({queue, user}: {queue: Queue; user: User}) {
   const {t} = useTranslation();
-  const {execute, isPending} = useCommand('updateQueue');
-  const [requestedValue, setRequestedValue] = useState(false);
-  const isMember = isPending ? requestedValue : queue.memberIds.includes(user.id);
+  const sendCommand = useSendCommand();
+  const membership = useOptimisticValue(queue.memberIds.includes(user.id), isMember =>
+    sendCommand('updateQueue', {
+      queueId: queue.id,
+      [isMember ? 'addedMemberIds' : 'removedMemberIds']: [user.id],
+    }),
+  );
   const missingSkills = queue.requiredSkills.filter(skill => !hasSkills(user, [skill]));
-
-  function setMembership(value: boolean) {
-    setRequestedValue(value);
-    void execute({queueId: queue.id, [value ? 'addedMemberIds' : 'removedMemberIds']: [user.id]});
-  }
 
   return (
     <SwitchRow
+      {...membership}
       title={queue.name}
       subtitle={
         missingSkills.length > 0 && (
-          <Text color={isMember ? 'warning' : 'textSecondary'}>
+          <Text color={membership.value ? 'warning' : 'textSecondary'}>
             {t('team.missingSkills', {skills: formatList(missingSkills)})}
           </Text>
         )
       }
-      value={isMember}
-      isDisabled={isPending}
-      onChange={setMembership}
     />
   );
 }
