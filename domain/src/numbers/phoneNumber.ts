@@ -43,6 +43,11 @@ export function listHeldNumbers(phoneNumbers: PhoneNumber[]): PhoneNumber[] {
   return phoneNumbers.filter(({state}) => state !== 'failed');
 }
 
+/** Returns the held numbers that take calls, or will once they are active. */
+export function listVoiceNumbers(phoneNumbers: PhoneNumber[]): PhoneNumber[] {
+  return listHeldNumbers(phoneNumbers).filter(({capabilities}) => capabilities.voice);
+}
+
 export function canPlaceCalls({state, capabilities}: PhoneNumber): boolean {
   return state === 'active' && capabilities.voice;
 }

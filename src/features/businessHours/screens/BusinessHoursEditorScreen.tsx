@@ -10,7 +10,7 @@ import {
   businessHoursSchema,
   formatPhone,
   getLocalDate,
-  listHeldNumbers,
+  listVoiceNumbers,
   type PhoneNumber,
   type TargetDirectory,
 } from '@domain';
@@ -47,7 +47,7 @@ function BusinessHoursForm({number, numbers, directory}: BusinessHoursFormProps)
   const today = getLocalDate(useNow(), useWorkspace().timezone);
   const hours = number.businessHours ?? ALWAYS_OPEN_HOURS;
   const upcomingHolidays = hours.holidays.filter(({date}) => date >= today);
-  const otherNumbers = listHeldNumbers(numbers).filter(({id}) => id !== number.id);
+  const otherNumbers = listVoiceNumbers(numbers).filter(({id}) => id !== number.id);
 
   const {control, ...form} = useSchemaForm({
     schema: hoursFormSchema,

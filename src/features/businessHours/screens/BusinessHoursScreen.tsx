@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {combineResults} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import {usePhoneNumbers, useWorkspace} from '@core/workspace';
-import {formatPhone, isWithinBusinessHours, listHeldNumbers, type BusinessHours} from '@domain';
+import {formatPhone, isWithinBusinessHours, listVoiceNumbers, type BusinessHours} from '@domain';
 import {useTargetDirectory} from '@features/routeTargets';
 import {Badge, EmptyView, GroupedList, ListRow, QueryView, Screen} from '@shared/components';
 import {useNow} from '@shared/hooks';
@@ -43,11 +43,11 @@ export function BusinessHoursScreen({navigation}: RouteProps<'BusinessHours'>) {
     <Screen title={t('businessHours.title')} subtitle={formatTimezone(timezone)} layout="fixed">
       <QueryView
         query={query}
-        isEmpty={({numbers}) => listHeldNumbers(numbers).length === 0}
+        isEmpty={({numbers}) => listVoiceNumbers(numbers).length === 0}
         empty={empty}>
         {({numbers, directory}) => (
           <GroupedList
-            items={listHeldNumbers(numbers)}
+            items={listVoiceNumbers(numbers)}
             getKey={({id}) => id}
             renderItem={({id, e164, businessHours}) => (
               <ListRow

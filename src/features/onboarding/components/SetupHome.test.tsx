@@ -38,6 +38,14 @@ it('warns about an unassigned number once a queue exists', async () => {
   expect(screen.getByRole('alert', {name: /doesn’t ring anyone yet/})).toBeOnTheScreen();
 });
 
+it('does not count a number without voice as the number step', async () => {
+  const numbers = [buildPhoneNumber({capabilities: {voice: false, sms: true}})];
+
+  await renderScreen(Home, {member: ADMIN, documents: {numbers}});
+
+  expect(screen.getByText('1 of 5 steps done')).toBeOnTheScreen();
+});
+
 it('stays dismissed after a restart', async () => {
   const {user, restartApp} = await renderScreen(Home, {member: ADMIN});
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {combineResults, useCollection, type QueryResult} from '@core/data';
 import type {RouteLink} from '@core/registry';
 import {usePhoneNumbers, useQueues, useUsers, useWorkspace} from '@core/workspace';
-import {formatPhone, isInvitationPending, listHeldNumbers} from '@domain';
+import {formatPhone, isInvitationPending, listVoiceNumbers} from '@domain';
 import {useNow} from '@shared/hooks';
 import {formatList, formatTimezone, joinDetails} from '@shared/utils';
 
@@ -40,7 +40,7 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
   const {queues, users, invitations, contacts} = result.data;
   const hasPendingInvitation = invitations.some(invitation => isInvitationPending(invitation, now));
   const invitationSummary = hasPendingInvitation ? t('onboarding.invited') : '';
-  const numbers = listHeldNumbers(result.data.numbers);
+  const numbers = listVoiceNumbers(result.data.numbers);
   const steps: SetupStep[] = [
     {name: 'workspace', summary: joinDetails(workspace.name, formatTimezone(workspace.timezone))},
     {

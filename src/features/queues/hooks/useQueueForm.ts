@@ -8,7 +8,7 @@ import {useDatabase, useSendCommand} from '@core/data';
 import {
   DEFAULT_QUEUE_SETTINGS,
   getQueueProblem,
-  listHeldNumbers,
+  listVoiceNumbers,
   queueSettingsSchema,
   type PhoneNumber,
   type Queue,
@@ -45,9 +45,7 @@ export function useQueueForm({queue, numbers, directory}: QueueFormOptions) {
   const sendCommand = useSendCommand();
   const [queueId] = useState(() => queue?.id ?? database.createDocumentId());
   const [unassignedNumbers] = useState(() =>
-    listHeldNumbers(numbers).filter(
-      ({assignedTo, capabilities}) => capabilities.voice && !assignedTo,
-    ),
+    listVoiceNumbers(numbers).filter(({assignedTo}) => !assignedTo),
   );
   const unassignedNumberIds = unassignedNumbers.map(({id}) => id);
   const [initialValues] = useState<QueueFormValues>(() =>

@@ -1,7 +1,7 @@
 export const businessHours = {
   title: 'Opening hours',
   emptyTitle: 'Buy a number first',
-  emptyMessage: 'Each number has its own opening hours and holidays.',
+  emptyMessage: 'Each number that takes calls has its own opening hours and holidays.',
   open: 'Open',
   closed: 'Closed',
   allDay: '24 hours',
