@@ -32,7 +32,7 @@ export interface OptionEntry {
 
 function describeChildNode({name, options}: IvrNode): TargetDescription {
   const optionCount = i18n.t('ivr.optionCount', {count: options.length});
-  const subtitle = joinDetails(i18n.t('numbers.targets.types.ivr'), optionCount);
+  const subtitle = joinDetails(i18n.t('routeTargets.types.ivr'), optionCount);
   return {...TARGET_STYLES.ivr, title: name, subtitle};
 }
 
@@ -51,7 +51,7 @@ function describeIvrTarget(
       tone: 'danger',
       isMissing: true,
       title: i18n.t('ivr.editor.noTarget'),
-      subtitle: i18n.t('numbers.targets.placeholder'),
+      subtitle: i18n.t('routeTargets.placeholder'),
     };
   }
   const isRepeat = linkedNode.id === node.id;

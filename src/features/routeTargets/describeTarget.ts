@@ -36,10 +36,10 @@ function getQueueTexts(queue: Queue, {users}: TargetDirectory, skill?: string | 
   return {
     title: queue.name,
     subtitle: joinDetails(
-      i18n.t('numbers.targets.types.queue'),
-      skill ?? i18n.t('numbers.targets.agentCount', {count}),
+      i18n.t('routeTargets.types.queue'),
+      skill ?? i18n.t('routeTargets.agentCount', {count}),
     ),
-    warning: count === 0 ? i18n.t('numbers.targets.unstaffed') : undefined,
+    warning: count === 0 ? i18n.t('routeTargets.unstaffed') : undefined,
   };
 }
 
@@ -52,21 +52,21 @@ function getTargetTexts(target: RouteTarget, directory: TargetDirectory): Target
     }
     case 'ivr': {
       const menu = directory.menus.find(({id}) => id === target.id);
-      return menu && {title: menu.name, subtitle: i18n.t('numbers.targets.menuDetail')};
+      return menu && {title: menu.name, subtitle: i18n.t('routeTargets.menuDetail')};
     }
     case 'user': {
       const user = directory.users.find(({id}) => id === target.id);
-      return user && {title: user.name, subtitle: i18n.t('numbers.targets.userDetail')};
+      return user && {title: user.name, subtitle: i18n.t('routeTargets.userDetail')};
     }
     case 'voicemail':
       return {
-        title: i18n.t('numbers.targets.types.voicemail'),
-        subtitle: i18n.t('numbers.targets.voicemailDetail'),
+        title: i18n.t('routeTargets.types.voicemail'),
+        subtitle: i18n.t('routeTargets.voicemailDetail'),
       };
     case 'message':
       return {
-        title: i18n.t('numbers.targets.types.message'),
-        subtitle: i18n.t('numbers.targets.quotation', {text: target.text}),
+        title: i18n.t('routeTargets.types.message'),
+        subtitle: i18n.t('routeTargets.quotation', {text: target.text}),
       };
   }
 }
@@ -75,8 +75,8 @@ export function describeTarget(target: RouteTarget, directory: TargetDirectory):
   const texts = getTargetTexts(target, directory);
   if (!texts) {
     return {
-      title: i18n.t('numbers.targets.missing'),
-      subtitle: i18n.t(`numbers.targets.types.${target.type}`),
+      title: i18n.t('routeTargets.missing'),
+      subtitle: i18n.t(`routeTargets.types.${target.type}`),
       icon: 'alert-circle-outline',
       tone: 'danger',
       isMissing: true,
@@ -88,6 +88,6 @@ export function describeTarget(target: RouteTarget, directory: TargetDirectory):
 /** Words a fallback target: "then voicemail". */
 export function formatFallbackTarget(target: IvrTarget, {title}: TargetDescription): string {
   return 'id' in target
-    ? i18n.t('numbers.targets.fallback.named', {name: title})
-    : i18n.t(`numbers.targets.fallback.${target.type}`);
+    ? i18n.t('routeTargets.fallback.named', {name: title})
+    : i18n.t(`routeTargets.fallback.${target.type}`);
 }

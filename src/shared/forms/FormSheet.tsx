@@ -15,6 +15,8 @@ interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
   defaultValues: DefaultValues<NoInfer<Input>>;
   /** A rejection is shown in the sheet, which keeps its input. */
   onSubmit: (values: Output) => unknown;
+  /** The sheet stays open if this resolves to false. */
+  confirmSubmit?: (values: Output) => Promise<boolean>;
   /** Defaults to "Done". */
   submitLabel?: string;
   /** Adds a Remove button. The sheet stays open if this resolves to false. */
@@ -28,6 +30,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   onSubmit,
+  confirmSubmit,
   submitLabel,
   onRemove,
   onClosed,
@@ -40,6 +43,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   const form = useSchemaForm({
     schema,
     defaultValues,
+    confirmSubmit,
     onSubmit: async values => {
       await onSubmit(values);
       setIsOpen(false);

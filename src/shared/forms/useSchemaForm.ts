@@ -19,6 +19,8 @@ interface SchemaFormOptions<Input, Output> {
   defaultValues: DefaultValues<NoInfer<Input>>;
   /** Receives the parsed values. A rejection becomes submitError and keeps the input. */
   onSubmit: (values: Output) => unknown;
+  /** Runs after validation. If it resolves to false, onSubmit is skipped and the input is kept. */
+  confirmSubmit?: (values: Output) => Promise<boolean>;
 }
 
 /** zodResolver drops the issue details that getValidationMessage needs. */
@@ -43,6 +45,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   onSubmit,
+  confirmSubmit,
 }: SchemaFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({resolver: createResolver(schema), defaultValues});
   const [submitError, setSubmitError] = useState<unknown>(null);
@@ -51,6 +54,9 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   const {isDirty, isSubmitting} = form.formState;
 
   async function submitValues(values: Output) {
+    if (confirmSubmit && !(await confirmSubmit(values))) {
+      return;
+    }
     await onSubmit(values);
     form.reset(form.getValues(), {keepValues: true});
   }

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useCommand} from '@core/data';
 import {
   formatPhone,
-  listHeldNumbers,
   listNumbersByTarget,
+  listVoiceNumbers,
   type IvrBranch,
   type IvrMenu,
   type PhoneNumber,
@@ -71,7 +71,7 @@ function ConnectNumberRow({menu, numbers, directory}: MenuNumbersProps) {
 /** How callers reach the root node: the numbers that lead to the menu, open or closed. */
 export function MenuNumbers({menu, numbers, directory}: MenuNumbersProps) {
   const navigation = useNavigation();
-  const voiceNumbers = listHeldNumbers(numbers).filter(({capabilities}) => capabilities.voice);
+  const voiceNumbers = listVoiceNumbers(numbers);
   const connectedNumbers = listNumbersByTarget(voiceNumbers, {type: 'ivr', id: menu.id});
   return (
     <ListGroup>

@@ -81,7 +81,7 @@ export function IvrOptionSheet({
       return true;
     }
     const isConfirmed = await requestConfirmation({
-      title: t('numbers.targets.deleteTitle', {name: childNode.name}),
+      title: t('routeTargets.deleteTitle', {name: childNode.name}),
       message: t('ivr.option.removeChildMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
@@ -92,13 +92,11 @@ export function IvrOptionSheet({
     return isConfirmed;
   }
 
-  async function saveOption({nodeName, ...nextOption}: z.infer<typeof optionFormSchema>) {
-    if (isChildTarget(nextOption.target) || (await confirmChildRemoval())) {
-      const defaultName = t('ivr.option.defaultChildName', {digit: nextOption.digit});
-      model.editTree(buildTree(nextOption, nodeName || defaultName));
-      if (isChildTarget(nextOption.target)) {
-        model.openNode(childId);
-      }
+  function saveOption({nodeName, ...nextOption}: z.infer<typeof optionFormSchema>) {
+    const defaultName = t('ivr.option.defaultChildName', {digit: nextOption.digit});
+    model.editTree(buildTree(nextOption, nodeName || defaultName));
+    if (isChildTarget(nextOption.target)) {
+      model.openNode(childId);
     }
   }
 
@@ -116,6 +114,7 @@ export function IvrOptionSheet({
       subtitle={node.name}
       schema={optionFormSchema}
       defaultValues={{digit, target: option?.target ?? UNCHOSEN_TARGET, nodeName: ''}}
+      confirmSubmit={async ({target}) => isChildTarget(target) || confirmChildRemoval()}
       onSubmit={saveOption}
       onRemove={option && removeOption}
       onClosed={onClosed}>

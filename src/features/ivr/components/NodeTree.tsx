@@ -33,7 +33,7 @@ function PromptCard({model, branch}: NodeTreeProps) {
         <Icon name="pencil-outline" size={18} color="primary" />
       </Row>
       {prompt ? (
-        <Text>{t('numbers.targets.quotation', {text: prompt})}</Text>
+        <Text>{t('routeTargets.quotation', {text: prompt})}</Text>
       ) : (
         <Text color="primary">{t('ivr.prompt.empty')}</Text>
       )}

@@ -112,7 +112,7 @@ export function SimulationSheet({tree, directory, ...sheetProps}: SimulationShee
             </Text>
             <Text aria-live="polite">
               {action.node.prompt
-                ? t('numbers.targets.quotation', {text: action.node.prompt})
+                ? t('routeTargets.quotation', {text: action.node.prompt})
                 : t('ivr.simulation.noPrompt')}
             </Text>
           </Card>

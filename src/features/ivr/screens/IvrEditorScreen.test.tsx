@@ -106,6 +106,20 @@ it('names the depth limit in place of a sixth level', async () => {
   expect(screen.getByRole('radio', {name: /at most 5 levels deep/})).toBeDisabled();
 });
 
+it('keeps the typed message when the removal of a nested node is cancelled', async () => {
+  const {pressButton, user} = await renderEditor({draft: buildNestedIvrTree(2, 1)});
+  await pressButton(/^Key 1, Menu 1/);
+  await pressButton(/Key 1 in Menu 0/);
+  await user.press(await screen.findByRole('radio', {name: 'Message'}));
+  await user.paste(screen.getByLabelText('What callers hear'), 'We have moved.');
+  await pressButton('Done');
+
+  await pressButton('Cancel');
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe('the simulation', () => {
   it('shows the target of a digit', async () => {
     const {pressButton} = await renderEditor();

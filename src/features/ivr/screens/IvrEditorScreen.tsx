@@ -98,7 +98,7 @@ export function IvrEditorScreen({route}: RouteProps<'IvrEditor'>) {
     return <IvrEditor key={route.params.menuId} {...query.data} menu={query.data.menu} />;
   }
   return (
-    <Screen title={t('numbers.targets.menuDetail')}>
+    <Screen title={t('routeTargets.menuDetail')}>
       <QueryView query={query}>{() => <ErrorView error={{code: 'notFound'}} />}</QueryView>
     </Screen>
   );

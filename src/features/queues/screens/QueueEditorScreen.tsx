@@ -85,7 +85,7 @@ export function QueueEditorScreen({route}: RouteProps<'QueueEditor'>) {
     return <QueueEditor key={queueId} {...query.data} queue={queue} />;
   }
   return (
-    <Screen title={t('numbers.targets.types.queue')} backButton="close">
+    <Screen title={t('routeTargets.types.queue')} backButton="close">
       <QueryView query={query} skeleton={<FormSkeleton />}>
         {() => <ErrorView error={{code: 'notFound'}} />}
       </QueryView>

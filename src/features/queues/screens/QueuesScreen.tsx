@@ -24,7 +24,7 @@ function QueueSettingsRow({queue, users}: {queue: Queue; users: User[]}) {
   const problem = getStaffingProblem(queue, users);
   const wait = formatDurationUnits(queue.maxWaitSeconds);
   const details = joinDetails(
-    t('numbers.targets.agentCount', {count: queue.memberIds.length}),
+    t('routeTargets.agentCount', {count: queue.memberIds.length}),
     formatList(queue.requiredSkills),
     t(queue.callbackEnabled ? 'queues.callbackAfter' : 'queues.overflowAfter', {wait}),
   );

@@ -22,7 +22,7 @@ export function SkillField({target, directory: {queues, users}, onChange}: Skill
   }
   return (
     <>
-      <Field label={t('numbers.targets.skillLabel')}>
+      <Field label={t('routeTargets.skillLabel')}>
         <ChipRow>
           {[null, ...skills].map(skill => (
             <Chip
@@ -38,7 +38,7 @@ export function SkillField({target, directory: {queues, users}, onChange}: Skill
       {selectedSkill !== null && listQualifiedMembers(queue, users, selectedSkill).length === 0 && (
         <Banner
           tone="warning"
-          message={t('numbers.targets.skillWarning', {name: queue.name, skill: selectedSkill})}
+          message={t('routeTargets.skillWarning', {name: queue.name, skill: selectedSkill})}
         />
       )}
     </>

@@ -42,14 +42,14 @@ function listDocumentChoices(
       return queues.map(({id, name, memberIds}) => ({
         value: id,
         label: name,
-        description: i18n.t('numbers.targets.agentCount', {count: memberIds.length}),
+        description: i18n.t('routeTargets.agentCount', {count: memberIds.length}),
       }));
     case 'ivr':
       return menus.map(({id, name, publishedRevision}) => ({
         value: id,
         label: name,
         description: i18n.t(
-          publishedRevision === null ? 'numbers.targets.unpublished' : 'numbers.targets.menuDetail',
+          publishedRevision === null ? 'routeTargets.unpublished' : 'routeTargets.menuDetail',
         ),
         isDisabled: publishedRevision === null,
       }));
@@ -86,8 +86,8 @@ export function TargetChoices({
     choice => choice.type === value.type && choice.value === value.id,
   );
   const fieldProps = {
-    label: t(`numbers.targets.types.${type}`),
-    hint: type === 'user' ? t('numbers.targets.userHint') : undefined,
+    label: t(`routeTargets.types.${type}`),
+    hint: type === 'user' ? t('routeTargets.userHint') : undefined,
     error,
     isLabelHidden: true,
   };
@@ -108,7 +108,7 @@ export function TargetChoices({
     return (
       <Field {...fieldProps}>
         <Banner
-          message={t(`numbers.targets.empty.${type}`)}
+          message={t(`routeTargets.empty.${type}`)}
           action={canCreateQueue ? createQueueAction : undefined}
         />
       </Field>

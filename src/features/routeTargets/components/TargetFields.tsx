@@ -47,14 +47,14 @@ function TargetFields({value, ...choiceProps}: TargetFieldsProps) {
         <SkillField target={value} directory={directory} onChange={onChange} />
       )}
       {value.type === 'voicemail' && (
-        <Banner tone="neutral" message={t('numbers.targets.voicemailHint')} />
+        <Banner tone="neutral" message={t('routeTargets.voicemailHint')} />
       )}
       {value.type === 'message' && (
         <TextField
           multiline
-          label={t('numbers.targets.messageLabel')}
-          placeholder={t('numbers.targets.messagePlaceholder')}
-          hint={t('numbers.targets.messageHint')}
+          label={t('routeTargets.messageLabel')}
+          placeholder={t('routeTargets.messagePlaceholder')}
+          hint={t('routeTargets.messageHint')}
           characterLimit={MAX_PROMPT_LENGTH}
           value={value.text}
           error={error}

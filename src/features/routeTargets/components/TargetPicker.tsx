@@ -36,7 +36,7 @@ export function TargetPicker({label, hint, value, onChange, ...fieldProps}: Targ
       {description.warning ? <Text color="warning">{`\n${description.warning}`}</Text> : null}
     </>
   ) : (
-    t('numbers.targets.placeholder')
+    t('routeTargets.placeholder')
   );
 
   return (

@@ -18,7 +18,7 @@ interface TargetTypeControlProps {
 export function TargetTypeControl({value, onChange}: TargetTypeControlProps) {
   const {t} = useTranslation();
   return (
-    <Row role="radiogroup" aria-label={t('numbers.targets.typeLabel')} gap="none">
+    <Row role="radiogroup" aria-label={t('routeTargets.typeLabel')} gap="none">
       {TARGET_TYPES.map(type => (
         <Touchable
           key={type}
@@ -38,7 +38,7 @@ export function TargetTypeControl({value, onChange}: TargetTypeControlProps) {
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {t(`numbers.targets.types.${type}`)}
+            {t(`routeTargets.types.${type}`)}
           </Text>
         </Touchable>
       ))}

@@ -21,7 +21,7 @@ export function useDeleteTarget({name, message, sendDeleteCommand}: DeleteTarget
   const {execute, isPending} = useAsyncAction(
     async () => {
       await sendDeleteCommand();
-      toast.showSuccess(t('numbers.targets.deleted', {name}));
+      toast.showSuccess(t('routeTargets.deleted', {name}));
       navigation.goBack();
     },
     {errorDisplay: 'inline'},
@@ -29,7 +29,7 @@ export function useDeleteTarget({name, message, sendDeleteCommand}: DeleteTarget
 
   async function deleteTarget() {
     const isConfirmed = await requestConfirmation({
-      title: t('numbers.targets.deleteTitle', {name}),
+      title: t('routeTargets.deleteTitle', {name}),
       message,
       confirmLabel: t('common.delete'),
       isDestructive: true,
@@ -37,7 +37,7 @@ export function useDeleteTarget({name, message, sendDeleteCommand}: DeleteTarget
     const result = isConfirmed ? await execute() : null;
     if (result && !result.isSuccess && result.error) {
       await requestConfirmation({
-        title: t('numbers.targets.deleteRefusedTitle', {name}),
+        title: t('routeTargets.deleteRefusedTitle', {name}),
         message: getErrorMessage(result.error),
         confirmLabel: t('common.close'),
         cancelLabel: null,

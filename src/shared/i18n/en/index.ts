@@ -28,6 +28,7 @@ import {plan} from './plan';
 import {presence} from './presence';
 import {queueBoard} from './queueBoard';
 import {queues} from './queues';
+import {routeTargets} from './routeTargets';
 import {settings} from './settings';
 import {shell} from './shell';
 import {team} from './team';
@@ -67,6 +68,7 @@ export const en = {
   presence,
   queueBoard,
   queues,
+  routeTargets,
   settings,
   shell,
   team,
