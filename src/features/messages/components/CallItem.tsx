@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {useWorkspace} from '@core/workspace';
 import type {Call} from '@domain';
 import {getHitSlop, Icon, Text, Touchable} from '@shared/components';
 import {createStyles, radii, spacing} from '@shared/theme';
-import {formatTimeOfDay, getDeviceTimezone, joinDetails} from '@shared/utils';
+import {formatTimeOfDay, joinDetails} from '@shared/utils';
 
 const PILL_HEIGHT = 34;
 
@@ -25,6 +26,7 @@ function getCallKind({direction, answeredAt}: Call): keyof typeof CALL_KINDS {
 export function CallItem({call}: {call: Call}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {timezone} = useWorkspace();
   const styles = useStyles();
   const kind = getCallKind(call);
   return (
@@ -37,7 +39,7 @@ export function CallItem({call}: {call: Call}) {
         {joinDetails(
           t(`messages.thread.calls.${kind}`),
           call.queueName,
-          formatTimeOfDay(call.startedAt, getDeviceTimezone()),
+          formatTimeOfDay(call.startedAt, timezone),
         )}
       </Text>
     </Touchable>

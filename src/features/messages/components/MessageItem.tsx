@@ -2,9 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import {useCommand} from '@core/data';
 import {useSession} from '@core/session';
+import {useWorkspace} from '@core/workspace';
 import {canRetryMessage, type Message} from '@domain';
 import {Column, LinkButton, MessageBubble, Text} from '@shared/components';
-import {formatTimeOfDay, getDeviceTimezone, joinDetails} from '@shared/utils';
+import {formatTimeOfDay, joinDetails} from '@shared/utils';
 
 import {getAuthorLabel} from '../services/getAuthorLabel';
 
@@ -29,7 +30,7 @@ export function MessageItem({message}: {message: Message}) {
   const {t} = useTranslation();
   const {userId} = useSession();
   const retryMessage = useCommand('retryMessage');
-  const time = formatTimeOfDay(message.at, getDeviceTimezone());
+  const time = formatTimeOfDay(message.at, useWorkspace().timezone);
 
   if (message.direction === 'inbound') {
     return <MessageBubble text={message.body || t('messages.thread.emptyBody')} caption={time} />;

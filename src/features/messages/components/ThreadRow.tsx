@@ -2,17 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {useSession} from '@core/session';
+import {useWorkspace} from '@core/workspace';
 import {getLocalDate, type EpochMs} from '@domain';
 import {Avatar, CountBadge, Icon, ListRow, Text} from '@shared/components';
 import {useNow} from '@shared/hooks';
-import {formatDay, formatTimeOfDay, getDeviceTimezone} from '@shared/utils';
+import {formatDay, formatTimeOfDay} from '@shared/utils';
 
 import type {InboxRow} from '../hooks/useInbox';
 import {useThreadName} from '../hooks/useThreadName';
 import {getAuthorLabel} from '../services/getAuthorLabel';
 
-function formatRowTime(at: EpochMs, now: EpochMs): string {
-  const timezone = getDeviceTimezone();
+function formatRowTime(at: EpochMs, timezone: string, now: EpochMs): string {
   const isToday = getLocalDate(at, timezone) === getLocalDate(now, timezone);
   return isToday ? formatTimeOfDay(at, timezone) : formatDay(at, timezone, now);
 }
@@ -52,6 +52,7 @@ function ThreadPreview({row}: {row: InboxRow}) {
 export function ThreadRow({row}: {row: InboxRow}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {timezone} = useWorkspace();
   const now = useNow();
   const {phone, thread, outboxEntry} = row;
   const {contact, name, title} = useThreadName(phone, thread);
@@ -71,7 +72,7 @@ export function ThreadRow({row}: {row: InboxRow}) {
       }
       subtitle={<ThreadPreview row={row} />}
       subtitleLineCount={2}
-      value={formatRowTime(outboxEntry?.createdAt ?? thread?.lastMessageAt ?? now, now)}
+      value={formatRowTime(outboxEntry?.createdAt ?? thread?.lastMessageAt ?? now, timezone, now)}
       trailing={<CountBadge count={thread?.unreadCount ?? 0} />}
       onPress={() => navigation.navigate('MessageThread', {phone})}
     />

@@ -16,6 +16,7 @@ export function useMessageSearch(placeholder: string) {
   const {text, setText} = useContext(MessageSearchContext);
   return {
     searchText: text?.trim() ?? '',
+    clearSearch: () => setText(''),
     searchField: text !== null && (
       <SearchField autoFocus placeholder={placeholder} value={text} onChangeText={setText} />
     ),

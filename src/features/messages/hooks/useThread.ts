@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 
 import {useDocument, usePagedCollection} from '@core/data';
+import {useWorkspace} from '@core/workspace';
 import {isMessageInThread} from '@domain';
 import {useCustomerCalls} from '@features/contacts';
 import {useNow} from '@shared/hooks';
@@ -11,6 +12,7 @@ import {buildTimeline} from '../services/buildTimeline';
 const MAX_CALL_COUNT = 20;
 
 export function useThread(phone: string) {
+  const {timezone} = useWorkspace();
   const now = useNow();
   const outbox = useOutbox();
   const thread = useDocument('messageThreads', phone).data ?? null;
@@ -29,9 +31,10 @@ export function useThread(phone: string) {
           calls: calls ?? [],
           outbox: outbox.filter(entry => entry.phone === phone),
         },
+        timezone,
         now,
       ),
-    [calls, messages.data, messages.hasMore, now, outbox, phone],
+    [calls, messages.data, messages.hasMore, now, outbox, phone, timezone],
   );
 
   return {

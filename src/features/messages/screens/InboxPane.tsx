@@ -28,7 +28,7 @@ export function InboxPane() {
   const picker = useDisclosure();
   const senders = useSmsSenders().data;
   const [filter, setFilter] = useState<InboxFilter>('all');
-  const {searchText, searchField} = useMessageSearch(t('messages.inbox.search'));
+  const {searchText, searchField, clearSearch} = useMessageSearch(t('messages.inbox.search'));
   const {rows, isFiltered, hasThreads, ...counts} = useInbox(filter, searchText);
   const isInboxEmpty = !isFiltered && !rows.error && rows.data.length === 0;
 
@@ -46,11 +46,16 @@ export function InboxPane() {
     />
   );
 
+  function clearFilters() {
+    clearSearch();
+    setFilter('all');
+  }
+
   function renderEmptyView() {
     if (searchText) {
       return (
         <>
-          <NoResultsView />
+          <NoResultsView onClear={clearFilters} />
           {searchOlderButton}
         </>
       );

@@ -25,9 +25,13 @@ function ThreadWithBackground(props: RouteProps<'MessageThread'>) {
   );
 }
 
-async function renderThread(documents: RenderScreenOptions['documents'] = {}) {
+async function renderThread(
+  documents: RenderScreenOptions['documents'] = {},
+  workspace?: RenderScreenOptions['workspace'],
+) {
   const result = await renderScreen(ThreadWithBackground, {
     params: {phone},
+    workspace,
     features: [callFeature, messagesFeature],
     documents: {numbers: [buildPhoneNumber()], ...documents},
     commands: {sendMessage: acceptMessage},
@@ -135,6 +139,14 @@ it('shows a campaign message only once it has been sent', async () => {
   await applyChange(() => backend.updateDocument('messages', message.id, {state: 'delivered'}));
 
   expect(screen.getByText(/January renewal · .* · Delivered/)).toBeOnTheScreen();
+});
+
+it('shows times in the workspace’s time zone', async () => {
+  const message = buildMessage({at: Date.parse('2027-01-12T09:00Z')});
+
+  await renderThread({messages: [message]}, {timezone: 'Asia/Kathmandu'});
+
+  expect(screen.getByText('14:45')).toBeOnTheScreen();
 });
 
 it('retries a failed message', async () => {

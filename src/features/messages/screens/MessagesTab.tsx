@@ -3,7 +3,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SegmentedTabScreen, type TabScreenProps} from '@core/registry';
-import {IconButton} from '@shared/components';
+import {IconButton, useAndroidBack} from '@shared/components';
 
 import {MessageSearchContext} from '../hooks/useMessageSearch';
 import {useUnreadThreads} from '../hooks/useUnreadThreads';
@@ -15,6 +15,7 @@ export function MessagesTab() {
   const [text, setText] = useState<string | null>(null);
   const search = useMemo(() => ({text, setText}), [text]);
   const isSearchOpen = text !== null;
+  useAndroidBack(isSearchOpen ? () => setText(null) : undefined);
 
   useEffect(() => {
     navigation.setOptions({tabBarBadge: unreadCount || undefined});

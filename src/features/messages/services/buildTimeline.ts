@@ -2,7 +2,6 @@ import {sortBy} from 'es-toolkit';
 
 import {isMessageInThread, type Call, type EpochMs, type Message} from '@domain';
 import {groupByDay} from '@shared/components';
-import {getDeviceTimezone} from '@shared/utils';
 
 import type {OutboxEntry} from '../messagesSlice';
 
@@ -24,6 +23,7 @@ interface TimelineSources {
 /** Returns the items newest first. The server's copy of a message replaces its outbox entry. */
 export function buildTimeline(
   {messages, hasOlderMessages, calls, outbox}: TimelineSources,
+  timezone: string,
   now: EpochMs,
 ): TimelineItem[] {
   const loadedSince = hasOlderMessages ? (messages.at(-1)?.at ?? now) : 0;
@@ -38,7 +38,7 @@ export function buildTimeline(
     .map(entry => ({type: 'outbox', key: entry.messageId, at: now, entry}) as const);
 
   const items = [...sortBy([...messageItems, ...callItems], ['at']), ...outboxItems];
-  return groupByDay(items, ({at}) => at, getDeviceTimezone(), now)
+  return groupByDay(items, ({at}) => at, timezone, now)
     .flatMap<TimelineItem>(({title = '', items: dayItems}) => [
       {type: 'day', key: `day:${dayItems[0]?.key}`, title},
       ...dayItems,
