@@ -18,6 +18,7 @@ import {
 import {useNow} from '@shared/hooks';
 
 import {AcknowledgeAllButton} from '../components/AcknowledgeAllButton';
+import {AlertListSkeleton} from '../components/AlertListSkeleton';
 import {AlertRow} from '../components/AlertRow';
 import {ALERT_PAGE_SIZE, buildAlertQuery} from '../hooks/useOpenAlerts';
 
@@ -62,7 +63,7 @@ export function AlertsScreen({navigation}: RouteProps<'Alerts'>) {
       layout="fixed"
       toolbar={toolbar}
       actions={openAlerts.length > 1 && <AcknowledgeAllButton alerts={openAlerts} />}>
-      <QueryView query={query} empty={emptyView}>
+      <QueryView query={query} skeleton={<AlertListSkeleton />} empty={emptyView}>
         {alerts => (
           <GroupedList
             key={state}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getCrmSystemInfo, type CrmRecord, type CrmSystem} from '@domain';
 import {Caption, Card, Column, Divider, Icon, Row, Text} from '@shared/components';
-import {useDisclosure} from '@shared/hooks';
+import {useDisclosure, useIsSmallScreen} from '@shared/hooks';
 
 import {DealLine, NoteLine, TicketLine} from './ActivityLines';
 import {CrmRecordSheet} from './CrmRecordSheet';
@@ -40,12 +40,18 @@ export function CrmRecordCard({system, phone, record, variant, contactName}: Crm
     company,
     !deal && !ticket && email,
   ]);
+  // A small phone's call screen has room for four lines above its controls.
+  const isCompact = useIsSmallScreen();
+  const lineCount = isCompact ? 1 : 2;
+  const hasRoomForTicket = !isCompact || !deal;
+  const hasRoomForNote = !isCompact || !subtitle || !(deal || ticket);
+
   return (
     <>
       <Card variant={variant} gap="sm" onPress={sheet.open}>
         <Row gap="xs">
           <Column flex={1} gap="xxs">
-            <Text variant="title" numberOfLines={2}>
+            <Text variant="title" numberOfLines={lineCount}>
               {title ?? t('integrations.card.unnamed')}
             </Text>
             {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
@@ -58,12 +64,12 @@ export function CrmRecordCard({system, phone, record, variant, contactName}: Crm
             {t('integrations.card.activityMissing')}
           </Text>
         )}
-        {deal && <DealLine deal={deal} />}
-        {ticket && <TicketLine ticket={ticket} />}
-        {note && (
+        {deal && <DealLine deal={deal} lineCount={lineCount} />}
+        {ticket && hasRoomForTicket && <TicketLine ticket={ticket} lineCount={lineCount} />}
+        {note && hasRoomForNote && (
           <>
             <Divider />
-            <NoteLine note={note} isPreview />
+            <NoteLine note={note} lineCount={lineCount} />
           </>
         )}
       </Card>

@@ -8,7 +8,7 @@ import {useConfirm, useToast} from '@shared/components';
 export function useIntegrationActions(system: CrmSystem, location?: CrmValues) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const toast = useToast();
   const testCommand = useCommand('testIntegration');
   const disconnectCommand = useCommand('disconnectIntegration');
@@ -21,7 +21,7 @@ export function useIntegrationActions(system: CrmSystem, location?: CrmValues) {
   }
 
   async function disconnectIntegration() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('integrations.detail.disconnectTitle', {name}),
       message: t('integrations.detail.disconnectMessage'),
       confirmLabel: t('integrations.detail.disconnect'),

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
 import {getCrmSystemInfo} from '@domain';
-import {EmptyView, QueryView, Screen, Section} from '@shared/components';
+import {EmptyView, ListSkeleton, QueryView, Screen, Section} from '@shared/components';
 
 import {CapabilityList} from '../components/CapabilityList';
 import {ConnectionSection} from '../components/ConnectionSection';
@@ -24,6 +24,14 @@ export function IntegrationDetailScreen({route}: RouteProps<'IntegrationDetail'>
     <Screen title={name}>
       <QueryView
         query={{...integrationsQuery, data}}
+        skeleton={
+          <>
+            <ListSkeleton rowCount={1} />
+            <Section title={t('integrations.detail.features')}>
+              <ListSkeleton rowCount={3} />
+            </Section>
+          </>
+        }
         empty={
           <EmptyView
             illustration="integrations"

@@ -13,8 +13,7 @@ import {
   type KeywordRuleFields,
 } from '@domain';
 import {Badge, Field, ListGroup, Row, TextField, useConfirm, useToast} from '@shared/components';
-import {FormSegmentedControl, FormSwitchRow, FormTextField} from '@shared/forms';
-import {FormSheet} from '@shared/forms/FormSheet';
+import {FormSegmentedControl, FormSheet, FormSwitchRow, FormTextField} from '@shared/forms';
 
 const NEW_RULE: KeywordRuleFields = {
   phrase: '',
