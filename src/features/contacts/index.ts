@@ -7,8 +7,8 @@ import {ContactsScreen} from './screens/ContactsScreen';
 
 export {ContactListRow} from './components/ContactListRow';
 export {ContactPicker, MultiContactPicker} from './components/ContactPicker';
+export {TagPickerRow} from './components/TagPickerRow';
 export {useContactByPhone} from './hooks/useContactByPhone';
-export {useContactTags} from './hooks/useContactTags';
 export {useCustomerCalls} from './hooks/useCustomerCalls';
 export {useLocalTimeText} from './hooks/useLocalTimeText';
 

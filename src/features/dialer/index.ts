@@ -16,7 +16,7 @@ export type DialerRoutes = {
   /** Without sessionId it creates a session, with leadListId preselected. */
   DialerSessionEditor: {sessionId?: string; leadListId?: string};
   LeadListDetail: {leadListId: string};
-  /** Without leadListId it creates a list, with tag preselected. */
+  /** Without leadListId it creates a list. tag is added to the selected tags. */
   LeadListEditor: {leadListId?: string; tag?: string};
 };
 

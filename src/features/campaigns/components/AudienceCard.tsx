@@ -6,7 +6,7 @@ import {useDisclosure} from '@shared/hooks';
 
 import {AudienceCount} from './AudienceCount';
 import {AudienceFields} from './AudienceFields';
-import {useAudienceLabels} from '../hooks/useAudienceOptions';
+import {useAudienceLabels} from '../hooks/useAudienceLabels';
 import type {CampaignPreviewState} from '../hooks/useCampaignPreview';
 import type {CampaignControl} from '../services/campaignForm';
 

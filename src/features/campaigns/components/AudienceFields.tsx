@@ -1,14 +1,9 @@
 import {isEqual} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
-import type {AudienceFilter} from '@domain';
-import {
-  EmptyView,
-  getCountryOptions,
-  ListGroup,
-  MultiOptionPicker,
-  OptionPicker,
-} from '@shared/components';
+import {MAX_AUDIENCE_TAG_COUNT, type AudienceFilter} from '@domain';
+import {TagPickerRow} from '@features/contacts';
+import {getCountryOptions, ListGroup, MultiOptionPicker, OptionPicker} from '@shared/components';
 
 import {useAudienceOptions} from '../hooks/useAudienceOptions';
 
@@ -19,7 +14,7 @@ interface AudienceFieldsProps {
 
 export function AudienceFields({filter, onChange}: AudienceFieldsProps) {
   const {t} = useTranslation();
-  const options = useAudienceOptions(filter);
+  const options = useAudienceOptions();
   const lastContactedOption = options.lastContacted.find(({value}) =>
     isEqual(value, filter.lastContacted),
   );
@@ -37,19 +32,7 @@ export function AudienceFields({filter, onChange}: AudienceFieldsProps) {
 
   return (
     <ListGroup variant="outlined">
-      <MultiOptionPicker
-        {...getPickerProps('tags')}
-        icon="tag-outline"
-        options={options.tags}
-        empty={
-          <EmptyView
-            isCompact
-            illustration="contacts"
-            title={t('campaigns.audience.noTagsTitle')}
-            message={t('campaigns.audience.noTagsMessage')}
-          />
-        }
-      />
+      <TagPickerRow {...getPickerProps('tags')} maxTagCount={MAX_AUDIENCE_TAG_COUNT} />
       <OptionPicker
         {...getPickerProps('leadListId')}
         icon="format-list-bulleted"

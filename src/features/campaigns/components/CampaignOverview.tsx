@@ -6,7 +6,7 @@ import {useNow} from '@shared/hooks';
 import {formatDayAndTime, formatTimezone, joinDetails} from '@shared/utils';
 
 import {MergeTagText} from './MergeTagText';
-import {useAudienceLabels} from '../hooks/useAudienceOptions';
+import {useAudienceLabels} from '../hooks/useAudienceLabels';
 import {listExclusionSegments} from '../services/listExclusionSegments';
 
 export function CampaignOverview({campaign}: {campaign: Campaign}) {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {DAY_MS, MAX_CAMPAIGN_EXPIRY_HOURS, MINUTE_MS} from '@domain';
+import {MAX_CAMPAIGN_EXPIRY_HOURS, MINUTE_MS} from '@domain';
 import {Chip, ChipRow, DateTimeField, TimezonePicker} from '@shared/components';
 import {FormOptionPicker, useFormField} from '@shared/forms';
 import {useGetNow} from '@shared/hooks';
@@ -8,6 +8,7 @@ import {getWallClock} from '@shared/utils';
 
 import {SendWindowBanner} from './SendWindowBanner';
 import type {CampaignControl} from '../services/campaignForm';
+import {getTomorrowTime} from '../services/getTomorrowTime';
 
 const SOON_PRESET_MINUTES = 10;
 const TOMORROW_PRESET_TIME = '10:00';
@@ -55,7 +56,9 @@ export function ScheduleFields({control, onChange}: ScheduleFieldsProps) {
         />
         <Chip
           label={t('formats.dayAndTime', {day: t('formats.tomorrow'), time: TOMORROW_PRESET_TIME})}
-          onPress={() => changeLocalTime(`${getLocalTime(DAY_MS, 'date')}T${TOMORROW_PRESET_TIME}`)}
+          onPress={() =>
+            changeLocalTime(getTomorrowTime(TOMORROW_PRESET_TIME, timezone.value, getNow()))
+          }
         />
       </ChipRow>
       <TimezonePicker

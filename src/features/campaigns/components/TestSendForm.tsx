@@ -6,8 +6,8 @@ import {ClientError} from '@core/errors';
 import {useRememberedValue, type RememberedValue} from '@core/preferences';
 import {useWorkspaceSettings} from '@core/workspace';
 import {e164Schema, formatPhone, normalizePhone} from '@domain';
-import {Button, ErrorBanner, useToast} from '@shared/components';
-import {FormTextField, useSchemaForm} from '@shared/forms';
+import {useToast} from '@shared/components';
+import {FormTextField, SubmitButton, useSchemaForm} from '@shared/forms';
 
 const TEST_PHONE: RememberedValue<string> = {
   key: 'campaigns.testPhone',
@@ -58,12 +58,7 @@ export function TestSendForm({body, numberId, onSent}: TestSendFormProps) {
         hint={t('campaigns.test.hint')}
         onSubmitEditing={form.submit}
       />
-      <ErrorBanner error={form.submitError} />
-      <Button
-        label={t('campaigns.test.send')}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('campaigns.test.send')} />
     </>
   );
 }

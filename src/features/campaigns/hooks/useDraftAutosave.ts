@@ -32,7 +32,8 @@ export function useDraftAutosave({
   const {userId} = useSession();
   const contentJson = JSON.stringify(content);
   const [savedJson, setSavedJson] = useState(isInitiallyUnsaved ? null : contentJson);
-  const [lastResult, setLastResult] = useState<'saved' | 'failed' | null>(null);
+  const [hasSaved, setHasSaved] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const hasUnsavedChanges = isEnabled && contentJson !== savedJson;
 
   const saveDraft = useCallback(async (): Promise<boolean> => {
@@ -45,11 +46,12 @@ export function useDraftAutosave({
         updatedAt: getNow(),
       });
     } catch {
-      setLastResult('failed');
+      setHasFailed(true);
       return false;
     }
     setSavedJson(contentJson);
-    setLastResult('saved');
+    setHasSaved(true);
+    setHasFailed(false);
     return true;
   }, [campaignId, contentJson, database, getNow, userId]);
 
@@ -67,8 +69,12 @@ export function useDraftAutosave({
     }
   });
 
-  return {
-    saveState: hasUnsavedChanges && lastResult !== 'failed' ? ('saving' as const) : lastResult,
-    hasSaved: lastResult === 'saved',
-  };
+  function getSaveState() {
+    if (hasUnsavedChanges) {
+      return hasFailed ? 'failed' : 'saving';
+    }
+    return hasSaved ? 'saved' : null;
+  }
+
+  return {saveState: getSaveState(), hasSaved} as const;
 }

@@ -20,6 +20,7 @@ import {CampaignControls} from '../components/CampaignControls';
 import {CampaignNotices} from '../components/CampaignNotices';
 import {CampaignOverview} from '../components/CampaignOverview';
 import {CampaignProgressCard} from '../components/CampaignProgressCard';
+import {CampaignProgressSkeleton} from '../components/CampaignProgressSkeleton';
 import {CampaignRow} from '../components/CampaignRow';
 import {RecipientList} from '../components/RecipientList';
 import {useCampaignExport} from '../hooks/useCampaignExport';
@@ -108,7 +109,15 @@ export function CampaignDetailScreen({route}: RouteProps<'CampaignDetail'>) {
   }
   return (
     <Screen title={t('campaigns.detail.title')}>
-      <QueryView query={query} skeleton={<CardSkeleton height={200} />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <CampaignProgressSkeleton />
+            <CardSkeleton height={72} />
+            <CardSkeleton height={180} />
+          </>
+        }>
         {() => null}
       </QueryView>
     </Screen>

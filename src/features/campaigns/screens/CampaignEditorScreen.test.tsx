@@ -70,6 +70,16 @@ describe('autosave', () => {
     expect(backend.getDocument('campaigns', 'renewal')?.body).toBe('Hello');
   });
 
+  it('reports no failure once the unsaved edit is undone', async () => {
+    const {setOnline} = await renderEditor(buildCampaignDraft({body: 'Hi'}));
+    await setOnline(false);
+    await enterMessage('Hello');
+
+    await enterMessage('Hi');
+
+    expect(screen.queryByText('Draft not saved')).toBeNull();
+  });
+
   it('leaves a scheduled campaign unchanged until Save changes', async () => {
     const campaign = buildCampaign();
     const {backend, user} = await renderEditor(campaign);

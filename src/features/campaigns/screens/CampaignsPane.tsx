@@ -11,6 +11,7 @@ import {
   EmptyView,
   FloatingActionButton,
   GroupedList,
+  ListSkeleton,
   NoResultsView,
   QueryView,
   ScreenBody,
@@ -18,6 +19,7 @@ import {
 import {getErrorMessage} from '@shared/i18n';
 
 import {CampaignProgressCard} from '../components/CampaignProgressCard';
+import {CampaignProgressSkeleton} from '../components/CampaignProgressSkeleton';
 import {CampaignRow} from '../components/CampaignRow';
 import {CampaignsGate} from '../components/CampaignsGate';
 import {useCampaignList, type CampaignGroups} from '../hooks/useCampaignList';
@@ -32,7 +34,7 @@ export function CampaignsPane() {
   const navigation = useNavigation();
   const isAdmin = useHasRole('admin');
   const isInPlan = useHasPaidFeature('campaigns');
-  const {searchText, searchField} = useMessageSearch(t('campaigns.list.search'));
+  const {searchText, searchField, clearSearch} = useMessageSearch(t('campaigns.list.search'));
   const campaigns = useCampaignList(searchText);
   const hasCampaigns = campaigns.data !== undefined && !hasNoCampaigns(campaigns.data);
   const create = {
@@ -47,7 +49,7 @@ export function CampaignsPane() {
 
   function renderEmptyView() {
     if (searchText) {
-      return <NoResultsView />;
+      return <NoResultsView onClear={clearSearch} />;
     }
     const role = isAdmin ? 'admin' : 'supervisor';
     return (
@@ -67,7 +69,16 @@ export function CampaignsPane() {
       layout="fixed"
       toolbar={searchField}
       floatingAction={isAdmin && isInPlan && hasCampaigns && <FloatingActionButton {...create} />}>
-      <QueryView query={campaigns} isEmpty={hasNoCampaigns} empty={renderEmptyView()}>
+      <QueryView
+        query={campaigns}
+        skeleton={
+          <>
+            <CampaignProgressSkeleton />
+            <ListSkeleton rowCount={4} />
+          </>
+        }
+        isEmpty={hasNoCampaigns}
+        empty={renderEmptyView()}>
         {({active, upcoming, finished}) => (
           <GroupedList
             header={

@@ -49,12 +49,15 @@ it('exports the rejected rows with their reasons', async () => {
   );
 });
 
-it('opens the lead list editor with the tag of the import', async () => {
+it.each([
+  ['LeadListEditor', /^Create a lead list/],
+  ['CampaignEditor', /^Create a campaign/],
+])('opens %s with the tag of the import', async (name, buttonName) => {
   const {openedRoutes, pressButton} = await renderWithFile('Name,Phone\nAna,+14155550132');
   fireEvent.changeText(await screen.findByLabelText('Tag (optional)'), 'expo');
   await pressButton('Import 1 row');
 
-  await pressButton(/^Create a lead list/);
+  await pressButton(buttonName);
 
-  expect(openedRoutes).toEqual([{name: 'LeadListEditor', params: {tag: 'expo'}}]);
+  expect(openedRoutes).toEqual([{name, params: {tag: 'expo'}}]);
 });

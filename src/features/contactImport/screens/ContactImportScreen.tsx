@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {RouteProps} from '@core/registry';
 import {useWorkspaceSettings} from '@core/workspace';
 import {MAX_IMPORT_ROW_COUNT, MAX_IMPORT_SIZE_MB, sanitizeTag} from '@domain';
 import {Button, Caption, EmptyView, ErrorBanner, Screen} from '@shared/components';
@@ -11,10 +12,14 @@ import {ImportSetupScreen, type ImportSettings} from './ImportSetupScreen';
 import {useCsvFile} from '../hooks/useCsvFile';
 import {useImportRun} from '../hooks/useImportRun';
 
-export function ContactImportScreen() {
+export function ContactImportScreen({route}: RouteProps<'ContactImport'>) {
   const {t} = useTranslation();
   const {defaultCountry} = useWorkspaceSettings();
-  const [settings, setSettings] = useState<ImportSettings>({defaultCountry, tag: ''});
+  const leadListTag = route.params?.leadListTag;
+  const [settings, setSettings] = useState<ImportSettings>({
+    defaultCountry,
+    tag: leadListTag ?? '',
+  });
   const {file, error, isReading, pickFile, setColumns} = useCsvFile();
   const run = useImportRun();
 
@@ -52,6 +57,7 @@ export function ContactImportScreen() {
         file={file}
         result={run.phase.result}
         tag={sanitizeTag(settings.tag)}
+        isForLeadList={leadListTag !== undefined}
         onReturnToSetup={run.returnToSetup}
       />
     );

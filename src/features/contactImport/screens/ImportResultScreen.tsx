@@ -1,14 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {useAsyncAction} from '@core/data';
 import {useServices} from '@core/services';
-import {useHasPaidFeature} from '@core/workspace';
 import type {CsvRowIssue} from '@domain';
-import {Button, GroupedList, ListGroup, ListRow, Screen} from '@shared/components';
+import {Button, GroupedList, Screen} from '@shared/components';
 
 import {ImportSummary} from '../components/ImportSummary';
 import {RowIssueRow} from '../components/RowIssueRow';
+import {TagActions} from '../components/TagActions';
 import type {CsvFile} from '../hooks/useCsvFile';
 import type {ImportResult} from '../hooks/useImportRun';
 import {listColumnOptions} from '../services/listColumnOptions';
@@ -16,39 +16,22 @@ import {buildIssueReport} from '../services/rowIssues';
 
 const ISSUE_KINDS = ['rejectedRows', 'ignoredValues'] as const;
 
-function TagActions({tag}: {tag: string}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const hasDialer = useHasPaidFeature('dialer');
-  return (
-    <ListGroup>
-      <ListRow
-        icon="tag-outline"
-        title={t('contactImport.result.viewContacts')}
-        subtitle={t('contactImport.result.tagged', {tag})}
-        onPress={() => navigation.navigate('Contacts', {tag})}
-      />
-      {hasDialer && (
-        <ListRow
-          icon="playlist-plus"
-          tone="accent"
-          title={t('contactImport.result.createLeadList')}
-          subtitle={t('contactImport.result.leadListHint')}
-          onPress={() => navigation.navigate('LeadListEditor', {tag})}
-        />
-      )}
-    </ListGroup>
-  );
-}
-
 interface ImportResultScreenProps {
   file: CsvFile;
   result: ImportResult;
   tag: string;
+  /** True if the lead list editor opened the import. */
+  isForLeadList: boolean;
   onReturnToSetup: () => void;
 }
 
-export function ImportResultScreen({file, result, tag, onReturnToSetup}: ImportResultScreenProps) {
+export function ImportResultScreen({
+  file,
+  result,
+  tag,
+  isForLeadList,
+  onReturnToSetup,
+}: ImportResultScreenProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {files} = useServices();
@@ -69,22 +52,30 @@ export function ImportResultScreen({file, result, tag, onReturnToSetup}: ImportR
     action: {label: t('contactImport.result.export'), onPress: () => exportIssues(result[kind])},
   }));
 
+  function getMainAction() {
+    if (!hasContacts) {
+      return {label: t('contactImport.result.returnToSetup'), onPress: onReturnToSetup};
+    }
+    if (isForLeadList && tag !== '') {
+      const action = StackActions.popTo('LeadListEditor', {tag}, {merge: true});
+      return {
+        label: t('contactImport.result.addToLeadList'),
+        onPress: () => navigation.dispatch(action),
+      };
+    }
+    return {label: t('common.done'), onPress: navigation.goBack};
+  }
+
   return (
     <Screen
       title={t('contactImport.title')}
       layout="fixed"
-      footer={
-        hasContacts ? (
-          <Button label={t('common.done')} onPress={navigation.goBack} />
-        ) : (
-          <Button label={t('contactImport.result.returnToSetup')} onPress={onReturnToSetup} />
-        )
-      }>
+      footer={<Button {...getMainAction()} />}>
       <GroupedList
         header={
           <>
             <ImportSummary result={result} />
-            {hasContacts && tag !== '' && <TagActions tag={tag} />}
+            {hasContacts && tag !== '' && !isForLeadList && <TagActions tag={tag} />}
           </>
         }
         sections={sections}

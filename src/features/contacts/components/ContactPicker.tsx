@@ -2,7 +2,7 @@ import {xor} from 'es-toolkit';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getContactLabel, getContactName, type Contact} from '@domain';
+import {getContactLabel, getContactName} from '@domain';
 import {Avatar, Button, OptionRow, Sheet} from '@shared/components';
 
 import {ContactListRow} from './ContactListRow';
@@ -17,10 +17,10 @@ interface PickerSheetProps {
 }
 
 interface ContactPickerProps extends PickerSheetProps {
-  /** Also offers a typed number that no contact has. onSelect then receives a null contact. */
+  /** Also offers a typed number that no contact has. */
   allowsUnknownPhone?: boolean;
   /** Called once the sheet has closed, so that it can open a modal screen. */
-  onSelect: (phone: string, contact: Contact | null) => void;
+  onSelect: (phone: string) => void;
 }
 
 interface MultiContactPickerProps extends PickerSheetProps {
@@ -30,17 +30,17 @@ interface MultiContactPickerProps extends PickerSheetProps {
 }
 
 export function ContactPicker({allowsUnknownPhone, onSelect, ...sheetProps}: ContactPickerProps) {
-  const selection = useRef<Parameters<typeof onSelect> | null>(null);
+  const selectedPhone = useRef<string | null>(null);
 
-  function selectPhone(phone: string, contact: Contact | null = null) {
-    selection.current = [phone, contact];
+  function selectPhone(phone: string) {
+    selectedPhone.current = phone;
     sheetProps.onClose();
   }
 
   function reportSelection() {
-    if (selection.current) {
-      onSelect(...selection.current);
-      selection.current = null;
+    if (selectedPhone.current) {
+      onSelect(selectedPhone.current);
+      selectedPhone.current = null;
     }
   }
 
@@ -49,7 +49,7 @@ export function ContactPicker({allowsUnknownPhone, onSelect, ...sheetProps}: Con
       <ContactOptionList
         onSelectPhone={allowsUnknownPhone ? selectPhone : undefined}
         renderContact={contact => (
-          <ContactListRow contact={contact} onPress={() => selectPhone(contact.phone, contact)} />
+          <ContactListRow contact={contact} onPress={() => selectPhone(contact.phone)} />
         )}
       />
     </Sheet>

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Chip, ChipRow, FilterChip} from '@shared/components';
 
-import {useContactTags} from '../hooks/useContactTags';
+import {useTagOptions} from '../hooks/useTagOptions';
 
 /** With more tags than this, a searchable sheet replaces the row of chips. */
 const MAX_CHIP_COUNT = 8;
@@ -14,17 +14,12 @@ interface TagFilterProps {
 
 export function TagFilter({value, onChange}: TagFilterProps) {
   const {t} = useTranslation();
-  const {data: tags = []} = useContactTags();
+  const options = useTagOptions(value === null ? [] : [value]);
 
-  if (tags.length === 0) {
+  if (options.length === 0) {
     return null;
   }
-  if (tags.length > MAX_CHIP_COUNT) {
-    const options = tags.map(({name, contactCount}) => ({
-      value: name,
-      label: name,
-      description: t('contacts.count', {count: contactCount}),
-    }));
+  if (options.length > MAX_CHIP_COUNT) {
     return (
       <ChipRow>
         <FilterChip
@@ -39,7 +34,7 @@ export function TagFilter({value, onChange}: TagFilterProps) {
   }
   return (
     <ChipRow isScrollable>
-      {[null, ...tags.map(({name}) => name)].map(tag => (
+      {[null, ...options.map(option => option.value)].map(tag => (
         <Chip
           key={tag ?? ''}
           role="radio"

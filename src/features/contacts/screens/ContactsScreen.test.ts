@@ -30,6 +30,15 @@ it('applies the tag to a search', async () => {
   expect(await screen.findByText(/Weber/)).toHaveTextContent('Zoë Weber');
 });
 
+it('shows the selected tag when no contact has it any more', async () => {
+  await renderScreen(ContactsScreen, {
+    params: {tag: 'vip'},
+    documents: {contacts: [buildContact()]},
+  });
+
+  expect(screen.getByRole('radio', {name: 'vip'})).toBeChecked();
+});
+
 it('does not offer an import to an agent', async () => {
   await renderScreen(ContactsScreen);
 

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useCollection, useCommand, useSendCommand} from '@core/data';
 import {useCurrentUser, useWorkspaceSettings} from '@core/workspace';
 import {countDialAttempts, formatPhone, type DialerLead, type DialerStatus} from '@domain';
-import {getCustomerTimezone, useStartCall} from '@features/call';
-import {useContactByPhone} from '@features/contacts';
+import {useStartCall} from '@features/call';
+import {useContactByPhone, useLocalTimeText} from '@features/contacts';
 import {CrmCard} from '@features/integrations';
 import {
   Avatar,
@@ -21,25 +21,18 @@ import {
   Section,
   Text,
 } from '@shared/components';
-import {useIsSmallScreen, useNow} from '@shared/hooks';
-import {formatPercent, formatTimeOfDay, getTimezoneCity, joinDetails} from '@shared/utils';
+import {useIsSmallScreen} from '@shared/hooks';
+import {formatPercent, joinDetails} from '@shared/utils';
 
 import {WaitBanner} from './PacingBanners';
 import {describePrediction} from '../services/describePrediction';
 
 function LeadHeader({lead}: {lead: DialerLead}) {
   const {t} = useTranslation();
-  const now = useNow();
   const isSmallScreen = useIsSmallScreen();
   const {name, phone, prediction} = lead;
   const {data: contact = null} = useContactByPhone(phone);
-  const timezone = getCustomerTimezone(phone, contact);
-  const localTime =
-    timezone &&
-    t('dialer.preview.localTime', {
-      time: formatTimeOfDay(now, timezone),
-      city: getTimezoneCity(timezone),
-    });
+  const localTime = useLocalTimeText(phone, contact);
   const attempt = t('dialer.preview.attempt', {count: countDialAttempts(lead) + 1, ordinal: true});
   return (
     <Row>
@@ -74,7 +67,6 @@ function LeadCard({lead}: {lead: DialerLead}) {
     <Card>
       <LeadHeader lead={lead} />
       <Banner {...describePrediction(lead.prediction, dispositions)} />
-      <CrmCard phone={lead.phone} contactName={lead.name} variant="inset" />
       <ButtonRow>
         <Button
           variant="outline"
@@ -92,6 +84,8 @@ function LeadCard({lead}: {lead: DialerLead}) {
           onPress={() => startCall(({callId}) => sendCommand('callLead', {leadId, callId}))}
         />
       </ButtonRow>
+      {/* Last, so that a late lookup cannot move the buttons or push them off a small phone. */}
+      <CrmCard phone={lead.phone} contactName={lead.name} variant="inset" />
     </Card>
   );
 }

@@ -8,7 +8,13 @@ import {joinDetails} from '@shared/utils';
 import {LEAD_TONES} from '../services/dialerStyles';
 import {formatAttemptResult} from '../services/formatAttemptResult';
 
-export function LeadRow({lead, onPress}: {lead: DialerLead; onPress: () => void}) {
+interface LeadRowProps {
+  lead: DialerLead;
+  isSessionFinished: boolean;
+  onPress: () => void;
+}
+
+export function LeadRow({lead, isSessionFinished, onPress}: LeadRowProps) {
   const {t} = useTranslation();
   const {dispositions} = useWorkspaceSettings();
   const {name, phone, state, exclusion, attempts} = lead;
@@ -25,7 +31,13 @@ export function LeadRow({lead, onPress}: {lead: DialerLead; onPress: () => void}
       leading={<Avatar name={name} />}
       title={name ?? formatPhone(phone)}
       subtitle={exclusion ? t(`dialer.leads.exclusions.${exclusion}`) : summary}
-      trailing={<Badge tone={LEAD_TONES[state]} label={t(`dialer.leads.states.${state}`)} />}
+      trailing={
+        isSessionFinished && state === 'pending' ? (
+          <Badge label={t('dialer.leads.unfinished')} />
+        ) : (
+          <Badge tone={LEAD_TONES[state]} label={t(`dialer.leads.states.${state}`)} />
+        )
+      }
       onPress={onPress}
     />
   );

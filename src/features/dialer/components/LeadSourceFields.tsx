@@ -1,21 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {MAX_LEAD_LIST_SIZE} from '@domain';
-import {MultiContactPicker, useContactTags} from '@features/contacts';
-import {EmptyView, ListGroup, ListRow, PickerTrigger, Section} from '@shared/components';
-import {FormMultiOptionPicker, useFormField} from '@shared/forms';
-import {useDisclosure} from '@shared/hooks';
+import {useWorkspace} from '@core/workspace';
+import {MAX_LEAD_LIST_SIZE, MAX_LEAD_LIST_TAG_COUNT} from '@domain';
+import {MultiContactPicker, TagPickerRow} from '@features/contacts';
+import {ListGroup, ListRow, PickerTrigger, Section} from '@shared/components';
+import {useFormField} from '@shared/forms';
+import {useDisclosure, useGetNow} from '@shared/hooks';
+import {formatInstant} from '@shared/utils';
 
 import type {LeadListForm} from '../hooks/useLeadListForm';
 
 export function LeadSourceFields({form: {control, clearErrors}}: {form: LeadListForm}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: tags = []} = useContactTags();
+  const getNow = useGetNow();
+  const {timezone} = useWorkspace();
+  const tagsField = useFormField(control, 'tags');
   const {value: contactIds, onChange, error} = useFormField(control, 'contactIds');
   const picker = useDisclosure();
-  const formatContactCount = (count: number) => t('dialer.lists.contactCount', {count});
 
   function changeSelection(selectedIds: string[]) {
     onChange(selectedIds);
@@ -23,31 +26,24 @@ export function LeadSourceFields({form: {control, clearErrors}}: {form: LeadList
     clearErrors('tags');
   }
 
+  function openImport() {
+    const leadListTag = t('dialer.lists.importTag', {
+      date: formatInstant(getNow(), timezone, 'shortDate'),
+      time: formatInstant(getNow(), timezone, 'time'),
+    });
+    navigation.navigate('ContactImport', {leadListTag});
+  }
+
   return (
     <Section
       title={t('dialer.lists.members')}
       hint={t('dialer.lists.membersHint', {limit: MAX_LEAD_LIST_SIZE})}>
       <ListGroup>
-        <FormMultiOptionPicker
-          control={control}
-          name="tags"
-          variant="row"
-          icon="tag-outline"
+        <TagPickerRow
+          {...tagsField}
           label={t('dialer.lists.tags')}
           placeholder={t('dialer.lists.noSelection')}
-          options={tags.map(({name, contactCount}) => ({
-            value: name,
-            label: name,
-            description: formatContactCount(contactCount),
-          }))}
-          empty={
-            <EmptyView
-              illustration="contacts"
-              title={t('dialer.lists.noTagsTitle')}
-              message={t('dialer.lists.noTagsMessage')}
-              isCompact
-            />
-          }
+          maxTagCount={MAX_LEAD_LIST_TAG_COUNT}
         />
         <PickerTrigger
           variant="row"
@@ -55,7 +51,7 @@ export function LeadSourceFields({form: {control, clearErrors}}: {form: LeadList
           tone="success"
           label={t('dialer.lists.selection')}
           placeholder={t('dialer.lists.noSelection')}
-          valueText={contactIds.length > 0 ? formatContactCount(contactIds.length) : null}
+          valueText={contactIds.length > 0 ? t('contacts.count', {count: contactIds.length}) : null}
           error={error}
           onPress={picker.open}
         />
@@ -64,7 +60,7 @@ export function LeadSourceFields({form: {control, clearErrors}}: {form: LeadList
           tone="accent"
           title={t('dialer.lists.import')}
           subtitle={t('dialer.lists.importHint')}
-          onPress={() => navigation.navigate('ContactImport')}
+          onPress={openImport}
         />
       </ListGroup>
       <MultiContactPicker

@@ -1,6 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {upperFirst} from 'es-toolkit';
-import {useState} from 'react';
+import {union, upperFirst} from 'es-toolkit';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDatabase, useSendCommand} from '@core/data';
@@ -8,8 +8,8 @@ import {leadListFieldsSchema, type LeadList, type LeadListFields} from '@domain'
 import {useToast} from '@shared/components';
 import {useSchemaForm} from '@shared/forms';
 
-/** leadList is undefined for a new list. */
-export function useLeadListForm(leadList: LeadList | undefined, initialTag: string | undefined) {
+/** leadList is undefined for a new list. tag is selected, also when an import supplies it later. */
+export function useLeadListForm(leadList: LeadList | undefined, tag: string | undefined) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -27,15 +27,24 @@ export function useLeadListForm(leadList: LeadList | undefined, initialTag: stri
     }
   }
 
-  return useSchemaForm({
+  const form = useSchemaForm({
     schema: leadListFieldsSchema,
     defaultValues: {
-      name: leadList?.name ?? upperFirst(initialTag ?? ''),
-      tags: initialTag ? [initialTag] : [],
+      name: leadList?.name ?? upperFirst(tag ?? ''),
+      tags: tag ? [tag] : [],
       contactIds: leadList?.contactIds ?? [],
     },
     onSubmit: saveLeadList,
   });
+
+  const {getValues, setValue} = form;
+  useEffect(() => {
+    if (tag) {
+      setValue('tags', union(getValues('tags'), [tag]), {shouldDirty: true, shouldValidate: true});
+    }
+  }, [getValues, setValue, tag]);
+
+  return form;
 }
 
 export type LeadListForm = ReturnType<typeof useLeadListForm>;

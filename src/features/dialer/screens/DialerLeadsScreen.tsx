@@ -34,6 +34,7 @@ export function DialerLeadsScreen({route}: RouteProps<'DialerLeads'>) {
   const [selectedLeadId, setSelectedLeadId] = useState<string | null>(null);
   const sheet = useDisclosure();
   const {data: session} = useDocument('dialerSessions', sessionId);
+  const isSessionFinished = session?.state === 'finished';
   const {data: selectedLead} = useDocument('dialerLeads', selectedLeadId);
   const leads = usePagedCollection('dialerLeads', {
     where: [
@@ -54,7 +55,11 @@ export function DialerLeadsScreen({route}: RouteProps<'DialerLeads'>) {
         <Chip
           key={option.name}
           role="radio"
-          label={t(`dialer.leads.filters.${option.name}`)}
+          label={t(
+            isSessionFinished && option.name === 'open'
+              ? 'dialer.leads.unfinished'
+              : `dialer.leads.filters.${option.name}`,
+          )}
           isSelected={option === filter}
           onPress={() => setFilter(option)}
         />
@@ -76,7 +81,13 @@ export function DialerLeadsScreen({route}: RouteProps<'DialerLeads'>) {
           <GroupedList
             items={items}
             getKey={({id}) => id}
-            renderItem={lead => <LeadRow lead={lead} onPress={() => openLead(lead.id)} />}
+            renderItem={lead => (
+              <LeadRow
+                lead={lead}
+                isSessionFinished={isSessionFinished}
+                onPress={() => openLead(lead.id)}
+              />
+            )}
             onEndReached={leads.loadMore}
             isLoadingMore={leads.isLoadingMore}
           />

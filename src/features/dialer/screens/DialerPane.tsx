@@ -3,15 +3,40 @@ import {useTranslation} from 'react-i18next';
 
 import {combineResults} from '@core/data';
 import {useHasRole} from '@core/session';
-import {EmptyView, ListGroup, ListRow, QueryView, ScreenBody, Section} from '@shared/components';
+import {
+  EmptyView,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  ScreenBody,
+  Section,
+} from '@shared/components';
 
 import {DialerGate} from '../components/DialerGate';
+import {SessionCardSkeleton} from '../components/SessionCardSkeleton';
 import {FinishedSessionsSection, OpenSessionsSection} from '../components/SessionSections';
 import {useFinishedSessions, useLeadLists, useOpenSessions} from '../hooks/dialerQueries';
 import {LEAD_LIST_ICON} from '../services/dialerStyles';
 
 function areAllEmpty(lists: Record<string, unknown[]>): boolean {
   return Object.values(lists).every(items => items.length === 0);
+}
+
+function PaneSkeleton({hasLeadLists}: {hasLeadLists?: boolean}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Section title={t('dialer.pane.sessions')}>
+        <SessionCardSkeleton />
+      </Section>
+      {hasLeadLists && (
+        <Section title={t('dialer.lists.title')}>
+          <ListSkeleton rowCount={3} />
+        </Section>
+      )}
+    </>
+  );
 }
 
 function AgentContent() {
@@ -22,7 +47,7 @@ function AgentContent() {
     <EmptyView illustration="calls" title={t('dialer.pane.agentEmptyTitle')} message={message} />
   );
   return (
-    <QueryView query={query} isEmpty={areAllEmpty} empty={empty}>
+    <QueryView query={query} skeleton={<PaneSkeleton />} isEmpty={areAllEmpty} empty={empty}>
       {({open, finished}) => (
         <>
           <OpenSessionsSection sessions={open} emptyMessage={message} />
@@ -58,7 +83,11 @@ function AdminContent() {
     />
   );
   return (
-    <QueryView query={query} isEmpty={areAllEmpty} empty={empty}>
+    <QueryView
+      query={query}
+      skeleton={<PaneSkeleton hasLeadLists />}
+      isEmpty={areAllEmpty}
+      empty={empty}>
       {({open, finished, leadLists}) => (
         <>
           <OpenSessionsSection
@@ -73,7 +102,7 @@ function AdminContent() {
                   key={id}
                   icon={LEAD_LIST_ICON}
                   title={name}
-                  subtitle={t('dialer.lists.contactCount', {count: contactIds.length})}
+                  subtitle={t('contacts.count', {count: contactIds.length})}
                   onPress={() => navigation.navigate('LeadListDetail', {leadListId: id})}
                 />
               ))}

@@ -28,7 +28,7 @@ function SessionEditor({title, session, leadListId, leadLists, openSessions}: Se
     const isDisabled = openSessions.some(openSession => openSession.leadListId === id);
     const description = isDisabled
       ? t('dialer.sessionEditor.listInUse')
-      : t('dialer.lists.contactCount', {count: contactIds.length});
+      : t('contacts.count', {count: contactIds.length});
     return {value: id, label: name, description, isDisabled};
   });
 

@@ -7,6 +7,7 @@ import {
   buildDialerStatus,
   TEST_SESSION_ID,
 } from '@dev/builders/dialer';
+import {buildCrmLookup, buildIntegration} from '@dev/builders/integrations';
 import {buildPhoneNumber, TEST_TIME} from '@dev/builders/workspace';
 import {renderScreen} from '@dev/testing/app';
 import type {AppFixtureOptions} from '@dev/testing/app/createAppFixture';
@@ -29,9 +30,14 @@ function renderSession({documents, ...options}: AppFixtureOptions = {}) {
   });
 }
 
-function renderPreview(prediction: SalePrediction | null) {
+function renderPreview(
+  prediction: SalePrediction | null,
+  documents?: AppFixtureOptions['documents'],
+) {
   const lead = buildDialerLead({state: 'reserved', agentId: 'maya', prediction});
-  return renderSession({documents: {dialerAgents: [buildDialerAgent()], dialerLeads: [lead]}});
+  return renderSession({
+    documents: {dialerAgents: [buildDialerAgent()], dialerLeads: [lead], ...documents},
+  });
 }
 
 describe('DialerSessionScreen', () => {
@@ -71,6 +77,12 @@ describe('DialerSessionScreen', () => {
     await renderPreview(null);
 
     expect(screen.getByText('Still learning')).toBeVisible();
+  });
+
+  it('shows the lead’s newest deal from the CRM', async () => {
+    await renderPreview(null, {integrations: [buildIntegration()], crmLookups: [buildCrmLookup()]});
+
+    expect(await screen.findByText('Annual plan, 40 seats')).toBeVisible();
   });
 
   it('stops at once from a pause that waits for ringing calls', async () => {

@@ -67,7 +67,7 @@ function LeadListMenu({leadList: {id: leadListId, name}}: {leadList: LeadList}) 
   return (
     <>
       <IconButton
-        icon="dots-horizontal"
+        icon="dots-vertical"
         label={t('common.more')}
         isLoading={isPending}
         onPress={menu.open}

@@ -42,7 +42,7 @@ export function LeadListEditorScreen({route}: RouteProps<'LeadListEditor'>) {
   const {leadListId, tag} = route.params;
   const query = useDocument('leadLists', leadListId);
   if (query.data || !leadListId) {
-    return <LeadListEditor key={leadListId ?? tag} leadList={query.data ?? undefined} tag={tag} />;
+    return <LeadListEditor key={leadListId} leadList={query.data ?? undefined} tag={tag} />;
   }
   return (
     <FormScreenFallback

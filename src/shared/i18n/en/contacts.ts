@@ -8,6 +8,10 @@ export const contacts = {
   count_one: '{{count, number}} contact',
   count_other: '{{count, number}} contacts',
   tagFilter: {label: 'Tag', all: 'All contacts'},
+  noTags: {
+    title: 'No tags yet',
+    message: 'Add tags to your contacts, or choose one when you import them.',
+  },
   empty: {
     title: 'No contacts yet',
     message: 'Save the people you call and text, and see who’s calling before you answer.',
@@ -60,7 +64,7 @@ export const contacts = {
     noCallsMessage: 'Calls with this number will show here.',
     noOwnCallsMessage: 'Calls that you take or make with this number will show here.',
     noMessages: 'No texts yet',
-    noMessagesHint: 'Tap Message to start a conversation.',
+    noMessagesHint: 'Tap Text to start a conversation.',
     notDelivered: 'Not delivered',
   },
   restrictions: {
