@@ -8,7 +8,7 @@ import {CommandError, type ErrorCode, type Workload} from '@domain';
 
 import {createServer, type Server} from './createServer';
 import {timerSchema, type ServerDependencies} from './server';
-import {TelephonyError} from './telephony';
+import {isTelephonyError} from './telephony';
 
 const WORKLOAD_OPTIONS = {
   live: {minInstances: 1, memory: '512MiB'},
@@ -20,6 +20,7 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   permissionDenied: 'permission-denied',
   invalidInput: 'invalid-argument',
   notFound: 'not-found',
+  carrierUnavailable: 'unavailable',
 };
 
 function createCommandFunction(getServer: () => Server, workload: Workload) {
@@ -36,11 +37,6 @@ function createCommandFunction(getServer: () => Server, workload: Workload) {
           code,
           params,
         });
-      }
-      if (error instanceof TelephonyError) {
-        server.context.logger.error('Carrier command failed', error);
-        const code: ErrorCode = 'carrierUnavailable';
-        throw new HttpsError('unavailable', `Carrier error: ${error.code}`, {code, params: {}});
       }
       throw error;
     }
@@ -61,7 +57,7 @@ function createWebhookFunction(getServer: () => Server) {
       await server.handleTelephonyEvents(server.context.telephony.parseWebhook(request));
       response.sendStatus(204);
     } catch (error) {
-      const isInvalid = error instanceof TelephonyError && error.code === 'invalidWebhook';
+      const isInvalid = isTelephonyError(error, 'invalidWebhook');
       server.context.logger.error('Telephony webhook failed', error);
       response.sendStatus(isInvalid ? 401 : 500);
     }

@@ -1,5 +1,4 @@
 import type {DecodedIdToken} from 'firebase-admin/auth';
-import {z} from 'zod';
 
 import {
   CommandError,
@@ -14,6 +13,7 @@ import {serverFeatures} from './features';
 import {
   authorizeCommand,
   getWorkspaceRef,
+  parseInput,
   waitForAll,
   type PublicContext,
   type ServerContext,
@@ -22,6 +22,7 @@ import {
   type Timer,
   type TriggerName,
 } from './server';
+import {TelephonyError} from './telephony';
 
 export interface CommandOrigin {
   idToken: DecodedIdToken | null;
@@ -31,14 +32,6 @@ export interface CommandOrigin {
 }
 
 type UntypedCommandHandler = (context: PublicContext, input: unknown) => Promise<unknown>;
-
-function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
-  if (!result.success) {
-    throw new CommandError('invalidInput', z.prettifyError(result.error));
-  }
-  return result.data;
-}
 
 function findHandler<Handler>(
   name: string,
@@ -59,6 +52,14 @@ export function createServer(dependencies: ServerDependencies) {
     instanceKey: {},
   };
 
+  function rethrowCommandFailure(error: unknown): never {
+    if (error instanceof TelephonyError) {
+      context.logger.error('Carrier command failed', error);
+      throw new CommandError('carrierUnavailable', `Carrier error: ${error.code}`);
+    }
+    throw error;
+  }
+
   async function executeCommand(request: unknown, origin: CommandOrigin): Promise<CommandResponse> {
     const {name, workspaceId, input} = parseInput(commandRequestSchema, request);
     const definition = getCommandDefinition(name);
@@ -76,7 +77,8 @@ export function createServer(dependencies: ServerDependencies) {
       name,
       feature => feature.commandHandlers?.[name] as UntypedCommandHandler | undefined,
     );
-    const output = await handler(commandContext, parseInput(definition.input, input));
+    const parsedInput = parseInput(definition.input, input);
+    const output = await handler(commandContext, parsedInput).catch(rethrowCommandFailure);
     return {output, serverTime: context.clock.now()};
   }
 

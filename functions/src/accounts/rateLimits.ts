@@ -8,7 +8,12 @@ import {
   type SignInRateLimitName,
 } from '@domain';
 
-import {retryOnConflict, type PublicContext, type ServerContext} from '../server';
+import {
+  commitGuardedWrite,
+  retryOnConflict,
+  type PublicContext,
+  type ServerContext,
+} from '../server';
 import {buildExpiry, getHashedRef} from './accountDocuments';
 
 function createRateLimitError(name: SignInRateLimitName, delayMs: number): CommandError {
@@ -34,9 +39,7 @@ export function consumeRateLimit(
       throw createRateLimitError(name, result.retryAt - now);
     }
     const fields = {requestTimes: result.requestTimes, ...buildExpiry(clock, DAY_MS)};
-    await (snapshot.exists
-      ? limitRef.update(fields, {lastUpdateTime: snapshot.updateTime})
-      : limitRef.create(fields));
+    await commitGuardedWrite(snapshot, fields);
   });
 }
 

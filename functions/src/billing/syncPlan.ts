@@ -1,8 +1,8 @@
 import {isEqual} from 'es-toolkit';
 
-import {CURRENT_DOCUMENT_ID, type Plan} from '@domain';
+import type {Plan} from '@domain';
 
-import {getCollection, retryOnConflict, type WorkspaceContext} from '../server';
+import {getPlanRef, retryOnConflict, type WorkspaceContext} from '../server';
 
 /**
  * Copies the workspace's plan from Billing to the document that handlers enforce. The precondition
@@ -10,7 +10,7 @@ import {getCollection, retryOnConflict, type WorkspaceContext} from '../server';
  */
 export function syncPlan(context: WorkspaceContext): Promise<Plan> {
   return retryOnConflict(async () => {
-    const snapshot = await getCollection(context, 'plan').doc(CURRENT_DOCUMENT_ID).get();
+    const snapshot = await getPlanRef(context).get();
     const plan = await context.billing.getPlan(context.workspaceId);
     if (snapshot.exists && !isEqual(plan, snapshot.data())) {
       await snapshot.ref.update(plan, {lastUpdateTime: snapshot.updateTime});

@@ -1,9 +1,9 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
 
-import {CommandError, type Callback, type ErrorCode} from '@domain';
+import {CommandError, type Callback, type EpochMs, type ErrorCode} from '@domain';
 
 import {placeAgentCall} from '../calls';
-import {getCollection, isWriteConflict, type CommandHandler} from '../server';
+import {getCollection, ignoreWriteConflict, type CommandHandler} from '../server';
 
 /** Refusals that every later claim would meet too. */
 const UNDIALABLE_CODES: ErrorCode[] = [
@@ -14,14 +14,10 @@ const UNDIALABLE_CODES: ErrorCode[] = [
   'countryBlocked',
 ];
 
-async function markCallbackFailed(snapshot: DocumentSnapshot<Callback>, closedAt: number) {
-  try {
-    await snapshot.ref.update({state: 'failed', closedAt}, {lastUpdateTime: snapshot.updateTime});
-  } catch (error) {
-    if (!isWriteConflict(error)) {
-      throw error;
-    }
-  }
+function markCallbackFailed({ref, updateTime}: DocumentSnapshot<Callback>, closedAt: EpochMs) {
+  return ref
+    .update({state: 'failed', closedAt}, {lastUpdateTime: updateTime})
+    .catch(ignoreWriteConflict);
 }
 
 export const claimCallback: CommandHandler<'claimCallback'> = async (

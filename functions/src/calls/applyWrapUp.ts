@@ -1,7 +1,7 @@
-import {CURRENT_DOCUMENT_ID, DO_NOT_CALL_DISPOSITION_ID, getAgentHandling} from '@domain';
+import {DO_NOT_CALL_DISPOSITION_ID, getAgentHandling} from '@domain';
 
 import {updatePhoneConsent} from '../compliance';
-import {getCollection, type DocumentHandler} from '../server';
+import {getCollection, getSettingsRef, type DocumentHandler} from '../server';
 import {getCallRefs} from './commit/commitCallEvent';
 import {SnapshotCache} from './commit/SnapshotCache';
 import {dispatchCallEvent} from './dispatchCallEvent';
@@ -10,7 +10,7 @@ export const applyWrapUp: DocumentHandler = async (context, wrapUpId) => {
   const snapshots = new SnapshotCache(context);
   const [wrapUp, settings] = await Promise.all([
     snapshots.loadData(getCollection(context, 'wrapUps').doc(wrapUpId)),
-    snapshots.loadRequiredData(getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID)),
+    snapshots.loadRequiredData(getSettingsRef(context)),
   ]);
   if (!wrapUp) {
     return;

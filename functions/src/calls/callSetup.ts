@@ -1,8 +1,8 @@
 import type {DocumentReference} from 'firebase-admin/firestore';
 
-import {CURRENT_DOCUMENT_ID, type CallPolicy, type Contact, type WorkspaceSettings} from '@domain';
+import type {CallPolicy, Contact, WorkspaceSettings} from '@domain';
 
-import {getCollection, getWorkspaceRef, type WorkspaceContext} from '../server';
+import {getPlanRef, getSettingsRef, getWorkspaceRef, type WorkspaceContext} from '../server';
 import {findBatchedContact} from './batchedRequests';
 import {SnapshotCache} from './commit/SnapshotCache';
 
@@ -21,8 +21,8 @@ export async function loadCallSetup(
   additionalRefs: DocumentReference<unknown>[] = [],
 ): Promise<CallSetup> {
   const workspaceRef = getWorkspaceRef(context);
-  const settingsRef = getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID);
-  const planRef = getCollection(context, 'plan').doc(CURRENT_DOCUMENT_ID);
+  const settingsRef = getSettingsRef(context);
+  const planRef = getPlanRef(context);
   const snapshots = new SnapshotCache(context);
   const [contact] = await Promise.all([
     customerPhone === null ? null : findBatchedContact(context, customerPhone),

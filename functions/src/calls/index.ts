@@ -11,11 +11,11 @@ export {assertParticipantOrSupervisor} from './assertParticipant';
 export type {CallChange, CallObserver} from './CallObserver';
 export {loadCallSetup} from './callSetup';
 export {dispatchCallEvent} from './dispatchCallEvent';
-export {isTelephonyError, retryCarrierRequest} from './effects/carrierErrors';
 export {issueRecordingUrl} from './issueRecordingUrl';
 export {abandonLead, connectLead, dialLead} from './outbound/leadCalls';
 export {placeAgentCall} from './outbound/placeAgentCall';
 export type {OutboundCallRequest} from './outbound/prepareOutboundCall';
+export {endOrphanLeg, loadActiveLegs} from './recovery/activeLegs';
 
 export const callFeature: ServerFeature = {
   commandHandlers: callCommandHandlers,

@@ -1,7 +1,7 @@
 import {CommandError, type Recording, type TelephonyResult} from '@domain';
 
 import type {ServerContext} from '../server';
-import {isTelephonyError, retryCarrierRequest} from './effects/carrierErrors';
+import {isTelephonyError, retryCarrierRequest} from '../telephony';
 
 /** The caller must have checked the member's access. */
 export async function issueRecordingUrl(

@@ -12,7 +12,7 @@ import {
 
 import type {WorkspaceContext} from '../server';
 import {dispatchCallEvent} from './dispatchCallEvent';
-import {isTelephonyError, retryCarrierRequest} from './effects/carrierErrors';
+import {isTelephonyError, retryCarrierRequest} from '../telephony';
 
 function requireUserLeg(call: Call, userId: string): AppLeg {
   const leg = getUserLeg(call, userId);

@@ -4,26 +4,26 @@ import type {DocumentReference, QueryDocumentSnapshot} from 'firebase-admin/fire
 
 import {MINUTE_MS, type Campaign, type EpochMs} from '@domain';
 
-import {getCollection, retryOnConflict, type WorkspaceContext} from '../server';
+import {getCollection, retryOnConflict, scheduleTimer, type WorkspaceContext} from '../server';
 
 /** A worker that has not released its lease after this long is presumed to have stopped. */
 export const LEASE_DURATION_MS = 2 * MINUTE_MS;
 
-export function getCampaignRef(context: WorkspaceContext, campaignId: string) {
+function getCampaignRef(context: WorkspaceContext, campaignId: string) {
   return getCollection(context, 'campaigns').doc(campaignId) as DocumentReference<Campaign>;
 }
 
+/** runAt defaults to now. */
 export function scheduleCampaignRun(
-  {timerScheduler, workspaceId}: WorkspaceContext,
+  context: WorkspaceContext,
   campaignId: string,
-  runAt: EpochMs,
+  runAt?: EpochMs,
 ): Promise<void> {
-  return timerScheduler.scheduleTimer({
+  return scheduleTimer(context, {
     name: 'runCampaign',
-    workspaceId,
+    workload: 'bulk',
     documentId: campaignId,
     runAt,
-    workload: 'bulk',
   });
 }
 

@@ -16,9 +16,9 @@ import {
 import {reserveDailyUsage} from '../compliance';
 import {addMessageWrites} from '../messages';
 import {
-  getCollection,
   loadPlan,
   loadSettings,
+  loadSnapshotsById,
   loadWorkspace,
   type WorkspaceContext,
 } from '../server';
@@ -74,9 +74,9 @@ export async function claimDueMessages(
   claimLimit: number,
 ): Promise<ClaimResult> {
   const messages = snapshots.map(snapshot => snapshot.data());
-  const consentRefs = messages.map(({phone}) => getCollection(context, 'phoneConsents').doc(phone));
+  const phones = messages.map(({phone}) => phone);
   const [consents, {sendWindow, blockedCountries}, plan, workspace] = await Promise.all([
-    context.firestore.getAll(...consentRefs),
+    loadSnapshotsById(context, 'phoneConsents', phones),
     loadSettings(context),
     loadPlan(context),
     loadWorkspace(context),

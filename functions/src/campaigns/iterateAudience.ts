@@ -1,4 +1,4 @@
-import {chunk, sortBy, uniq, uniqBy} from 'es-toolkit';
+import {chunk, sortBy, uniqBy} from 'es-toolkit';
 import {FieldPath, type Query} from 'firebase-admin/firestore';
 
 import {
@@ -14,9 +14,14 @@ import {
   type ExclusionCounts,
 } from '@domain';
 
-import {loadSnapshots} from '../contacts/contactLookup';
-import {loadLeadListContactIds} from '../dialer';
-import {getCollection, loadDocuments, loadSettings, type WorkspaceScope} from '../server';
+import {loadContactFields} from '../contacts';
+import {
+  getCollection,
+  loadDocuments,
+  loadSettings,
+  loadSnapshotsById,
+  type WorkspaceScope,
+} from '../server';
 
 /** The totals up to and including the contact whose phone is cursor. */
 export interface AudienceProgress {
@@ -31,18 +36,14 @@ export const INITIAL_AUDIENCE_PROGRESS: AudienceProgress = {
   exclusions: NO_EXCLUSIONS,
 };
 
+/** Yields nothing for a deleted list. */
 async function* iterateLeadList(scope: WorkspaceScope, leadListId: string, afterPhone: string) {
-  const contactIds = uniq(await loadLeadListContactIds(scope, leadListId));
-  const contacts: AudienceContact[] = [];
-  for (const pageIds of chunk(contactIds, MAX_CAMPAIGN_BATCH_SIZE)) {
-    const references = pageIds.map(id => getCollection(scope, 'contacts').doc(id));
-    const snapshots = await scope.firestore.getAll(...references, {
-      fieldMask: [...AUDIENCE_CONTACT_FIELDS],
-    });
-    contacts.push(
-      ...snapshots.flatMap(snapshot => (snapshot.data() as AudienceContact | undefined) ?? []),
-    );
-  }
+  const leadList = (await getCollection(scope, 'leadLists').doc(leadListId).get()).data();
+  const contacts = await loadContactFields(
+    scope,
+    leadList?.contactIds ?? [],
+    AUDIENCE_CONTACT_FIELDS,
+  );
   const remainingContacts = contacts.filter(({phone}) => phone > afterPhone);
   yield* chunk(sortBy(remainingContacts, ['phone']), MAX_CAMPAIGN_BATCH_SIZE);
 }
@@ -75,7 +76,7 @@ async function loadConsents(scope: WorkspaceScope, sortedPhones: string[]) {
     .get();
   const snapshots =
     docs.length > sortedPhones.length
-      ? await loadSnapshots(scope, 'phoneConsents', sortedPhones)
+      ? await loadSnapshotsById(scope, 'phoneConsents', sortedPhones)
       : docs;
   return new Map(snapshots.map(snapshot => [snapshot.id, snapshot.data()]));
 }

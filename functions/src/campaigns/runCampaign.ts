@@ -2,9 +2,8 @@ import {applyCampaignRunResult, SECOND_MS, type Campaign, type CampaignRunResult
 
 import {
   getCollectionGroup,
-  getParentWorkspaceId,
   retryOnConflict,
-  waitForAll,
+  runForEachDocument,
   type DocumentHandler,
   type ServerContext,
   type WorkspaceContext,
@@ -49,14 +48,8 @@ export const runCampaign: DocumentHandler = async (context, campaignId) => {
 };
 
 /** Restarts campaigns whose timer was lost or whose worker stopped. */
-export async function restartOverdueCampaigns(context: ServerContext): Promise<void> {
-  const now = context.clock.now();
-  const {docs} = await getCollectionGroup(context.firestore, 'campaigns')
-    .where('nextRunAt', '<=', now)
-    .get();
-  await waitForAll(
-    docs.map(({ref}) =>
-      scheduleCampaignRun({...context, workspaceId: getParentWorkspaceId(ref)}, ref.id, now),
-    ),
-  );
+export function restartOverdueCampaigns(context: ServerContext): Promise<void> {
+  const campaigns = getCollectionGroup(context.firestore, 'campaigns');
+  const overdueCampaigns = campaigns.where('nextRunAt', '<=', context.clock.now());
+  return runForEachDocument(context, overdueCampaigns, scheduleCampaignRun);
 }

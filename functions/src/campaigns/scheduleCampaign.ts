@@ -1,10 +1,9 @@
 import {
   CommandError,
   createScheduledCampaign,
-  formatPhone,
   getCampaignBodyError,
   getCampaignScheduleError,
-  getContactName,
+  getContactLabel,
   MAX_CAMPAIGN_RECIPIENT_COUNT,
   MAX_MESSAGE_LENGTH,
   renderMergeTags,
@@ -13,7 +12,7 @@ import {
 } from '@domain';
 
 import {loadSmsSender} from '../messages';
-import {getCollection, retryOnConflict, type CommandHandler} from '../server';
+import {commitGuardedWrite, getCollection, retryOnConflict, type CommandHandler} from '../server';
 import {scheduleCampaignRun} from './campaignLease';
 import {iterateAudience} from './iterateAudience';
 
@@ -37,7 +36,7 @@ export async function validateAudience(
       throw new CommandError(
         'mergedMessageTooLong',
         `The merged body for contact ${contact.id} exceeds ${MAX_MESSAGE_LENGTH} characters`,
-        {name: getContactName(contact) ?? formatPhone(contact.phone), limit: MAX_MESSAGE_LENGTH},
+        {name: getContactLabel(contact), limit: MAX_MESSAGE_LENGTH},
       );
     }
     recipientCount = progress.recipientCount;
@@ -84,10 +83,8 @@ export const scheduleCampaign: CommandHandler<'scheduleCampaign'> = async (
     const previous = snapshot.data();
     if (previous) {
       assertReplaceable(previous, context.member.id);
-      await snapshot.ref.update({...campaign}, {lastUpdateTime: snapshot.updateTime});
-    } else {
-      await snapshot.ref.create(campaign);
     }
+    await commitGuardedWrite(snapshot, campaign);
   });
   await scheduleCampaignRun(context, campaignId, period.scheduledAt);
 };

@@ -4,6 +4,7 @@ import {Mutex} from 'es-toolkit';
 import {CommandError, getBulkDailyLimit, getLocalDate, type DailyUsage, type Plan} from '@domain';
 
 import {
+  commitGuardedWrite,
   defineInstanceState,
   getCollection,
   loadPlan,
@@ -61,9 +62,7 @@ async function commitRequests(context: WorkspaceContext, requests: readonly Usag
     const snapshot = await usageRef.get();
     const {usage, results} = applyRequests(snapshot.data() ?? {}, requests, plan);
     if (results.some(result => !(result instanceof CommandError))) {
-      await (snapshot.exists
-        ? usageRef.update(usage, {lastUpdateTime: snapshot.updateTime})
-        : usageRef.create(usage));
+      await commitGuardedWrite(snapshot, usage);
     }
     return results;
   });

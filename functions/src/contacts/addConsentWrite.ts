@@ -2,6 +2,8 @@ import type {DocumentSnapshot, WriteBatch} from 'firebase-admin/firestore';
 
 import {getConsentChange, type ContactRestrictions, type PhoneConsent} from '@domain';
 
+import {addGuardedWrite} from '../server';
+
 /** The precondition keeps a member's request from overwriting a STOP that arrived after the read. */
 export function addConsentWrite(
   batch: WriteBatch,
@@ -9,12 +11,7 @@ export function addConsentWrite(
   requested: Partial<ContactRestrictions>,
 ): void {
   const change = getConsentChange(snapshot.data() ?? {}, requested);
-  if (Object.keys(change).length === 0) {
-    return;
-  }
-  if (snapshot.exists) {
-    batch.update(snapshot.ref, {...change}, {lastUpdateTime: snapshot.updateTime});
-  } else {
-    batch.create(snapshot.ref, change);
+  if (Object.keys(change).length > 0) {
+    addGuardedWrite(batch, snapshot, change);
   }
 }

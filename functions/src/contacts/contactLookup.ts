@@ -1,31 +1,33 @@
-import {compact} from 'es-toolkit';
-import type {DocumentSnapshot} from 'firebase-admin/firestore';
+import {chunk, compact} from 'es-toolkit';
 
-import type {CollectionName, WorkspaceCollections} from '@domain';
+import type {Contact} from '@domain';
 
 import {readStoredContact, type StoredContact} from './contactWrites';
-import {getCollection, type WorkspaceScope} from '../server';
-
-/** Returns one snapshot for each id, in the order of ids. */
-export async function loadSnapshots<Name extends CollectionName>(
-  scope: WorkspaceScope,
-  name: Name,
-  ids: string[],
-) {
-  const collection = getCollection(scope, name);
-  const snapshots =
-    ids.length > 0 ? await scope.firestore.getAll(...ids.map(id => collection.doc(id))) : [];
-  return snapshots as DocumentSnapshot<WorkspaceCollections[Name]>[];
-}
+import {BULK_CHUNK_SIZE, getCollection, loadSnapshotsById, type WorkspaceScope} from '../server';
 
 export async function loadContactsByPhone(
   scope: WorkspaceScope,
   phones: string[],
 ): Promise<Map<string, StoredContact>> {
-  const indexEntries = await loadSnapshots(scope, 'contactPhones', phones);
+  const indexEntries = await loadSnapshotsById(scope, 'contactPhones', phones);
   const contactIds = compact(indexEntries.map(entry => entry.data()?.contactId));
-  const snapshots = await loadSnapshots(scope, 'contacts', contactIds);
+  const snapshots = await loadSnapshotsById(scope, 'contacts', contactIds);
   return new Map(
     compact(snapshots.map(readStoredContact)).map(stored => [stored.contact.phone, stored]),
   );
+}
+
+/** Returns the given fields of the contacts that still exist, in the order of contactIds. */
+export async function loadContactFields<Field extends keyof Contact>(
+  scope: WorkspaceScope,
+  contactIds: string[],
+  fields: readonly Field[],
+): Promise<Pick<Contact, Field>[]> {
+  const refs = contactIds.map(id => getCollection(scope, 'contacts').doc(id));
+  const pages = await Promise.all(
+    chunk(refs, BULK_CHUNK_SIZE).map(pageRefs =>
+      scope.firestore.getAll(...pageRefs, {fieldMask: [...fields]}),
+    ),
+  );
+  return pages.flat().flatMap(snapshot => (snapshot.data() as Pick<Contact, Field>) ?? []);
 }

@@ -4,6 +4,7 @@ import {getPhoneTimezone} from './getPhoneTimezone';
 import {setPhoneRestriction} from './setPhoneRestriction';
 import {upsertContacts} from './upsertContacts';
 
+export {loadContactFields} from './contactLookup';
 export {upsertContacts};
 
 export const contactFeature: ServerFeature = {

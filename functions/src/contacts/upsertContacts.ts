@@ -16,9 +16,9 @@ import {
 } from '@domain';
 
 import {addConsentWrite} from './addConsentWrite';
-import {loadContactsByPhone, loadSnapshots} from './contactLookup';
+import {loadContactsByPhone} from './contactLookup';
 import {addContactWrites, type ContactChange} from './contactWrites';
-import {getCollection, retryOnConflict, type WorkspaceContext} from '../server';
+import {getCollection, loadSnapshotsById, retryOnConflict, type WorkspaceContext} from '../server';
 
 function buildNewContact(context: WorkspaceContext, phone: string): Contact {
   const {id} = getCollection(context, 'contacts').doc();
@@ -34,7 +34,7 @@ async function upsertChunk(context: WorkspaceContext, rows: ContactRow[]): Promi
   const phones = rows.map(({phone}) => phone);
   const contactsByPhone = await loadContactsByPhone(context, phones);
   // Read after the contacts: a later consent change then fails the contact's precondition.
-  const consentSnapshots = await loadSnapshots(context, 'phoneConsents', phones);
+  const consentSnapshots = await loadSnapshotsById(context, 'phoneConsents', phones);
 
   const batch = context.firestore.batch();
   const changes: ContactChange[] = [];

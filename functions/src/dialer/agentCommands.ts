@@ -10,7 +10,6 @@ import {
 import {placeAgentCall} from '../calls';
 import {getAgentRef, getLeadRef, getSessionRef} from './dialerDocuments';
 import {buildLeadCallRequest, releaseRefusedLead, updateReservedLead} from './leadReservations';
-import {refreshPresence} from '../presence/refreshPresence';
 import {
   loadDocument,
   retryOnConflict,
@@ -21,6 +20,7 @@ import {
 import {runDialer} from './run/runDialer';
 import {loadUnfinishedSession} from './sessionCommands';
 import {createStandingLeg, endStandingLeg, issueStandingSession} from './standingLegs';
+import {refreshPresence} from '../presence';
 
 function assertNotInCall({member}: MemberContext): void {
   if (member.activeCallId !== null) {

@@ -11,21 +11,17 @@ import {
 } from '@domain';
 
 import {
+  BULK_CHUNK_SIZE,
   getCollection,
   loadDocument,
   loadSettings,
   loadWorkspace,
+  requireData,
   retryOnConflict,
   type WorkspaceContext,
   type WorkspaceScope,
 } from '../server';
-import {
-  BULK_CHUNK_SIZE,
-  findSession,
-  getLeadRef,
-  getSessionRef,
-  loadLeadContacts,
-} from './dialerDocuments';
+import {findSession, getLeadRef, getSessionRef, loadLeadContacts} from './dialerDocuments';
 import {assertNoUnfinishedSession} from './leadListCommands';
 import {runDialer} from './run/runDialer';
 import {deleteSessionDocuments} from './sessionCommands';
@@ -42,10 +38,7 @@ async function storeLeads(scope: WorkspaceScope, leads: DialerLead[]): Promise<v
 async function storeSession(scope: WorkspaceScope, session: DialerSession): Promise<void> {
   const {id, leadListId} = session;
   const listSnapshot = await getCollection(scope, 'leadLists').doc(leadListId).get();
-  const leadList = listSnapshot.data();
-  if (!leadList) {
-    throw new CommandError('notFound', `Document ${listSnapshot.ref.path} does not exist`);
-  }
+  const leadList = requireData(listSnapshot);
   if (leadList.latestSessionId === id) {
     return;
   }

@@ -1,22 +1,17 @@
-import {chunk} from 'es-toolkit';
 import {FieldValue, type DocumentSnapshot, type WriteBatch} from 'firebase-admin/firestore';
 
 import {
   isLeadOpen,
   LEAD_CONTACT_FIELDS,
-  type Contact,
   type DialerLead,
   type DialerParticipant,
   type DialerSession,
   type LeadContact,
-  type User,
 } from '@domain';
 
 import {resolveRecipientTimezones} from '../compliance';
-import {getCollection, loadDocuments, type WorkspaceScope} from '../server';
-
-/** The number of documents per read or write request in bulk operations. */
-export const BULK_CHUNK_SIZE = 500;
+import {loadContactFields} from '../contacts';
+import {getCollection, loadDocuments, loadSnapshotsById, type WorkspaceScope} from '../server';
 
 export function getSessionRef(scope: WorkspaceScope, sessionId: string) {
   return getCollection(scope, 'dialerSessions').doc(sessionId);
@@ -54,24 +49,9 @@ export async function loadParticipants(
   sessionId: string,
 ): Promise<DialerParticipant[]> {
   const agents = await loadDocuments(queryAgents(scope, sessionId));
-  const userRefs = agents.map(({id}) => getCollection(scope, 'users').doc(id));
-  const users = agents.length > 0 ? await scope.firestore.getAll(...userRefs) : [];
-  return agents.map((agent, index) => ({agent, user: (users[index]?.data() as User) ?? null}));
-}
-
-/** Returns the given fields of the contacts that still exist, in the order of contactIds. */
-export async function loadContactFields<Field extends keyof Contact>(
-  scope: WorkspaceScope,
-  contactIds: string[],
-  fields: readonly Field[],
-): Promise<Pick<Contact, Field>[]> {
-  const refs = contactIds.map(id => getCollection(scope, 'contacts').doc(id));
-  const pages = await Promise.all(
-    chunk(refs, BULK_CHUNK_SIZE).map(pageRefs =>
-      scope.firestore.getAll(...pageRefs, {fieldMask: [...fields]}),
-    ),
-  );
-  return pages.flat().flatMap(snapshot => (snapshot.data() as Pick<Contact, Field>) ?? []);
+  const userIds = agents.map(({id}) => id);
+  const users = await loadSnapshotsById(scope, 'users', userIds);
+  return agents.map((agent, index) => ({agent, user: users[index]?.data() ?? null}));
 }
 
 export async function loadLeadContacts(

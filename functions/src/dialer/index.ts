@@ -14,8 +14,6 @@ import {
   updateDialerSession,
 } from './sessionCommands';
 
-export {loadLeadListContactIds} from './loadLeadListContactIds';
-
 export const dialerFeature: ServerFeature = {
   commandHandlers: {
     ...agentCommands,

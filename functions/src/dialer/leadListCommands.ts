@@ -9,7 +9,8 @@ import {
   type CommandHandler,
   type WorkspaceScope,
 } from '../server';
-import {findSession, getSessionRef, loadContactFields} from './dialerDocuments';
+import {findSession, getSessionRef} from './dialerDocuments';
+import {loadContactFields} from '../contacts';
 
 export function assertNoUnfinishedSession(latestSession: DialerSession | undefined): void {
   if (latestSession && latestSession.state !== 'finished') {

@@ -4,8 +4,14 @@ import {formatClientReference} from '@domain';
 
 import {applyMediaChange} from './handleStandingLegEvents';
 import {getAgentReference, getStandingLegUserId} from './standingLegs';
-import {endOrphanLeg, loadActiveLegs} from '../calls/recovery/activeLegs';
-import {getCollectionGroup, getParentWorkspaceId, waitForAll, type ServerContext} from '../server';
+import {endOrphanLeg, loadActiveLegs} from '../calls';
+import {
+  getCollectionGroup,
+  getParentWorkspaceId,
+  runReconcileSteps,
+  waitForAll,
+  type ServerContext,
+} from '../server';
 import {runDialer} from './run/runDialer';
 import {scheduleDueTrainings} from './saleModel/storedModel';
 
@@ -66,9 +72,6 @@ async function runDueSessions(context: ServerContext): Promise<void> {
   );
 }
 
-export async function reconcileDialer(context: ServerContext): Promise<void> {
-  for (const runStep of [reconcileStandingLegs, runDueSessions, scheduleDueTrainings]) {
-    // A carrier outage fails the first step and must not skip the others.
-    await runStep(context).catch(error => context.logger.error(`${runStep.name} failed`, error));
-  }
+export function reconcileDialer(context: ServerContext): Promise<void> {
+  return runReconcileSteps(context, [reconcileStandingLegs, runDueSessions, scheduleDueTrainings]);
 }

@@ -4,6 +4,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {CommandError, type DialerSession} from '@domain';
 
 import {
+  BULK_CHUNK_SIZE,
   getCollection,
   loadDocument,
   retryOnConflict,
@@ -12,7 +13,6 @@ import {
   type WorkspaceScope,
 } from '../server';
 import {
-  BULK_CHUNK_SIZE,
   findSession,
   getSessionRef,
   queryActiveLeads,

@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 
 import {formatClientReference, type DialerAgent, type DialerLeg, type VoiceSession} from '@domain';
 
-import {retryCarrierRequest} from '../calls';
-import {endOrphanLeg} from '../calls/recovery/activeLegs';
+import {endOrphanLeg} from '../calls';
 import type {WorkspaceContext} from '../server';
+import {retryCarrierRequest} from '../telephony';
 
 /** The id names the agent, because the clientReference names the call while the leg is in one. */
 export function createStandingLeg(userId: string): DialerLeg {

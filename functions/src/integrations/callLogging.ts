@@ -1,4 +1,4 @@
-import {clamp, uniq} from 'es-toolkit';
+import {clamp} from 'es-toolkit';
 import type {DocumentReference} from 'firebase-admin/firestore';
 
 import {
@@ -15,10 +15,10 @@ import {
 import {
   getCollection,
   getCollectionGroup,
-  getParentWorkspaceId,
   loadSettings,
   retryOnConflict,
-  waitForAll,
+  runForEachWorkspace,
+  scheduleTimer,
   type ServerContext,
   type WorkspaceContext,
 } from '../server';
@@ -179,25 +179,16 @@ export async function logCrmCalls(context: WorkspaceContext): Promise<void> {
   }
 }
 
-export async function scheduleDueCallLogs({
-  firestore,
-  clock,
-  timerScheduler,
-}: ServerContext): Promise<void> {
-  const runAt = clock.now();
-  const {docs} = await getCollectionGroup(firestore, 'crmCallLogs')
-    .where('dueAt', '<=', runAt)
-    .select()
-    .get();
-  await waitForAll(
-    uniq(docs.map(({ref}) => getParentWorkspaceId(ref))).map(workspaceId =>
-      timerScheduler.scheduleTimer({
-        name: 'logCrmCalls',
-        workspaceId,
-        documentId: workspaceId,
-        runAt,
-        workload: 'bulk',
-      }),
-    ),
-  );
+function scheduleCallLogging(context: WorkspaceContext): Promise<void> {
+  return scheduleTimer(context, {
+    name: 'logCrmCalls',
+    workload: 'bulk',
+    documentId: context.workspaceId,
+  });
+}
+
+export function scheduleDueCallLogs(context: ServerContext): Promise<void> {
+  const callLogs = getCollectionGroup(context.firestore, 'crmCallLogs');
+  const dueCallLogs = callLogs.where('dueAt', '<=', context.clock.now());
+  return runForEachWorkspace(context, dueCallLogs, scheduleCallLogging);
 }

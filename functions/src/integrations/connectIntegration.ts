@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
 import {pick} from 'es-toolkit';
-import {z} from 'zod';
 
 import {
   buildCrmValuesSchema,
@@ -16,7 +15,7 @@ import {
   type OAuthToken,
 } from '@domain';
 
-import {getCollection, type CommandHandler, type WorkspaceContext} from '../server';
+import {getCollection, parseInput, type CommandHandler, type WorkspaceContext} from '../server';
 import {getConnector} from './connectors';
 import {buildSyncSchedule, scheduleContactSync} from './contactSync';
 import {buildPhoneQuery, CrmApi, renewToken, type CrmSession} from './engine';
@@ -39,11 +38,7 @@ export function parseCrmValues(
   if (requiresSignIn !== isSignIn) {
     throw new CommandError('invalidInput', `System ${system} has requiresSignIn=${requiresSignIn}`);
   }
-  const result = buildCrmValuesSchema(system).safeParse(values);
-  if (!result.success) {
-    throw new CommandError('invalidInput', z.prettifyError(result.error));
-  }
-  return result.data;
+  return parseInput(buildCrmValuesSchema(system), values);
 }
 
 async function verifyCredentials(

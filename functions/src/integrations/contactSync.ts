@@ -14,11 +14,11 @@ import {upsertContacts} from '../contacts';
 import {
   getCollection,
   getCollectionGroup,
-  getParentWorkspaceId,
   isWriteConflict,
   loadPlan,
   loadSettings,
-  waitForAll,
+  runForEachDocument,
+  scheduleTimer,
   type DocumentHandler,
   type ServerContext,
   type WorkspaceContext,
@@ -43,13 +43,7 @@ export function buildSyncSchedule(
 }
 
 export function scheduleContactSync(context: WorkspaceContext, system: string): Promise<void> {
-  return context.timerScheduler.scheduleTimer({
-    name: 'syncCrmContacts',
-    workspaceId: context.workspaceId,
-    documentId: system,
-    runAt: context.clock.now(),
-    workload: 'bulk',
-  });
+  return scheduleTimer(context, {name: 'syncCrmContacts', workload: 'bulk', documentId: system});
 }
 
 /** Returns null for a contact without a valid phone number. */
@@ -137,14 +131,8 @@ export const syncCrmContacts: DocumentHandler = async (context, system) => {
   }
 };
 
-export async function scheduleDueContactSyncs(context: ServerContext): Promise<void> {
-  const {docs} = await getCollectionGroup(context.firestore, 'integrations')
-    .where('nextSyncAt', '<=', context.clock.now())
-    .select()
-    .get();
-  await waitForAll(
-    docs.map(({ref}) =>
-      scheduleContactSync({...context, workspaceId: getParentWorkspaceId(ref)}, ref.id),
-    ),
-  );
+export function scheduleDueContactSyncs(context: ServerContext): Promise<void> {
+  const integrations = getCollectionGroup(context.firestore, 'integrations');
+  const dueIntegrations = integrations.where('nextSyncAt', '<=', context.clock.now());
+  return runForEachDocument(context, dueIntegrations, scheduleContactSync);
 }

@@ -4,7 +4,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {normalizePhone, SECOND_MS, type Call, type EpochMs} from '@domain';
 
 import type {CallObserver} from '../calls/CallObserver';
-import {defineInstanceState, getCollection, type WorkspaceContext} from '../server';
+import {defineInstanceState, getCollection, scheduleTimer, type WorkspaceContext} from '../server';
 import {getWrapUps} from './callSummary';
 import {loadUsableIntegrations} from './integrationStore';
 
@@ -60,13 +60,7 @@ export const crmCallObserver: CallObserver = {
     // Most auto-dialed calls reach no one, so their lookup waits for the card's request.
     const phone = previous === null && next.dialer?.mode !== 'auto' && getSearchablePhone(next);
     if (phone && (await hasUsableIntegrations(context))) {
-      await context.timerScheduler.scheduleTimer({
-        name: 'lookUpCrmRecords',
-        workspaceId: context.workspaceId,
-        documentId: phone,
-        runAt: context.clock.now(),
-        workload: 'bulk',
-      });
+      await scheduleTimer(context, {name: 'lookUpCrmRecords', workload: 'bulk', documentId: phone});
     }
   },
 };

@@ -14,7 +14,7 @@ import {
 import {
   getCollection,
   getCollectionGroup,
-  isWriteConflict,
+  ignoreWriteConflict,
   loadSettings,
   waitForAll,
   type ServerContext,
@@ -102,14 +102,8 @@ async function refreshLookup(
     result instanceof CrmError
       ? {state: 'unavailable', record: null}
       : {state: result ? 'found' : 'notFound', record: result};
-  try {
-    await reference.update(outcome, {lastUpdateTime: writeTime});
-  } catch (error) {
-    // A conflict means that a disconnect deleted the document or that a newer lookup owns it.
-    if (!isWriteConflict(error)) {
-      throw error;
-    }
-  }
+  // A conflict means that a disconnect deleted the document or that a newer lookup owns it.
+  await reference.update(outcome, {lastUpdateTime: writeTime}).catch(ignoreWriteConflict);
 }
 
 /** Writes one CrmLookup per integration, each as soon as its CRM responds. */

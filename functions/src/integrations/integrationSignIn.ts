@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 
 import {CommandError, MINUTE_MS, type CrmSystem, type CrmValues} from '@domain';
 
-import {getCollection, type CommandHandler, type DocumentHandler} from '../server';
+import {getCollection, scheduleTimer, type CommandHandler, type DocumentHandler} from '../server';
 import {establishConnection, parseCrmValues} from './connectIntegration';
 import {getConnector} from './connectors';
 import {buildAuthorizationUrl, exchangeAuthorizationCode, type OAuthConfig} from './engine';
@@ -39,12 +39,11 @@ export const startIntegrationSignIn: CommandHandler<'startIntegrationSignIn'> = 
     );
   }
   await getCollection(context, 'integrationAuthorizations').doc(system).set(authorization);
-  await context.timerScheduler.scheduleTimer({
+  await scheduleTimer(context, {
     name: 'expireIntegrationSignIn',
-    workspaceId: context.workspaceId,
+    workload: 'bulk',
     documentId: system,
     runAt: authorization.expiresAt,
-    workload: 'bulk',
   });
   return {authorizationUrl};
 };

@@ -16,11 +16,17 @@ import {
 } from '@domain';
 
 import {loadPhoneConsent, reserveDailyUsage} from '../compliance';
-import {getCollection, loadSettings, retryOnConflict, type WorkspaceContext} from '../server';
+import {
+  addGuardedWrite,
+  getCollection,
+  loadSettings,
+  retryOnConflict,
+  type WorkspaceContext,
+} from '../server';
 import {updateMessages} from './messageChanges';
 import {loadSmsSender, postponeCampaignSends} from './smsSender';
 import {submitMessage} from './submitMessage';
-import {addThreadWrite, loadThreadSnapshots} from './threadDocuments';
+import {loadThreadSnapshots} from './threadDocuments';
 
 /** The total time that one request waits for a busy carrier. */
 const RETRY_BUDGET_MS = 7 * SECOND_MS;
@@ -113,7 +119,7 @@ function createClaimedMessage(
     const message = {...queuedMessage, ...claimMessage(queuedMessage, now)};
 
     const batch = context.firestore.batch().create(messageRef, message);
-    addThreadWrite(
+    addGuardedWrite(
       batch,
       threadSnapshot,
       addMessageToThread(threadSnapshot.data() ?? null, message),

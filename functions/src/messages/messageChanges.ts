@@ -3,7 +3,7 @@ import {FieldValue, type DocumentSnapshot, type WriteBatch} from 'firebase-admin
 
 import {getCampaignCountDeltas, type Message, type MessageChange} from '@domain';
 
-import {getCollection, retryOnConflict, type WorkspaceScope} from '../server';
+import {getCollection, loadSnapshotsById, retryOnConflict, type WorkspaceScope} from '../server';
 
 /** Returns null to leave the message as it is. */
 export type MessageUpdater = (message: Message) => MessageChange | null;
@@ -77,17 +77,13 @@ export function addMessageWrites(
 }
 
 /** Loads, changes and commits the messages that exist. Returns the changed ones. */
-export async function updateMessages(
+export function updateMessages(
   scope: WorkspaceScope,
   messageIds: string[],
   updateMessage: MessageUpdater,
 ): Promise<Message[]> {
-  if (messageIds.length === 0) {
-    return [];
-  }
-  const references = messageIds.map(id => getCollection(scope, 'messages').doc(id));
   return retryOnConflict(async () => {
-    const snapshots = (await scope.firestore.getAll(...references)) as DocumentSnapshot<Message>[];
+    const snapshots = await loadSnapshotsById(scope, 'messages', messageIds);
     const batch = scope.firestore.batch();
     const changedMessages = addMessageWrites(scope, batch, snapshots, updateMessage);
     if (changedMessages.length > 0) {

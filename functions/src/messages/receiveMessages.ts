@@ -14,6 +14,7 @@ import {
 
 import {addPhoneConsentWrites, loadPhoneConsent} from '../compliance';
 import {
+  addGuardedWrite,
   getCollection,
   getNumberRouteRef,
   loadSettings,
@@ -25,7 +26,7 @@ import {
 } from '../server';
 import {addCampaignResponseWrites} from './addCampaignResponseWrites';
 import {sendDirectMessage} from './directMessages';
-import {addThreadWrite, loadThreadSnapshots} from './threadDocuments';
+import {loadThreadSnapshots} from './threadDocuments';
 
 type ReceivedEvent = TelephonyEventOf<'sms.received'>;
 
@@ -58,7 +59,7 @@ function storeInboundMessage(
     );
 
     const batch = context.firestore.batch().create(messageRef, message);
-    addThreadWrite(batch, threadSnapshot, thread);
+    addGuardedWrite(batch, threadSnapshot, thread);
     if (consentChange) {
       await addPhoneConsentWrites(context, batch, phone, consentChange);
     }

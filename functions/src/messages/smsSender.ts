@@ -1,6 +1,6 @@
 import {canSendMessages, CommandError, SECOND_MS, type EpochMs, type PhoneNumber} from '@domain';
 
-import {getCollection, retryOnConflict, type WorkspaceContext} from '../server';
+import {commitGuardedWrite, getCollection, retryOnConflict, type WorkspaceContext} from '../server';
 
 /** Workers sleep through a postponement, so it must be well below a campaign's lease. */
 const MAX_POSTPONEMENT_MS = 30 * SECOND_MS;
@@ -35,10 +35,7 @@ function advanceSenderSchedule(
   return retryOnConflict(async () => {
     const snapshot = await scheduleRef.get();
     const availableAt = Math.max(context.clock.now(), snapshot.data()?.nextSendAt ?? 0);
-    const schedule = {nextSendAt: getNextSendAt(availableAt)};
-    await (snapshot.exists
-      ? scheduleRef.update(schedule, {lastUpdateTime: snapshot.updateTime})
-      : scheduleRef.create(schedule));
+    await commitGuardedWrite(snapshot, {nextSendAt: getNextSendAt(availableAt)});
     return availableAt;
   });
 }

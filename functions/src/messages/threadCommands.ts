@@ -1,9 +1,12 @@
-import {CommandError} from '@domain';
-
 import {addPhoneConsentWrites} from '../compliance';
-import {getCollection, retryOnConflict, type CommandHandler} from '../server';
+import {
+  addGuardedWrite,
+  getCollection,
+  requireData,
+  retryOnConflict,
+  type CommandHandler,
+} from '../server';
 import {addCampaignResponseWrites} from './addCampaignResponseWrites';
-import {addThreadWrite} from './threadDocuments';
 
 export const markThreadRead: CommandHandler<'markThreadRead'> = (context, input) =>
   retryOnConflict(async () => {
@@ -29,12 +32,9 @@ export const resolvePossibleOptOut: CommandHandler<'resolvePossibleOptOut'> = (
 ) =>
   retryOnConflict(async () => {
     const snapshot = await getCollection(context, 'messageThreads').doc(threadId).get();
-    const thread = snapshot.data();
-    if (!thread) {
-      throw new CommandError('notFound', `Thread ${threadId} does not exist`);
-    }
+    const thread = requireData(snapshot);
     const batch = context.firestore.batch();
-    addThreadWrite(batch, snapshot, {...thread, possibleOptOutBody: null});
+    addGuardedWrite(batch, snapshot, {...thread, possibleOptOutBody: null});
     // Dismissing never clears optOutSms, so a confirmation wins over a concurrent dismissal.
     await addPhoneConsentWrites(context, batch, threadId, {
       isCampaignSuspended: false,

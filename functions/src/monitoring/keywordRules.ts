@@ -9,9 +9,10 @@ import {
   type KeywordRule,
 } from '@domain';
 
-import {addGuardedWrite} from './addGuardedWrite';
 import {getRuleVersionRef} from './loadRuleMatcher';
 import {
+  addGuardedWrite,
+  countDocuments,
   getCollection,
   loadDocuments,
   loadPlan,
@@ -25,7 +26,7 @@ async function assertRuleAllowed(scope: WorkspaceScope, rule: KeywordRule): Prom
   const [plan, storedRule, ruleCount, samePhraseRules] = await Promise.all([
     loadPlan(scope),
     collection.doc(rule.id).get(),
-    collection.count().get(),
+    countDocuments(collection),
     loadDocuments(collection.where('normalizedPhrase', '==', rule.normalizedPhrase)),
   ]);
   if (!TRANSCRIPTION_FEATURES.some(feature => plan.features.includes(feature))) {
@@ -37,7 +38,7 @@ async function assertRuleAllowed(scope: WorkspaceScope, rule: KeywordRule): Prom
     throw new CommandError('duplicatePhrase', `Rule ${rule.id} overlaps rule ${id}`, {phrase});
   }
   const limit = MAX_KEYWORD_RULE_COUNT;
-  if (!storedRule.exists && ruleCount.data().count >= limit) {
+  if (!storedRule.exists && ruleCount >= limit) {
     throw new CommandError('keywordRuleLimitReached', `Rule count must be <= ${limit}`, {limit});
   }
 }

@@ -5,7 +5,6 @@ import {
   canContinueInNextChunk,
   createAlert,
   createSegment,
-  CURRENT_DOCUMENT_ID,
   getChunkId,
   getChunkIndex,
   isHitInSegment,
@@ -17,10 +16,9 @@ import {
   type TranscriptContent,
 } from '@domain';
 
-import {addGuardedWrite} from './addGuardedWrite';
 import {getRuleVersionRef, loadRuleMatcher} from './loadRuleMatcher';
 import {scoreSentiment} from './scoreSentiment';
-import {getCollection, type WorkspaceContext} from '../server';
+import {addGuardedWrite, getCollection, getPlanRef, type WorkspaceContext} from '../server';
 
 type ChunkSnapshot = DocumentSnapshot<TranscriptChunk>;
 type SegmentSnapshots = [
@@ -38,7 +36,7 @@ async function loadSegmentState(context: WorkspaceContext, callId: string, event
   const chunkIds = [-1, 0, 1].map(offset => getChunkId(callId, chunkIndex + offset));
   const [call, plan, ruleVersion, ...chunks] = (await context.firestore.getAll(
     getCollection(context, 'calls').doc(callId),
-    getCollection(context, 'plan').doc(CURRENT_DOCUMENT_ID),
+    getPlanRef(context),
     getRuleVersionRef(context),
     ...chunkIds.map(id => getCollection(context, 'transcriptChunks').doc(id)),
   )) as SegmentSnapshots;

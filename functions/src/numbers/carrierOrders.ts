@@ -1,10 +1,9 @@
 import {isEqual} from 'es-toolkit';
 
-import {CommandError, formatClientReference, type AvailableNumber, type PhoneNumber} from '@domain';
+import {formatClientReference, type AvailableNumber, type PhoneNumber} from '@domain';
 
-import {isTelephonyError, retryCarrierRequest} from '../calls';
 import type {ServerContext} from '../server';
-import {TelephonyError} from '../telephony';
+import {isTelephonyError, retryCarrierRequest} from '../telephony';
 
 export type OrderResult =
   | {state: 'active' | 'pending'; number: AvailableNumber}
@@ -16,14 +15,8 @@ function getOrderParams(action: 'purchase' | 'release', {workspaceId, id, e164}:
   return {e164, clientReference, commandId: `${clientReference}:${action}`};
 }
 
-export function rethrowAsCommandError(error: unknown): never {
-  throw error instanceof TelephonyError
-    ? new CommandError('carrierUnavailable', error.message)
-    : error;
-}
-
 /** Succeeds if the carrier no longer has the number. */
-export async function submitRelease(context: ServerContext, number: PhoneNumber): Promise<void> {
+async function submitRelease(context: ServerContext, number: PhoneNumber): Promise<void> {
   const params = getOrderParams('release', number);
   try {
     await retryCarrierRequest(context, () => context.telephony.releaseNumber(params));
@@ -60,11 +53,11 @@ export async function submitPurchase(
 }
 
 /**
- * Confirms the order before releasing it. Otherwise an order in transit could overtake the release,
- * or the release could name a number that the carrier account holds for another purpose.
+ * Gives up a number in any state. A pending order is confirmed first. Otherwise it could overtake
+ * the release, or the release could name a number that the carrier account holds for another purpose.
  */
-export async function cancelPurchase(context: ServerContext, number: PhoneNumber): Promise<void> {
-  const {state} = await submitPurchase(context, number);
+export async function releaseAtCarrier(context: ServerContext, number: PhoneNumber): Promise<void> {
+  const {state} = number.state === 'pending' ? await submitPurchase(context, number) : number;
   if (state !== 'failed') {
     await submitRelease(context, number);
   }

@@ -6,20 +6,19 @@ import {assertTargetExists, changeRoutingConfig} from '../routingConfig';
 import {
   getCollection,
   getNumberRouteRef,
+  getSettingsRef,
   loadDocument,
   loadDocuments,
   type CommandHandler,
   type WorkspaceScope,
 } from '../server';
-import {cancelPurchase, rethrowAsCommandError, submitRelease} from './carrierOrders';
-import {deleteNumber, getNumberRef, getSettingsRef} from './numberDocuments';
+import {releaseAtCarrier} from './carrierOrders';
+import {deleteNumber, getNumberRef} from './numberDocuments';
 
 /** Omits the numbers that a workspace has reserved but the carrier still offers. */
 export const searchNumbers: CommandHandler<'searchNumbers'> = async (context, input) => {
   const {firestore, telephony} = context;
-  const offers = await telephony
-    .searchNumbers({...input, areaCode: input.areaCode || undefined})
-    .catch(rethrowAsCommandError);
+  const offers = await telephony.searchNumbers({...input, areaCode: input.areaCode || undefined});
   if (offers.length === 0) {
     return [];
   }
@@ -72,9 +71,9 @@ export const releaseNumber: CommandHandler<'releaseNumber'> = async (context, {n
   const number = (await getNumberRef(context, numberId).get()).data();
   if (number?.state === 'active') {
     await assertNotCampaignSender(context, numberId);
-    await submitRelease(context, number).catch(rethrowAsCommandError);
-  } else if (number?.state === 'pending') {
-    await cancelPurchase(context, number).catch(rethrowAsCommandError);
+  }
+  if (number) {
+    await releaseAtCarrier(context, number);
   }
   await deleteNumber(context, numberId);
 };

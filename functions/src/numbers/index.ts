@@ -9,6 +9,9 @@ import {
 import {handleNumberEvents, reconcileNumbers} from './pendingPurchases';
 import {purchaseNumber} from './purchaseNumber';
 
+export {releaseAtCarrier} from './carrierOrders';
+export {deleteNumber} from './numberDocuments';
+
 export const numberFeature: ServerFeature = {
   commandHandlers: {
     searchNumbers,

@@ -1,9 +1,10 @@
-import {canPlaceCalls, CURRENT_DOCUMENT_ID, type AvailableNumber, type PhoneNumber} from '@domain';
+import {canPlaceCalls, type AvailableNumber, type PhoneNumber} from '@domain';
 
 import {changeRoutingConfig} from '../routingConfig';
 import {
   getCollection,
   getNumberRouteRef,
+  getSettingsRef,
   loadDocuments,
   loadSettings,
   type WorkspaceScope,
@@ -11,10 +12,6 @@ import {
 
 export function getNumberRef(scope: WorkspaceScope, numberId: string) {
   return getCollection(scope, 'numbers').doc(numberId);
-}
-
-export function getSettingsRef(scope: WorkspaceScope) {
-  return getCollection(scope, 'settings').doc(CURRENT_DOCUMENT_ID);
 }
 
 /** Activates a pending number with the carrier's details. The first becomes the default caller ID. */

@@ -8,7 +8,7 @@ import {
 } from '@domain';
 
 import {getCollectionGroup, loadDocuments, waitForAll, type ServerContext} from '../server';
-import {cancelPurchase, submitPurchase} from './carrierOrders';
+import {releaseAtCarrier, submitPurchase} from './carrierOrders';
 import {activateNumber, getNumberRef, markNumberFailed} from './numberDocuments';
 
 /** Until this age, the purchaseNumber command may still be running. */
@@ -60,7 +60,7 @@ export function handleNumberEvents(context: ServerContext, events: TelephonyEven
 async function reconcileNumber(context: ServerContext, number: PhoneNumber): Promise<void> {
   const ageMs = context.clock.now() - number.createdAt;
   if (ageMs >= PURCHASE_TIMEOUT_MS) {
-    await cancelPurchase(context, number);
+    await releaseAtCarrier(context, number);
     await markNumberFailed({...context, workspaceId: number.workspaceId}, number.id);
   } else if (ageMs >= RECONCILE_DELAY_MS) {
     await resolvePurchase(context, number);

@@ -3,6 +3,7 @@ import {HEARTBEAT_TIMER_NAME, reconcilePresence} from './reconcilePresence';
 import {refreshPresence} from './refreshPresence';
 import {setAgentStatus} from './setAgentStatus';
 
+export {refreshPresence};
 export {releaseMember} from './releaseMember';
 
 export const presenceFeature: ServerFeature = {

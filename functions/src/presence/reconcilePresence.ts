@@ -4,6 +4,7 @@ import {
   getCollection,
   getCollectionGroup,
   loadDocuments,
+  scheduleTimer,
   waitForAll,
   type ServerContext,
   type WorkspaceContext,
@@ -21,12 +22,11 @@ async function reconcileUser(context: WorkspaceContext, user: User): Promise<voi
   }
   // If this heartbeat is the last one, it expires before the next run of reconcileState.
   if (heartbeat && hasFreshHeartbeat) {
-    await context.timerScheduler.scheduleTimer({
+    await scheduleTimer(context, {
       name: HEARTBEAT_TIMER_NAME,
-      workspaceId: context.workspaceId,
+      workload: 'live',
       documentId: user.id,
       runAt: Math.ceil(heartbeat.at.toMillis()) + HEARTBEAT_TIMEOUT_MS,
-      workload: 'live',
     });
   }
 }

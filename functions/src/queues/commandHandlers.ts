@@ -4,16 +4,12 @@ import type {WriteBatch} from 'firebase-admin/firestore';
 import {CommandError, getQueueProblem, listSkills, OPEN_CALLBACK_STATES, type Queue} from '@domain';
 
 import {routeWaitingCalls} from '../routing';
-import {
-  assertTargetExists,
-  assertTargetUnused,
-  changeRoutingConfig,
-  loadDocumentsById,
-} from '../routingConfig';
+import {assertTargetExists, assertTargetUnused, changeRoutingConfig} from '../routingConfig';
 import {
   getCollection,
   loadDocument,
   loadDocuments,
+  loadDocumentsById,
   type CommandHandler,
   type WorkspaceScope,
 } from '../server';

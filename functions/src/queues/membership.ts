@@ -3,8 +3,7 @@ import {FieldValue, type WriteBatch} from 'firebase-admin/firestore';
 
 import {CommandError} from '@domain';
 
-import {loadDocumentsById} from '../routingConfig';
-import {getCollection, loadDocuments, type WorkspaceScope} from '../server';
+import {getCollection, loadDocuments, loadDocumentsById, type WorkspaceScope} from '../server';
 
 function assertAllFound(ids: string[], documents: {id: string}[], collectionName: string): void {
   const missingIds = ids.filter(id => !documents.some(document => document.id === id));

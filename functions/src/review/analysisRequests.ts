@@ -4,8 +4,8 @@ import type {CallChange, CallObserver} from '../calls';
 import {
   getCollection,
   getCollectionGroup,
-  getParentWorkspaceId,
-  waitForAll,
+  runForEachDocument,
+  scheduleTimer,
   type ServerContext,
   type WorkspaceContext,
 } from '../server';
@@ -14,17 +14,11 @@ const RECOVERY_DELAY_MS = MINUTE_MS;
 const MAX_RECOVERIES_PER_RUN = 200;
 
 function scheduleAnalysis(
-  {timerScheduler, workspaceId}: WorkspaceContext,
+  context: WorkspaceContext,
   callId: string,
-  runAt: EpochMs,
+  runAt?: EpochMs,
 ): Promise<void> {
-  return timerScheduler.scheduleTimer({
-    name: 'runAnalysis',
-    workspaceId,
-    documentId: callId,
-    runAt,
-    workload: 'bulk',
-  });
+  return scheduleTimer(context, {name: 'runAnalysis', workload: 'bulk', documentId: callId, runAt});
 }
 
 export async function requestAnalysis(context: WorkspaceContext, callId: string): Promise<void> {
@@ -58,15 +52,9 @@ export const analysisObserver: CallObserver = {
 };
 
 /** Schedules each analysis whose timer was lost or failed. */
-export async function recoverAnalyses(context: ServerContext): Promise<void> {
-  const now = context.clock.now();
-  const {docs} = await getCollectionGroup(context.firestore, 'pendingAnalyses')
-    .where('dueAt', '<=', now - RECOVERY_DELAY_MS)
-    .limit(MAX_RECOVERIES_PER_RUN)
-    .get();
-  await waitForAll(
-    docs.map(({id, ref}) =>
-      scheduleAnalysis({...context, workspaceId: getParentWorkspaceId(ref)}, id, now),
-    ),
-  );
+export function recoverAnalyses(context: ServerContext): Promise<void> {
+  const overdueAnalyses = getCollectionGroup(context.firestore, 'pendingAnalyses')
+    .where('dueAt', '<=', context.clock.now() - RECOVERY_DELAY_MS)
+    .limit(MAX_RECOVERIES_PER_RUN);
+  return runForEachDocument(context, overdueAnalyses, scheduleAnalysis);
 }

@@ -11,7 +11,7 @@ import {
   type User,
 } from '@domain';
 
-import {getCollection, loadDocuments, type WorkspaceScope} from '../server';
+import {countDocuments, getCollection, loadDocuments, type WorkspaceScope} from '../server';
 
 /** With at least this many waiting callers, the router checks whether idle agents are fewer. */
 const BACKLOG_ENTRY_COUNT = 4;
@@ -38,10 +38,6 @@ function queryIdleAgents(scope: WorkspaceScope, queueIds: string[] = []): Query<
   return isQueueFilterable(queueIds)
     ? agents.where('queueIds', 'array-contains-any', queueIds)
     : agents;
-}
-
-async function countDocuments(query: Query<unknown>): Promise<number> {
-  return (await query.count().get()).data().count;
 }
 
 /**

@@ -1,8 +1,8 @@
-import {FieldValue, type WriteBatch} from 'firebase-admin/firestore';
+import type {WriteBatch} from 'firebase-admin/firestore';
 
 import {CURRENT_DOCUMENT_ID} from '@domain';
 
-import {getCollection, retryOnConflict, type WorkspaceScope} from '../server';
+import {addGuardedWrite, getCollection, retryOnConflict, type WorkspaceScope} from '../server';
 
 /**
  * Commits the writes of addWrites only if no other change to the workspace's numbers, queues or
@@ -15,13 +15,9 @@ export function changeRoutingConfig<Result>(
 ): Promise<Result> {
   const revisionRef = getCollection(scope, 'routingRevisions').doc(CURRENT_DOCUMENT_ID);
   return retryOnConflict(async () => {
-    const {updateTime} = await revisionRef.get();
+    const snapshot = await revisionRef.get();
     const batch = scope.firestore.batch();
-    if (updateTime) {
-      batch.update(revisionRef, {revision: FieldValue.increment(1)}, {lastUpdateTime: updateTime});
-    } else {
-      batch.create(revisionRef, {revision: 1});
-    }
+    addGuardedWrite(batch, snapshot, {revision: (snapshot.data()?.revision ?? 0) + 1});
     const result = await addWrites(batch);
     await batch.commit();
     return result;

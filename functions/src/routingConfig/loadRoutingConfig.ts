@@ -1,29 +1,16 @@
-import {compact, unionBy, uniq} from 'es-toolkit';
+import {unionBy} from 'es-toolkit';
 
 import {
   getIvrVersionId,
-  type CollectionName,
   type IvrMenu,
   type IvrTarget,
   type IvrVersion,
   type RoutingConfig,
   type TargetDirectory,
   type TargetReference,
-  type WorkspaceCollections,
 } from '@domain';
 
-import {getCollection, loadDocuments, type WorkspaceScope} from '../server';
-
-/** Returns those of the documents that exist. */
-export async function loadDocumentsById<Name extends CollectionName>(
-  scope: WorkspaceScope,
-  name: Name,
-  ids: string[],
-): Promise<WorkspaceCollections[Name][]> {
-  const references = uniq(ids).map(id => getCollection(scope, name).doc(id));
-  const snapshots = references.length > 0 ? await scope.firestore.getAll(...references) : [];
-  return compact(snapshots.map(snapshot => snapshot.data())) as WorkspaceCollections[Name][];
-}
+import {getCollection, loadDocuments, loadDocumentsById, type WorkspaceScope} from '../server';
 
 /** Loads only the documents that targets name. */
 export async function loadTargetDirectory(

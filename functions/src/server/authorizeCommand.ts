@@ -9,13 +9,11 @@ import {
   type Role,
 } from '@domain';
 
-import {getCollection, loadPlan, type WorkspaceScope} from './documents';
+import {loadPlan} from './reads';
+import {getCollection, type WorkspaceScope} from './references';
 import type {AccountContext, MemberContext, PublicContext} from './ServerFeature';
 
-export async function assertPaidFeature(
-  scope: WorkspaceScope,
-  feature: PaidFeature,
-): Promise<void> {
+async function assertPaidFeature(scope: WorkspaceScope, feature: PaidFeature): Promise<void> {
   const plan = await loadPlan(scope);
   if (!plan.features.includes(feature)) {
     throw new CommandError('featureNotInPlan', `Plan ${plan.id} does not include ${feature}`);

@@ -16,6 +16,13 @@ export function isWriteConflict(error: unknown): boolean {
   return CONFLICT_CODES.includes((error as {code?: unknown} | null)?.code);
 }
 
+/** A rejection handler for a write that the concurrent one supersedes. Rethrows any other error. */
+export function ignoreWriteConflict(error: unknown): void {
+  if (!isWriteConflict(error)) {
+    throw error;
+  }
+}
+
 /** Repeats a load-decide-commit operation, with jittered backoff, while its commit conflicts. */
 export function retryOnConflict<Result>(operation: () => Promise<Result>): Promise<Result> {
   return retry(operation, {

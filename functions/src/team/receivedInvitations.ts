@@ -3,11 +3,12 @@ import {sortBy} from 'es-toolkit';
 import {CommandError, isInvitationPending} from '@domain';
 
 import {addUserQueueWrites} from '../queues';
-import {changeRoutingConfig, loadDocumentsById} from '../routingConfig';
+import {changeRoutingConfig} from '../routingConfig';
 import {
   getCollection,
   getCollectionGroup,
   loadDocuments,
+  loadDocumentsById,
   loadPlan,
   loadWorkspace,
   type AccountContext,

@@ -1,9 +1,9 @@
 import {CommandError, type Plan} from '@domain';
 
-import {getCollection, type WorkspaceScope} from '../server';
+import {countDocuments, getCollection, type WorkspaceScope} from '../server';
 
-export async function countMembers(scope: WorkspaceScope): Promise<number> {
-  return (await getCollection(scope, 'users').count().get()).data().count;
+export function countMembers(scope: WorkspaceScope): Promise<number> {
+  return countDocuments(getCollection(scope, 'users'));
 }
 
 /** Call it inside the changeRoutingConfig that takes the seat. */

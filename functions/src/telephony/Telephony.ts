@@ -40,3 +40,10 @@ export class TelephonyError extends Error {
     this.name = 'TelephonyError';
   }
 }
+
+export function isTelephonyError(
+  error: unknown,
+  ...codes: TelephonyErrorCode[]
+): error is TelephonyError {
+  return error instanceof TelephonyError && codes.includes(error.code);
+}

@@ -1,14 +1,16 @@
 import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 
-import {
-  buildDefaultSettings,
-  CommandError,
-  CURRENT_DOCUMENT_ID,
-  MAX_TRIAL_COUNT,
-  TRIAL_PLAN,
-} from '@domain';
+import {buildDefaultSettings, CommandError, MAX_TRIAL_COUNT, TRIAL_PLAN} from '@domain';
 
-import {getCollection, getWorkspaceRef, retryOnConflict, type CommandHandler} from '../server';
+import {
+  addGuardedWrite,
+  getCollection,
+  getPlanRef,
+  getSettingsRef,
+  getWorkspaceRef,
+  retryOnConflict,
+  type CommandHandler,
+} from '../server';
 import {buildMember, deriveDocumentId, getVerifiedEmail} from '../team/identity';
 
 interface TrialRecord {
@@ -44,15 +46,10 @@ export const createWorkspace: CommandHandler<'createWorkspace'> = async (context
     const batch = firestore
       .batch()
       .create(getWorkspaceRef(scope), {id: workspaceId, name, timezone, createdAt: admin.createdAt})
-      .create(getCollection(scope, 'settings').doc(CURRENT_DOCUMENT_ID), settings)
-      .create(getCollection(scope, 'plan').doc(CURRENT_DOCUMENT_ID), TRIAL_PLAN)
+      .create(getSettingsRef(scope), settings)
+      .create(getPlanRef(scope), TRIAL_PLAN)
       .create(getCollection(scope, 'users').doc(admin.id), admin);
-    const workspaceIds = [...previousIds, workspaceId];
-    if (record.exists) {
-      batch.update(recordRef, {workspaceIds}, {lastUpdateTime: record.updateTime});
-    } else {
-      batch.create(recordRef, {workspaceIds});
-    }
+    addGuardedWrite(batch, record, {workspaceIds: [...previousIds, workspaceId]});
     await batch.commit();
   });
   return {workspaceId};

@@ -1,7 +1,6 @@
 import {CommandError} from '@domain';
 
-import {cancelPurchase, rethrowAsCommandError, submitRelease} from '../numbers/carrierOrders';
-import {deleteNumber} from '../numbers/numberDocuments';
+import {deleteNumber, releaseAtCarrier} from '../numbers';
 import {changeRoutingConfig} from '../routingConfig';
 import {
   getCollection,
@@ -35,10 +34,7 @@ export async function assertWorkspaceDeletable(scope: WorkspaceScope): Promise<v
 
 async function releaseAllNumbers(context: WorkspaceContext): Promise<void> {
   for (const number of await loadDocuments(getCollection(context, 'numbers'))) {
-    if (number.state !== 'failed') {
-      const releaseAtCarrier = number.state === 'active' ? submitRelease : cancelPurchase;
-      await releaseAtCarrier(context, number).catch(rethrowAsCommandError);
-    }
+    await releaseAtCarrier(context, number);
     await deleteNumber(context, number.id);
   }
 }

@@ -1,8 +1,8 @@
-import {buildDefaultHelpText, CURRENT_DOCUMENT_ID, upsertDisposition} from '@domain';
+import {buildDefaultHelpText, upsertDisposition} from '@domain';
 
 import {changeRoutingConfig} from '../routingConfig';
 import {
-  getCollection,
+  getSettingsRef,
   getWorkspaceRef,
   loadSettings,
   loadWorkspace,
@@ -19,7 +19,7 @@ export const updateWorkspace: CommandHandler<'updateWorkspace'> = (context, inpu
     const {name = workspace.name, timezone = workspace.timezone, ...settingChanges} = input;
     const hasDefaultHelpText = settings.helpText === buildDefaultHelpText(workspace.name);
     batch.update(getWorkspaceRef(context), {name, timezone});
-    batch.update(getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID), {
+    batch.update(getSettingsRef(context), {
       helpText: hasDefaultHelpText ? buildDefaultHelpText(name) : settings.helpText,
       ...settingChanges,
     });
@@ -28,7 +28,7 @@ export const updateWorkspace: CommandHandler<'updateWorkspace'> = (context, inpu
 export const saveDisposition: CommandHandler<'saveDisposition'> = (context, disposition) =>
   changeRoutingConfig(context, async batch => {
     const {dispositions} = await loadSettings(context);
-    batch.update(getCollection(context, 'settings').doc(CURRENT_DOCUMENT_ID), {
+    batch.update(getSettingsRef(context), {
       dispositions: upsertDisposition(dispositions, disposition),
     });
   });

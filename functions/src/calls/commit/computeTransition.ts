@@ -17,7 +17,7 @@ import {
 } from '@domain';
 
 import type {SnapshotCache} from './SnapshotCache';
-import {getCollection, type WorkspaceContext} from '../../server';
+import {countDocuments, getCollection, type WorkspaceContext} from '../../server';
 
 export type AgentFinder = (
   context: WorkspaceContext,
@@ -57,12 +57,10 @@ async function loadQueuePosition({context, call}: LookupScope) {
   if (!entry) {
     throw new Error(`Call ${call.id} has no queue position in phase ${call.phase.name}`);
   }
-  const entriesAhead = await getCollection(context, 'queueEntries')
+  const entriesAhead = getCollection(context, 'queueEntries')
     .where('queueId', '==', entry.queueId)
-    .where('orderedAt', '<', entry.orderedAt)
-    .count()
-    .get();
-  return entriesAhead.data().count + 1;
+    .where('orderedAt', '<', entry.orderedAt);
+  return (await countDocuments(entriesAhead)) + 1;
 }
 
 const LOOKUP_LOADERS: {

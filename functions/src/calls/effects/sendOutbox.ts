@@ -9,8 +9,8 @@ import {
 } from '@domain';
 
 import {scheduleCallTimer} from './callTimers';
-import {isTelephonyError, retryCarrierRequest} from './carrierErrors';
 import {getCollection, isWriteConflict, type WorkspaceContext} from '../../server';
+import {isTelephonyError, retryCarrierRequest} from '../../telephony';
 import {deleteBatchedDocument} from '../batchedRequests';
 import type {StoredOutbox} from '../commit/commitCallEvent';
 

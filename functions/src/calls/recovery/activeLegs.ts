@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import type {ActiveLeg} from '@domain';
 
 import type {ServerContext} from '../../server';
-import {isTelephonyError, retryCarrierRequest} from '../effects/carrierErrors';
+import {isTelephonyError, retryCarrierRequest} from '../../telephony';
 
 export async function loadActiveLegs(context: ServerContext): Promise<Map<string, ActiveLeg>> {
   const legs = await retryCarrierRequest(context, () => context.telephony.listActiveLegs({}));

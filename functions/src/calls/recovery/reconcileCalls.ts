@@ -1,6 +1,3 @@
-import {uniq} from 'es-toolkit';
-import type {Query} from 'firebase-admin/firestore';
-
 import {
   getCallReference,
   getLiveAppLegs,
@@ -19,29 +16,19 @@ import {routeWaitingCalls} from '../../routing';
 import {
   getCollection,
   getCollectionGroup,
-  getParentWorkspaceId,
   loadDocuments,
+  runForEachDocument,
+  runForEachWorkspace,
+  runReconcileSteps,
   waitForAll,
-  type DocumentHandler,
   type ServerContext,
 } from '../../server';
-import {retryCarrierRequest} from '../effects/carrierErrors';
+import {retryCarrierRequest} from '../../telephony';
 import {processCallEvents} from '../effects/runCallEffects';
 import {receiveIncomingLeg} from '../receiveIncomingLeg';
 
 /** Spans several runs, so that a failed run loses nothing. */
 const MISSED_LEG_WINDOW_MS = 10 * MINUTE_MS;
-
-async function runForEachDocument(
-  context: ServerContext,
-  query: Query<unknown>,
-  handler: DocumentHandler,
-): Promise<void> {
-  const {docs} = await query.select().get();
-  await waitForAll(
-    docs.map(({id, ref}) => handler({...context, workspaceId: getParentWorkspaceId(ref)}, id)),
-  );
-}
 
 function sendUnconfirmedCommands(context: ServerContext): Promise<void> {
   const outboxes = getCollectionGroup(context.firestore, 'commandOutboxes');
@@ -103,24 +90,19 @@ function expireOverdueDeadlines(context: ServerContext): Promise<void> {
   return runForEachDocument(context, overdueCalls, callTimerHandlers.expireCallDeadlines);
 }
 
-async function routeAllWorkspaces(context: ServerContext): Promise<void> {
-  const {docs} = await getCollectionGroup(context.firestore, 'queueEntries').select().get();
-  const workspaceIds = uniq(docs.map(({ref}) => getParentWorkspaceId(ref)));
-  await waitForAll(workspaceIds.map(workspaceId => routeWaitingCalls({...context, workspaceId})));
+function routeAllWorkspaces(context: ServerContext): Promise<void> {
+  const entries = getCollectionGroup(context.firestore, 'queueEntries');
+  return runForEachWorkspace(context, entries, routeWaitingCalls);
 }
 
 /** Recovers from lost webhooks, lost timers and handlers that died after their commit. */
-export async function reconcileCalls(context: ServerContext): Promise<void> {
-  const steps = [
+export function reconcileCalls(context: ServerContext): Promise<void> {
+  return runReconcileSteps(context, [
     sendUnconfirmedCommands,
     reconcileLegs,
     expireOverdueDeadlines,
     routeAllWorkspaces,
     recordMissedLegs,
     recoverRecordings,
-  ];
-  for (const runStep of steps) {
-    // One failed step, for example during a carrier outage, must not skip the later ones.
-    await runStep(context).catch(error => context.logger.error(`${runStep.name} failed`, error));
-  }
+  ]);
 }

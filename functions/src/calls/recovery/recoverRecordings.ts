@@ -1,7 +1,7 @@
 import {CARRIER_EVENT_GRACE_MS, DAY_MS, type Call, type TelephonyResult} from '@domain';
 
 import {getCollectionGroup, loadDocuments, waitForAll, type ServerContext} from '../../server';
-import {isTelephonyError, retryCarrierRequest} from '../effects/carrierErrors';
+import {isTelephonyError, retryCarrierRequest} from '../../telephony';
 import {processCallEvents} from '../effects/runCallEffects';
 
 /** A recording that is still processing this long after its call is no longer requested. */

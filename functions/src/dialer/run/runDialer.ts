@@ -5,7 +5,7 @@ import {CommandError, type DialerLead} from '@domain';
 import {commitRun, NO_EFFECTS} from './commitRun';
 import {loadRunInput} from './loadRunInput';
 import {dialLead} from '../../calls';
-import {retryOnConflict, waitForAll, type WorkspaceContext} from '../../server';
+import {retryOnConflict, scheduleTimer, waitForAll, type WorkspaceContext} from '../../server';
 import {buildLeadCallRequest, releaseRefusedLead} from '../leadReservations';
 import {endStandingLeg} from '../standingLegs';
 
@@ -34,12 +34,17 @@ export async function runDialer(context: WorkspaceContext, sessionId: string): P
     const input = await loadRunInput(context, sessionId);
     return input ? commitRun(context, input) : NO_EFFECTS;
   });
-  const timer = {name: DIALER_TIMER_NAME, workspaceId: context.workspaceId, documentId: sessionId};
+
   await waitForAll([
     ...leadsToDial.map(lead => dialReservedLead(context, lead)),
     ...removedAgents.map(agent => endStandingLeg(context, agent)),
     timerAt === null
       ? undefined
-      : context.timerScheduler.scheduleTimer({...timer, runAt: timerAt, workload: 'live'}),
+      : scheduleTimer(context, {
+          name: DIALER_TIMER_NAME,
+          workload: 'live',
+          documentId: sessionId,
+          runAt: timerAt,
+        }),
   ]);
 }

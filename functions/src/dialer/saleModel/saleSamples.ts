@@ -4,8 +4,8 @@ import {getHandlings, getLeadFeatures, getPhoneCountry, type Call, type LeadFeat
 
 import {getSaleModelRef} from './storedModel';
 import type {CallChange} from '../../calls';
+import {loadContactFields} from '../../contacts';
 import {getCollection, type WorkspaceScope} from '../../server';
-import {loadContactFields} from '../dialerDocuments';
 
 /** Uses the contact's last call before this one, so that a call's result is not among its inputs. */
 export async function loadCallFeatures(scope: WorkspaceScope, call: Call): Promise<LeadFeature[]> {

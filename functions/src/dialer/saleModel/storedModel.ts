@@ -8,6 +8,7 @@ import {
   getParentWorkspaceId,
   getWorkspaceRef,
   loadDocuments,
+  scheduleTimer,
   waitForAll,
   type ServerContext,
   type WorkspaceContext,
@@ -48,13 +49,10 @@ export async function scheduleDueTrainings(context: ServerContext): Promise<void
     docs
       .filter(snapshot => now - (snapshot.get('trainedAt') ?? 0) >= TRAINING_INTERVAL_MS)
       .map(({id, ref}) =>
-        context.timerScheduler.scheduleTimer({
-          name: TRAINING_TIMER_NAME,
-          workspaceId: getParentWorkspaceId(ref),
-          documentId: id,
-          runAt: now,
-          workload: 'bulk',
-        }),
+        scheduleTimer(
+          {...context, workspaceId: getParentWorkspaceId(ref)},
+          {name: TRAINING_TIMER_NAME, workload: 'bulk', documentId: id},
+        ),
       ),
   );
 }

@@ -6,14 +6,11 @@ import type {
 } from 'firebase-admin/firestore';
 
 import {
-  CommandError,
   CURRENT_DOCUMENT_ID,
   type CollectionName,
   type NumberRoute,
-  type Plan,
   type Workspace,
   type WorkspaceCollections,
-  type WorkspaceSettings,
 } from '@domain';
 
 export interface WorkspaceScope {
@@ -34,6 +31,14 @@ export function getCollectionGroup<Name extends CollectionName>(firestore: Fires
   return firestore.collectionGroup(name) as Query as Query<WorkspaceCollections[Name]>;
 }
 
+export function getSettingsRef(scope: WorkspaceScope) {
+  return getCollection(scope, 'settings').doc(CURRENT_DOCUMENT_ID);
+}
+
+export function getPlanRef(scope: WorkspaceScope) {
+  return getCollection(scope, 'plan').doc(CURRENT_DOCUMENT_ID);
+}
+
 export function getNumberRouteRef(firestore: Firestore, e164: string) {
   return firestore.collection('numberRoutes').doc(e164) as DocumentReference<NumberRoute>;
 }
@@ -44,29 +49,4 @@ export function getParentWorkspaceId({path}: {path: string}): string {
     throw new Error(`path must start with workspaces/{id}, received ${path}`);
   }
   return workspaceId;
-}
-
-/** Throws notFound if the document does not exist. */
-export async function loadDocument<Data>(reference: DocumentReference<Data>): Promise<Data> {
-  const data = (await reference.get()).data();
-  if (data === undefined) {
-    throw new CommandError('notFound', `Document ${reference.path} does not exist`);
-  }
-  return data;
-}
-
-export async function loadDocuments<Data>(query: Query<Data>): Promise<Data[]> {
-  return (await query.get()).docs.map(snapshot => snapshot.data());
-}
-
-export function loadWorkspace(scope: WorkspaceScope): Promise<Workspace> {
-  return loadDocument(getWorkspaceRef(scope));
-}
-
-export function loadSettings(scope: WorkspaceScope): Promise<WorkspaceSettings> {
-  return loadDocument(getCollection(scope, 'settings').doc(CURRENT_DOCUMENT_ID));
-}
-
-export function loadPlan(scope: WorkspaceScope): Promise<Plan> {
-  return loadDocument(getCollection(scope, 'plan').doc(CURRENT_DOCUMENT_ID));
 }

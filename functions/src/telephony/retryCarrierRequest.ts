@@ -1,16 +1,9 @@
-import type {ServerContext} from '../../server';
-import {TelephonyError, type TelephonyErrorCode} from '../../telephony';
+import type {ServerContext} from '../server';
+import {isTelephonyError} from './Telephony';
 
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 100;
 const MAX_RETRY_DELAY_MS = 2000;
-
-export function isTelephonyError(
-  error: unknown,
-  ...codes: TelephonyErrorCode[]
-): error is TelephonyError {
-  return error instanceof TelephonyError && codes.includes(error.code);
-}
 
 /** Repeats a request after a transient error. Its commandId makes the repetition safe. */
 export async function retryCarrierRequest<Result>(

@@ -12,3 +12,13 @@ export function addGuardedWrite<Data extends DocumentData>(
     batch.create(snapshot.ref, data);
   }
 }
+
+/** Commits addGuardedWrite alone. */
+export async function commitGuardedWrite<Data extends DocumentData>(
+  snapshot: DocumentSnapshot<Data>,
+  data: NoInfer<Data>,
+): Promise<void> {
+  const batch = snapshot.ref.firestore.batch();
+  addGuardedWrite(batch, snapshot, data);
+  await batch.commit();
+}
