@@ -1,3 +1,5 @@
+import {posix} from 'node:path';
+
 import {cloneDeep, isEqual, mapValues} from 'es-toolkit';
 
 import {
@@ -78,7 +80,11 @@ export class InMemoryDatabase implements Database {
 
   readDocuments(path: string, query: UntypedQuery): DocumentFields[] {
     recordQueryIndex(path, query);
-    const entries = [...this.documents].filter(([key]) => key.replace(/\/[^/]+$/, '') === path);
+    const entries = [...this.documents]
+      .filter(([documentPath]) => posix.dirname(documentPath) === path)
+      .filter(
+        ([documentPath]) => query.documentIds?.includes(posix.basename(documentPath)) ?? true,
+      );
     return runQuery(
       entries.map(([, document]) => document),
       query,
