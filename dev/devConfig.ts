@@ -2,7 +2,7 @@
 import {mapValues} from 'es-toolkit';
 
 export const DEV_PROJECT_ID = 'demo-dialtide';
-export const DEV_FUNCTIONS_REGION = 'us-central1';
+const DEV_FUNCTIONS_REGION = 'us-central1';
 export const DEV_FIREBASE_OPTIONS = {projectId: DEV_PROJECT_ID, apiKey: 'dev-api-key'};
 export const DEV_CARRIER_CREDENTIALS = {
   apiKey: 'dev-carrier-api-key',

@@ -59,7 +59,7 @@ it('tells a removed member at once', async () => {
 
 it('erases local data when the session ends', async () => {
   const {backend, services} = await renderApp();
-  await services.cache.executeStatement('CREATE TABLE notes (body TEXT)');
+  await services.cache.executeTransaction([{sql: 'CREATE TABLE notes (body TEXT)'}]);
 
   await applyChange(() => backend.auth.signOut());
 

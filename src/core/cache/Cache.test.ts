@@ -44,7 +44,7 @@ describe.each([
   beforeEach(async () => {
     jest.mocked(openDatabaseAsync).mockImplementation(openExpoDatabase);
     cache = createCache();
-    await cache.executeStatement('CREATE TABLE calls (id TEXT PRIMARY KEY)');
+    await cache.executeTransaction([{sql: 'CREATE TABLE calls (id TEXT PRIMARY KEY)'}]);
   });
 
   it('runs concurrent operations in call order', async () => {

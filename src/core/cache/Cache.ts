@@ -11,7 +11,6 @@ export interface SqlStatement {
  */
 export interface Cache {
   queryRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
-  executeStatement(sql: string, params?: SqlValue[]): Promise<void>;
   /** Commits all statements or none. */
   executeTransaction(statements: SqlStatement[]): Promise<void>;
 }

@@ -15,10 +15,6 @@ export class SqliteCache implements Cache {
     return this.runOperation(database => database.getAllAsync<Row>(sql, params));
   }
 
-  async executeStatement(sql: string, params: SqlValue[] = []): Promise<void> {
-    await this.runOperation(database => database.runAsync(sql, params));
-  }
-
   executeTransaction(statements: SqlStatement[]): Promise<void> {
     return this.runOperation(database =>
       database.withTransactionAsync(async () => {

@@ -3,7 +3,7 @@ import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
 import type {EpochMs} from '@domain';
 import type {AppErrorCode} from '@shared/i18n';
 
-export const MAX_DIAGNOSTIC_ENTRY_COUNT = 200;
+const MAX_DIAGNOSTIC_ENTRY_COUNT = 200;
 
 /** Holds identifiers from the source code only. Error messages can contain customer data. */
 export interface DiagnosticEvent {

@@ -6,7 +6,7 @@ import type {Listener, Unsubscribe} from '@core/observable';
 import {SECOND_MS} from '@domain';
 
 /** Firestore also reports fromCache briefly while it is online, for example for a new listener. */
-export const RECONNECTING_DEBOUNCE_MS = 2 * SECOND_MS;
+const RECONNECTING_DEBOUNCE_MS = 2 * SECOND_MS;
 const INITIAL_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 

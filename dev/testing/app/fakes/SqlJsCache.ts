@@ -24,10 +24,6 @@ export class SqlJsCache implements Cache {
     return rows;
   }
 
-  executeStatement(sql: string, params?: SqlValue[]) {
-    return this.executeTransaction([{sql, params}]);
-  }
-
   async executeTransaction(statements: SqlStatement[]) {
     const database = await this.getDatabase();
     database.run('BEGIN');
