@@ -12,9 +12,9 @@ import {listInboxItems} from './server/listInboxItems';
 import {listLiveCalls} from './server/listLiveCalls';
 import {listOwnedNumbers} from './server/listOwnedNumbers';
 import {resetEmptyWorkspace} from '../seed/steps/resetEmptyWorkspace';
+import type {RunningService} from '../stack/DevService';
 import {getStackDirectory, PROJECT_ROOT} from '../stack/paths';
 import {startHttpServer} from '../stack/startHttpServer';
-import type {RunningService} from '../stack/startProcess';
 import type {TrafficOptions} from '../traffic/TrafficContext';
 import {TrafficSimulator} from '../traffic/TrafficSimulator';
 

@@ -2,7 +2,6 @@ import type {ServerDependencies} from '@functions/server';
 
 import type {CarrierControlClient} from '../carrier/CarrierControlClient';
 import type {DevConfig} from '../devConfig';
-import type {RunningService} from './startProcess';
 
 export interface StackContext {
   /** Addresses on the loopback interface. */
@@ -15,6 +14,10 @@ export interface StackContext {
   dependencies: ServerDependencies;
   carrier: CarrierControlClient;
   carrierSpeech: 'espeak' | 'tones';
+}
+
+export interface RunningService {
+  stop(): Promise<void>;
 }
 
 export type DevService = (context: StackContext) => Promise<RunningService>;

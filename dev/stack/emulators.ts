@@ -3,11 +3,12 @@ import path from 'node:path';
 
 import productionConfig from '../../firebase.json';
 import {DEV_PROJECT_ID, LOOPBACK_HOST, type DevConfig} from '../devConfig';
+import type {RunningService} from './DevService';
 import {buildStackEnvironment} from './environment';
 import {getStackDirectory, PROJECT_ROOT} from './paths';
 import {reservePortBlock} from './ports';
 import {assertEmulatorPrerequisites} from './prerequisites';
-import {startProcess, type RunningService} from './startProcess';
+import {startProcess} from './startProcess';
 
 /** Bounds the emulator's worker processes, since each request in flight needs its own. */
 const MAX_CONCURRENT_FUNCTION_REQUESTS = 4;

@@ -3,10 +3,9 @@ import path from 'node:path';
 import express, {type RequestHandler} from 'express';
 
 import {LOOPBACK_HOST, type DevConfig} from '../devConfig';
-import {combineServices} from './DevService';
+import {combineServices, type RunningService} from './DevService';
 import {PROJECT_ROOT} from './paths';
 import {startHttpServer} from './startHttpServer';
-import type {RunningService} from './startProcess';
 
 export const PREVIEW_BUNDLE_PATH = '/dev/browser/index.bundle';
 

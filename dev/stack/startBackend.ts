@@ -4,10 +4,9 @@ import {range} from 'es-toolkit';
 
 import {createFunctionsBundler} from '../../scripts/createFunctionsBundler';
 import {getFunctionUrl} from '../devConfig';
-import type {StackContext} from './DevService';
+import type {RunningService, StackContext} from './DevService';
 import {startEmulators} from './emulators';
 import {getStackDirectory} from './paths';
-import type {RunningService} from './startProcess';
 import {StartupError} from './StartupError';
 
 /** A worker serves one request at a time and takes seconds to start. */
@@ -18,7 +17,7 @@ const EXTERNAL_REQUEST_PATTERN = /^\s+- URL: "(.*)"/;
 const PRINTED_LINE_PATTERN = /^(>|[⚠⬢] +(functions|External|Google|Error|Your))/;
 const ROUTINE_LINE_PATTERN = /verification passed|"node" version|outdated version|are not running/;
 
-export interface Backend extends RunningService {
+export interface RunningBackend extends RunningService {
   /** Addresses outside this machine that a function has requested. */
   externalRequestUrls: string[];
 }
@@ -39,7 +38,7 @@ async function warmTriggerWorker({dependencies: {firestore}}: StackContext): Pro
 }
 
 /** Starts the Auth, Firestore and Functions emulators, and rebuilds the functions on each edit. */
-export async function startBackend(context: StackContext): Promise<Backend> {
+export async function startBackend(context: StackContext): Promise<RunningBackend> {
   const {config, bindHost} = context;
   const externalRequestUrls: string[] = [];
 

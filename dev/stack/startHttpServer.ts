@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {createServer, type RequestListener} from 'node:http';
 
-import type {RunningService} from './startProcess';
+import type {RunningService} from './DevService';
 
 export async function startHttpServer(
   requestListener: RequestListener,

@@ -2,6 +2,7 @@ import {spawn} from 'node:child_process';
 import {createInterface} from 'node:readline';
 import {stripVTControlCharacters} from 'node:util';
 
+import type {RunningService} from './DevService';
 import {exitWithError, stopProcess, trackProcess} from './shutdown';
 import {StartupError} from './StartupError';
 
@@ -17,10 +18,6 @@ export interface ProcessOptions {
   /** Matches the output line that the process prints once it has started. */
   readyPattern: RegExp;
   onOutputLine?: (line: string) => void;
-}
-
-export interface RunningService {
-  stop(): Promise<void>;
 }
 
 /** Starts a server process. If it exits by itself after it was ready, this process exits too. */

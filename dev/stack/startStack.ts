@@ -7,7 +7,7 @@ import {DEV_SERVICES} from './devServices';
 import {getStackDirectory} from './paths';
 import {assertPortsFree} from './ports';
 import {assertEmulatorPrerequisites} from './prerequisites';
-import {startBackend, type Backend} from './startBackend';
+import {startBackend, type RunningBackend} from './startBackend';
 
 export interface StackOptions extends StackContextOptions {
   config: DevConfig;
@@ -15,7 +15,7 @@ export interface StackOptions extends StackContextOptions {
   appServers?: DevService[];
 }
 
-export type Stack = StackContext & Backend;
+export type Stack = StackContext & RunningBackend;
 
 /**
  * Starts the emulators and every dev service, and points this process's environment at them.

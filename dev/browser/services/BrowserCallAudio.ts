@@ -13,17 +13,17 @@ export class BrowserCallAudio extends FakeCallAudio {
     super();
     this.activeTone.subscribe(tone => {
       void this.audioContext?.close();
-      this.audioContext = tone && playTone(TONE_FREQUENCIES_HZ);
+      this.audioContext = tone && playRingtone();
     });
   }
 }
 
-function playTone(frequenciesHz: number[]): AudioContext {
+function playRingtone(): AudioContext {
   const context = new AudioContext();
   const {sampleRate} = context;
   const buffer = context.createBuffer(1, CYCLE_SECONDS * sampleRate, sampleRate);
   const samples = Float32Array.from({length: TONE_SECONDS * sampleRate}, (_, index) =>
-    frequenciesHz.reduce(
+    TONE_FREQUENCIES_HZ.reduce(
       (sum, hertz) => sum + TONE_AMPLITUDE * Math.sin((2 * Math.PI * hertz * index) / sampleRate),
       0,
     ),
