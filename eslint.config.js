@@ -31,16 +31,31 @@ const FEATURE_RESTRICTIONS = ['functions', 'navigation', 'featureInternals', 'pa
 const APP_LAYERS = ['navigation', 'features', 'core', 'shared', 'react', 'firebase'];
 
 const MISSING_ON_PHONE = 'Hermes and React Native do not provide it.';
-const MISSING_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'location'];
-const MISSING_INTL_PROPERTIES = [
-  'DisplayNames',
-  'DurationFormat',
-  'ListFormat',
-  'Locale',
-  'RelativeTimeFormat',
-  'Segmenter',
-  'supportedValuesOf',
+const MISSING_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'localStorage',
+  'location',
+  'WebAssembly',
 ];
+const MISSING_PROPERTIES_BY_OBJECT = {
+  AbortSignal: ['abort'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  signal: ['reason'],
+};
 const MISSING_METHODS = ['formatRange', 'throwIfAborted', 'toSorted'];
 const INTL_DEPENDENT_LUXON_METHODS = ['toHuman', 'toRelative', 'toRelativeCalendar'];
 
@@ -52,11 +67,9 @@ const PHONE_RUNTIME_RULES = {
   ],
   'no-restricted-properties': [
     'error',
-    ...MISSING_INTL_PROPERTIES.map(property => ({
-      object: 'Intl',
-      property,
-      message: MISSING_ON_PHONE,
-    })),
+    ...Object.entries(MISSING_PROPERTIES_BY_OBJECT).flatMap(([object, properties]) =>
+      properties.map(property => ({object, property, message: MISSING_ON_PHONE})),
+    ),
     ...MISSING_METHODS.map(property => ({property, message: MISSING_ON_PHONE})),
     ...INTL_DEPENDENT_LUXON_METHODS.map(property => ({
       property,
