@@ -17,10 +17,8 @@ const THIRD_PARTY_MESSAGE_PATTERNS = [
   /style\.(resizeMode|tintColor) is deprecated/,
   /TouchableWithoutFeedback is deprecated/,
   /\[Reanimated\] Reduced motion setting is enabled/,
-  // Animated passes collapsable to the SVG gradient inside react-content-loader.
+  // react-content-loader animates an SVG gradient, to which react-native-web adds collapsable.
   /non-boolean attribute.*collapsable/s,
-  // react-native-web measures in a timeout, so it can call onLayout of an unmounted FlashList row.
-  /index out of bounds, not enough layouts/,
 ];
 
 /** Appends each uncaught error, console error and console warning in context to problems. */

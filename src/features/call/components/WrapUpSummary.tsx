@@ -1,16 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {SECOND_MS, WRAP_UP_TIMEOUT_MS, type Call, type CallHandling, type EpochMs} from '@domain';
-import {
-  Avatar,
-  Caption,
-  Card,
-  Column,
-  Countdown,
-  ProgressRing,
-  Row,
-  Text,
-} from '@shared/components';
+import {Avatar, Card, CardHeader, Countdown, ProgressRing} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatDuration, joinDetails} from '@shared/utils';
 
@@ -36,16 +27,14 @@ export function WrapUpSummary({call, handling}: {call: Call; handling: CallHandl
   const direction = t(`call.directions.${call.direction}`);
   return (
     <Card>
-      <Row>
-        <Avatar name={call.contactName} />
-        <Column flex={1} gap="xxs">
-          <Text variant="title">{getCustomerName(call)}</Text>
-          <Caption>
-            {joinDetails(direction, call.queueName, formatDuration(handling?.talkSeconds))}
-          </Caption>
-        </Column>
-        {handling?.wrapUpDeadline ? <CountdownRing deadline={handling.wrapUpDeadline} /> : null}
-      </Row>
+      <CardHeader
+        leading={<Avatar name={call.contactName} />}
+        title={getCustomerName(call)}
+        subtitle={joinDetails(direction, call.queueName, formatDuration(handling?.talkSeconds))}
+        trailing={
+          handling?.wrapUpDeadline ? <CountdownRing deadline={handling.wrapUpDeadline} /> : null
+        }
+      />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import {useWorkspace, useWorkspaceSettings} from '@core/workspace';
 import type {Call} from '@domain';
 import {getCustomerName} from '@features/call';
 import {describeCallResult} from '@features/history';
-import {Avatar, Badge, Caption, Card, Column, Row, Text} from '@shared/components';
+import {Avatar, Badge, Caption, Card, Column, Row, RowTitle, Text} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatDayAndTime, getFirstName, joinDetails} from '@shared/utils';
 
@@ -34,9 +34,7 @@ export function CallSummaryCard({call, transcript, onPressKeywords}: CallSummary
       <Row>
         <Avatar name={call.contactName} />
         <Column flex={1} gap="xxs">
-          <Text role="heading" variant="title">
-            {getCustomerName(call)}
-          </Text>
+          <RowTitle role="heading">{getCustomerName(call)}</RowTitle>
           <Caption>
             {joinDetails(
               formatDayAndTime(call.startedAt, timezone, now),

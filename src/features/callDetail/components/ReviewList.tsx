@@ -2,7 +2,7 @@ import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useMemo, type ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {useContentPadding} from '@shared/components';
+import {ListCell, useContentPadding} from '@shared/components';
 import {createStyles, spacing} from '@shared/theme';
 
 import {AnnotationRow} from './AnnotationRow';
@@ -60,6 +60,7 @@ export function ReviewList({blocks, annotations, positionMs, ...actions}: Review
       {...autoScrollProps}
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={({type, id}) => `${type}:${id}`}
       getItemType={({type, id}) => (type === 'block' ? id : type)}
       stickyHeaderIndices={actions.onPlayFrom && STICKY_INDICES}

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {usePagedCollection} from '@core/data';
-import {EmptyView, groupByDay, GroupedList, QueryView, Screen} from '@shared/components';
-import {useNow} from '@shared/hooks';
+import {EmptyView, ListSkeleton, PagedDayList, Screen} from '@shared/components';
 import {getDeviceTimezone} from '@shared/utils';
 
 import {CallbackRow} from '../components/CallbackRow';
@@ -11,7 +10,6 @@ import {CallbackSheet} from '../components/CallbackSheet';
 
 export function CallbackHistoryScreen() {
   const {t} = useTranslation();
-  const now = useNow();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const query = usePagedCollection('callbacks', {
     where: [['closedAt', '>', 0]],
@@ -27,24 +25,16 @@ export function CallbackHistoryScreen() {
 
   return (
     <Screen title={t('callbacks.history.title')} layout="fixed">
-      <QueryView query={query} empty={emptyView}>
-        {callbacks => (
-          <GroupedList
-            sections={groupByDay(
-              callbacks,
-              ({closedAt}) => closedAt ?? now,
-              getDeviceTimezone(),
-              now,
-            )}
-            getKey={({id}) => id}
-            renderItem={callback => (
-              <CallbackRow callback={callback} onPress={() => setSelectedId(callback.id)} />
-            )}
-            onEndReached={query.loadMore}
-            isLoadingMore={query.isLoadingMore}
-          />
+      <PagedDayList
+        query={query}
+        getTime={({closedAt, requestedAt}) => closedAt ?? requestedAt}
+        timezone={getDeviceTimezone()}
+        skeleton={<ListSkeleton leading="avatar" />}
+        empty={emptyView}
+        renderItem={callback => (
+          <CallbackRow callback={callback} onPress={() => setSelectedId(callback.id)} />
         )}
-      </QueryView>
+      />
       <CallbackSheet callbackId={selectedId} onClose={() => setSelectedId(null)} />
     </Screen>
   );

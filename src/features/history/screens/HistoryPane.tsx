@@ -2,14 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useRememberedValue} from '@core/preferences';
 import {useWorkspace} from '@core/workspace';
-import {
-  EmptyView,
-  groupByDay,
-  GroupedList,
-  NoResultsView,
-  QueryView,
-  ScreenBody,
-} from '@shared/components';
+import {EmptyView, NoResultsView, PagedDayList, ScreenBody} from '@shared/components';
 import {useNow} from '@shared/hooks';
 
 import {CallRow} from '../components/CallRow';
@@ -55,30 +48,24 @@ export function HistoryPane() {
   }
 
   const toolbar = (
-    <>
-      <HistoryFilterBar
-        filter={filter}
-        listedCalls={history.data}
-        onChange={change => setFilter({...filter, ...change})}
-      />
-      {history.syncedAt !== null && <SyncTimeNotice syncedAt={history.syncedAt} />}
-    </>
+    <HistoryFilterBar
+      filter={filter}
+      listedCalls={history.data}
+      onChange={change => setFilter({...filter, ...change})}
+    />
   );
 
   return (
     <ScreenBody layout="fixed" toolbar={toolbar}>
-      <QueryView query={history} empty={renderEmptyView()}>
-        {calls => (
-          <GroupedList
-            key={JSON.stringify(filter)}
-            sections={groupByDay(calls, ({startedAt}) => startedAt, timezone, now)}
-            getKey={({id}) => id}
-            renderItem={call => <CallRow call={call} />}
-            onEndReached={history.loadMore}
-            isLoadingMore={history.isLoadingMore}
-          />
-        )}
-      </QueryView>
+      <PagedDayList
+        key={JSON.stringify(filter)}
+        query={history}
+        getTime={({startedAt}) => startedAt}
+        timezone={timezone}
+        header={history.syncedAt !== null && <SyncTimeNotice syncedAt={history.syncedAt} />}
+        empty={renderEmptyView()}
+        renderItem={call => <CallRow call={call} />}
+      />
     </ScreenBody>
   );
 }

@@ -3,15 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
 import {useWorkspace} from '@core/workspace';
-import {
-  EmptyView,
-  groupByDay,
-  GroupedList,
-  QueryView,
-  Screen,
-  SegmentedControl,
-} from '@shared/components';
-import {useNow} from '@shared/hooks';
+import {EmptyView, ListSkeleton, PagedDayList, Screen, SegmentedControl} from '@shared/components';
 
 import {VoicemailRow} from '../components/VoicemailRow';
 import {VoicemailSheet} from '../components/VoicemailSheet';
@@ -22,7 +14,6 @@ const FILTERS = ['new', 'handled'] as const;
 export function VoicemailsScreen({route, navigation}: RouteProps<'Voicemails'>) {
   const {t} = useTranslation();
   const {timezone} = useWorkspace();
-  const now = useNow();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('new');
   const query = useVoicemails({isHandled: filter === 'handled'});
 
@@ -44,22 +35,20 @@ export function VoicemailsScreen({route, navigation}: RouteProps<'Voicemails'>) 
 
   return (
     <Screen title={t('voicemail.title')} layout="fixed" toolbar={toolbar}>
-      <QueryView query={query} empty={emptyView}>
-        {voicemails => (
-          <GroupedList
-            sections={groupByDay(voicemails, ({receivedAt}) => receivedAt, timezone, now)}
-            getKey={({id}) => id}
-            renderItem={voicemail => (
-              <VoicemailRow
-                voicemail={voicemail}
-                onPress={() => navigation.setParams({voicemailId: voicemail.id})}
-              />
-            )}
-            onEndReached={query.loadMore}
-            isLoadingMore={query.isLoadingMore}
+      <PagedDayList
+        key={filter}
+        query={query}
+        getTime={({receivedAt}) => receivedAt}
+        timezone={timezone}
+        skeleton={<ListSkeleton leading="avatar" />}
+        empty={emptyView}
+        renderItem={voicemail => (
+          <VoicemailRow
+            voicemail={voicemail}
+            onPress={() => navigation.setParams({voicemailId: voicemail.id})}
           />
         )}
-      </QueryView>
+      />
       <VoicemailSheet
         voicemailId={route.params?.voicemailId}
         onClose={() => navigation.setParams({voicemailId: undefined})}

@@ -91,6 +91,6 @@ export function NoResultsView({onClear, isCompact}: {onClear?: () => void; isCom
 }
 
 const styles = StyleSheet.create({
-  fill: {flexGrow: 1},
+  fill: {flexGrow: 1, paddingVertical: 0},
   text: {width: '100%', maxWidth: 320},
 });

@@ -15,7 +15,7 @@ export interface QueryState<Data> {
   retry?: () => void;
 }
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: QueryState<Data>;
   /** Defaults to a ListSkeleton. */
   skeleton?: ReactNode;

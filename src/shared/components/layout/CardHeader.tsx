@@ -1,7 +1,8 @@
 import type {ComponentProps, ReactNode} from 'react';
 
+import {RowTitle} from '../display/RowTitle';
 import {Column, Row} from '../primitives/Flex';
-import {Caption, Text} from '../primitives/Text';
+import {Caption} from '../primitives/Text';
 
 interface CardHeaderProps extends Omit<ComponentProps<typeof Row>, 'children'> {
   leading: ReactNode;
@@ -16,7 +17,7 @@ export function CardHeader({leading, title, subtitle, trailing, ...rowProps}: Ca
     <Row {...rowProps}>
       {leading}
       <Column flex={1} gap="xxs">
-        <Text variant="title">{title}</Text>
+        <RowTitle>{title}</RowTitle>
         <Caption>{subtitle}</Caption>
       </Column>
       {trailing}

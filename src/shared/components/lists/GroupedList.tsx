@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {createStyles, radii, spacing} from '@shared/theme';
 
+import {ListCell} from './ListCell';
 import {flattenSections, type ListEntry, type ListSection} from './listSections';
 import {ContentLayoutContext, useContentPadding} from '../layout/contentLayout';
 import {ScrollContent} from '../layout/ScrollContent';
@@ -13,7 +14,7 @@ import {Divider} from '../primitives/Divider';
 import {Column} from '../primitives/Flex';
 import {Spinner} from '../primitives/Spinner';
 
-interface GroupedListProps<Item> {
+export interface GroupedListProps<Item> {
   /** Shorthand for one section without a title. */
   items?: readonly Item[];
   sections?: readonly ListSection<Item>[];
@@ -79,6 +80,7 @@ export function GroupedList<Item>({
       <FlashList
         data={entries}
         renderItem={renderEntry}
+        CellRendererComponent={ListCell}
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.type}
         ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}

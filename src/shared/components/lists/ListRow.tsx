@@ -4,9 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {spacing, type Tone} from '@shared/theme';
 
 import {IconTile} from '../display/IconTile';
+import {RowTitle} from '../display/RowTitle';
 import {Column, Row} from '../primitives/Flex';
 import {Icon, type IconName} from '../primitives/Icon';
-import {Caption, Text} from '../primitives/Text';
+import {Caption} from '../primitives/Text';
 import {Touchable, type TouchableProps} from '../primitives/Touchable';
 
 export interface ListRowProps extends Pick<
@@ -62,12 +63,12 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
       <Column flex={1} gap="xxs">
-        <Row gap="xs">
-          <Text variant="title" color={isDestructive ? 'danger' : 'text'} numberOfLines={3}>
-            {title}
-          </Text>
-          {titleAccessory}
-        </Row>
+        <RowTitle
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={3}
+          accessory={titleAccessory}>
+          {title}
+        </RowTitle>
         {subtitle ? <Caption numberOfLines={subtitleLineCount}>{subtitle}</Caption> : null}
       </Column>
       {(value !== undefined || Boolean(trailing)) && (

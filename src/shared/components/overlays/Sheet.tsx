@@ -9,9 +9,10 @@ import {OverlayHost} from './OverlayHost';
 import {useConfirmDiscard} from './useDiscardGuard';
 import {ParentSheetContext, useSheetPresentation} from './useSheetPresentation';
 import {IconButton} from '../buttons/IconButton';
+import {RowTitle} from '../display/RowTitle';
 import {ContentLayoutContext} from '../layout/contentLayout';
 import {Column, Row} from '../primitives/Flex';
-import {Caption, Text} from '../primitives/Text';
+import {Caption} from '../primitives/Text';
 
 interface SheetContentProps {
   title: string;
@@ -51,9 +52,9 @@ function SheetContent({
       <Row style={styles.header}>
         {leading}
         <Column flex={1} gap="none">
-          <Text role="heading" variant="header" numberOfLines={2}>
+          <RowTitle role="heading" variant="header" numberOfLines={2}>
             {title}
-          </Text>
+          </RowTitle>
           {subtitle ? <Caption>{subtitle}</Caption> : null}
         </Column>
         {trailing}
