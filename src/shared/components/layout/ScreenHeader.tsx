@@ -6,6 +6,8 @@ import {COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing} from '@shared/theme';
 import {Row} from '../primitives/Flex';
 import {Caption, Text} from '../primitives/Text';
 
+export const HEADER_HEIGHT = 52;
+
 const TITLE_PROPS = {
   align: 'center',
   numberOfLines: 1,
@@ -70,7 +72,7 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: 52, paddingHorizontal: spacing.xs},
+  header: {minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.xs},
   titles: {flex: 1},
   leading: {paddingLeft: spacing.md},
   trailing: {paddingRight: spacing.md},

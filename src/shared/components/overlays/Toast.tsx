@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, radii, spacing} from '@shared/theme';
 
 import {useOverlayActions, type ToastContent} from './overlayContexts';
+import {HEADER_HEIGHT} from '../layout/ScreenHeader';
 import {Icon} from '../primitives/Icon';
 import {Text} from '../primitives/Text';
 
@@ -44,7 +45,7 @@ export function Toast({content}: {content: ToastContent}) {
       style={[
         styles.toast,
         content.type === 'error' && styles.error,
-        {top: insets.top + spacing.xs, opacity},
+        {top: insets.top + HEADER_HEIGHT + spacing.sm, opacity},
       ]}>
       <Icon name={TOAST_TYPES[content.type].icon} size={20} color="onFill" />
       <Text weight="medium" color="onFill">
