@@ -89,6 +89,6 @@ test('without data', async ({workspace, openPhone}) => {
   await captureScreen(page, 'insights/empty');
 
   await phone.setAirplaneMode(true);
-  await expect(page.getByRole('heading', {name: 'You’re offline'})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Can’t reach Dialtide'})).toBeVisible();
   await captureScreen(page, 'insights/offline');
 });

@@ -51,5 +51,5 @@ it('does not claim that there are no calls if it has never synced', async () => 
     prepare: ({backend}) => backend.failReads('calls', 'offline'),
   });
 
-  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t reach Dialtide')).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ it('shows the empty view for a confirmed empty result', () => {
 it('treats an empty result from the cache as offline', () => {
   renderQuery({data: [], isFromCache: true});
 
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByText('Can’t reach Dialtide')).toBeOnTheScreen();
 });
 
 it('keeps showing data after an error', () => {

@@ -19,6 +19,7 @@ export const common = {
   loading: 'Loading',
   minimize: 'Minimize',
   more: 'More',
+  showMore: 'Show more',
   none: 'None',
   remove: 'Remove',
   retry: 'Retry',
@@ -51,7 +52,8 @@ export const common = {
   },
   states: {
     errorTitle: 'This didn’t load',
-    offlineTitle: 'You’re offline',
+    unreachableTitle: 'Can’t reach Dialtide',
+    unreachableMessage: 'This will load once you’re reconnected.',
     refusedTitle: 'You don’t have access',
     notFoundTitle: 'No longer here',
     noResultsTitle: 'No matches',
