@@ -8,6 +8,7 @@ import {
   formatMoney,
   formatPercent,
   formatRelativeTime,
+  formatSentenceList,
   formatTimeOfDay,
   formatTimezone,
   getCountryFlag,
@@ -100,6 +101,16 @@ describe('text', () => {
 
   it('counts the items that a list omits', () => {
     expect(formatList(['Sales', 'Support', 'Billing'], 2)).toBe('Sales, Support +1');
+  });
+
+  it.each([
+    [[], ''],
+    [['Sales'], 'Sales'],
+    [['Sales', 'Support'], 'Sales and Support'],
+    [['Sales', 'Support', 'R&D'], 'Sales, Support and R&D'],
+    [['Sales', 'Support', 'Billing', 'Returns', 'VIP'], 'Sales, Support, Billing and 2 more'],
+  ])('formats %j for a sentence as "%s"', (items, expected) => {
+    expect(formatSentenceList(items)).toBe(expected);
   });
 
   it('matches search words in any order, case and accent', () => {

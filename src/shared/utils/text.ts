@@ -1,4 +1,4 @@
-import {compact, deburr} from 'es-toolkit';
+import {compact, deburr, initial, last} from 'es-toolkit';
 
 import {i18n} from '../i18n';
 
@@ -18,6 +18,17 @@ export function formatList(items: readonly string[], maxItemCount = 3): string {
   const visibleItems = items.slice(0, maxItemCount).join(', ');
   const count = items.length - maxItemCount;
   return count > 0 ? i18n.t('formats.truncatedList', {items: visibleItems, count}) : visibleItems;
+}
+
+/** "Sales, Support and Billing" or "Sales, Support and 2 more", for use inside a sentence. */
+export function formatSentenceList(items: readonly string[], maxItemCount = 3): string {
+  const count = items.length - maxItemCount;
+  const parts =
+    count > 0 ? [...items.slice(0, maxItemCount), i18n.t('formats.omittedItems', {count})] : items;
+  const lastItem = last(parts) ?? '';
+  return parts.length > 1
+    ? i18n.t('formats.sentenceList', {items: initial(parts).join(', '), lastItem})
+    : lastItem;
 }
 
 /** True if text contains every word of query, ignoring case and accents. */

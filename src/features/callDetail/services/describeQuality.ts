@@ -7,7 +7,7 @@ import {
   type QualityEvidence,
 } from '@domain';
 import {i18n} from '@shared/i18n';
-import {formatDuration, formatList, formatPercent} from '@shared/utils';
+import {formatDuration, formatPercent, formatSentenceList} from '@shared/utils';
 
 export const PART_ICONS = {
   greeting: 'hand-wave-outline',
@@ -49,7 +49,7 @@ export function formatEvidence(evidence: QualityEvidence): string {
         ? i18n.t('callDetail.quality.noViolations')
         : i18n.t('callDetail.quality.violations', {
             count: evidence.violationCount,
-            phrases: formatList(evidence.phrases.map(formatQuote)),
+            phrases: formatSentenceList(evidence.phrases.map(formatQuote)),
           });
     case 'talkRatio':
       return i18n.t('callDetail.quality.talkShare', {

@@ -4,13 +4,13 @@ import {useCommand} from '@core/data';
 import {hasSkills, type Queue, type User} from '@domain';
 import {useToast} from '@shared/components';
 import {i18n} from '@shared/i18n';
-import {formatList} from '@shared/utils';
+import {formatSentenceList} from '@shared/utils';
 
 /** Names the skills without which queue would never ring user. Returns null if none is missing. */
 export function formatMissingSkills(queue: Queue, user: User): string | null {
   const skills = queue.requiredSkills.filter(skill => !hasSkills(user, [skill]));
   return skills.length > 0
-    ? i18n.t('dashboard.addAgent.missingSkills', {skills: formatList(skills)})
+    ? i18n.t('dashboard.addAgent.missingSkills', {skills: formatSentenceList(skills)})
     : null;
 }
 

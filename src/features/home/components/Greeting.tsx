@@ -5,7 +5,7 @@ import {useCurrentUser, useQueues} from '@core/workspace';
 import {getDisplayedStatus} from '@features/presence';
 import {Headline} from '@shared/components';
 import {useNow} from '@shared/hooks';
-import {formatList, getFirstName} from '@shared/utils';
+import {formatSentenceList, getFirstName} from '@shared/utils';
 
 import {useLongestIdleQueues} from '../hooks/useLongestIdleQueues';
 
@@ -35,10 +35,10 @@ function useStatusSummary(): string {
     return t('home.summary.noQueues');
   }
   if (status === 'available' && nextQueueNames.length > 0) {
-    return t('home.summary.longestIdle', {queueNames: formatList(nextQueueNames)});
+    return t('home.summary.longestIdle', {queueNames: formatSentenceList(nextQueueNames)});
   }
   if (status === 'available' && queueNames.length > 0) {
-    return t('home.summary.queues', {queueNames: formatList(queueNames)});
+    return t('home.summary.queues', {queueNames: formatSentenceList(queueNames)});
   }
   return t(`home.summary.${status}`);
 }

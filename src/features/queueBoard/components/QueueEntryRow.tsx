@@ -4,7 +4,7 @@ import type {Queue, QueueEntry} from '@domain';
 import {getCustomerName} from '@features/call';
 import {Avatar, ListRow} from '@shared/components';
 import {i18n} from '@shared/i18n';
-import {formatList, getFirstName, joinDetails} from '@shared/utils';
+import {formatSentenceList, getFirstName, joinDetails} from '@shared/utils';
 
 import {WaitBadge} from './WaitBadge';
 
@@ -13,7 +13,7 @@ function formatEntryStatus({ringingAgentName, requiredSkills, isFirstCall}: Queu
     return i18n.t('queueBoard.entry.ringing', {name: getFirstName(ringingAgentName)});
   }
   if (requiredSkills.length > 0) {
-    return i18n.t('queueBoard.entry.skills', {skills: formatList(requiredSkills)});
+    return i18n.t('queueBoard.entry.skills', {skills: formatSentenceList(requiredSkills)});
   }
   return isFirstCall ? i18n.t('queueBoard.entry.firstCall') : null;
 }

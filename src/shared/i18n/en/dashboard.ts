@@ -21,7 +21,7 @@ export const dashboard = {
     waitingCount_zero: 'No one waiting',
     waitingCount_one: '{{count}} waiting',
     waitingCount_other: '{{count, number}} waiting',
-    availableCount: '{{count, number}}/{{memberCount, number}}\u00A0available',
+    availableCount: '{{count, number}}\u00A0of\u00A0{{memberCount, number}}\u00A0available',
     noMembers: 'no agents',
     emptyTitle: 'No queues yet',
     emptyMessage: 'A queue shares incoming calls among your agents.',

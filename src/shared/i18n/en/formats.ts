@@ -19,6 +19,8 @@ export const formats = {
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   truncatedList: '{{items}} +{{count}}',
+  sentenceList: '{{items}} and {{lastItem}}',
+  omittedItems: '{{count, number}} more',
   timezone: '{{city}} time',
   /** Calling regions that the time zone database omits or names with a leading article. */
   countries: {AC: 'Ascension Island', NL: 'Netherlands', TA: 'Tristan da Cunha', XK: 'Kosovo'},
