@@ -7,21 +7,23 @@ import type {SelectOption} from './OptionRow';
 import {Button} from '../buttons/Button';
 import {Sheet, type SheetProps} from '../overlays/Sheet';
 
-interface BaseOptionSheetProps<Value> extends Pick<
+type BaseSheetProps = Pick<
   SheetProps,
   'isOpen' | 'onClose' | 'onClosed' | 'title' | 'subtitle' | 'footer'
-> {
+>;
+
+export interface ChoiceProps<Value> {
   options: readonly SelectOption<Value>[];
   /** Shown when options is empty. */
   empty?: ReactNode;
 }
 
-interface OptionSheetProps<Value> extends BaseOptionSheetProps<Value> {
+export interface SingleChoiceProps<Value> extends ChoiceProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
 }
 
-interface MultiOptionSheetProps<Value> extends BaseOptionSheetProps<Value> {
+export interface MultiChoiceProps<Value> extends ChoiceProps<Value> {
   value: readonly Value[];
   onChange: (values: Value[]) => void;
 }
@@ -33,7 +35,7 @@ export function OptionSheet<Value>({
   value,
   onChange,
   ...sheetProps
-}: OptionSheetProps<Value>) {
+}: BaseSheetProps & SingleChoiceProps<Value>) {
   function selectValue(selectedValue: Value) {
     sheetProps.onClose();
     onChange(selectedValue);
@@ -59,7 +61,7 @@ export function MultiOptionSheet<Value>({
   value,
   onChange,
   ...sheetProps
-}: MultiOptionSheetProps<Value>) {
+}: BaseSheetProps & MultiChoiceProps<Value>) {
   const {t} = useTranslation();
   return (
     <Sheet
