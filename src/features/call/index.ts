@@ -14,6 +14,7 @@ export {getCustomerTimezone} from './getCustomerTimezone';
 export {useAudioControls} from './hooks/useAudioControls';
 export {useAudioLeg} from './hooks/useAudioLeg';
 export {useStartCall} from './hooks/useStartCall';
+export {useUsableCallerId} from './hooks/useUsableCallerId';
 
 export type CallRoutes = {
   Call: {callId: string};

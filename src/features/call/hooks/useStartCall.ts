@@ -69,6 +69,8 @@ export function useStartCall(options?: AsyncActionOptions) {
   return {
     ...actionState,
     callingBlock,
+    /** False while the block is the call that this hook is starting. */
+    isBlocked: callingBlock !== null && !actionState.isPending,
     startCall: execute,
     placeCall: (to: string, callerIdNumberId: string | null = null) =>
       execute(input => sendCommand('placeCall', {...input, to, callerIdNumberId})),

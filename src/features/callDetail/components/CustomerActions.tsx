@@ -1,19 +1,19 @@
 import {useTranslation} from 'react-i18next';
 
-import {usePhoneNumbers} from '@core/workspace';
-import {canPlaceCalls, type Call} from '@domain';
-import {CallingBlockBanner, ViewContactButton, useStartCall} from '@features/call';
+import {type Call} from '@domain';
+import {
+  CallingBlockBanner,
+  useStartCall,
+  useUsableCallerId,
+  ViewContactButton,
+} from '@features/call';
 import {Button, Row} from '@shared/components';
 
 export function CustomerActions({call}: {call: Call}) {
   const {t} = useTranslation();
-  const {placeCall, isPending, callingBlock} = useStartCall();
-  const {customerPhone, callerIdNumberId} = call;
-  // A number that has since been released leaves the choice of caller ID to the server.
-  const callerId = usePhoneNumbers()
-    .data?.filter(canPlaceCalls)
-    .find(({id}) => id === callerIdNumberId);
-  const isBlocked = callingBlock !== null && !isPending;
+  const {placeCall, isPending, isBlocked} = useStartCall();
+  const {customerPhone} = call;
+  const callerIdNumberId = useUsableCallerId(call.callerIdNumberId);
 
   if (customerPhone === null || call.endedAt === null) {
     return null;
@@ -28,7 +28,7 @@ export function CustomerActions({call}: {call: Call}) {
           label={t(call.direction === 'inbound' ? 'callDetail.callBack' : 'callDetail.callAgain')}
           isLoading={isPending}
           isDisabled={isBlocked}
-          onPress={() => placeCall(customerPhone, callerId?.id)}
+          onPress={() => placeCall(customerPhone, callerIdNumberId)}
         />
         <ViewContactButton contactId={call.contactId} />
       </Row>

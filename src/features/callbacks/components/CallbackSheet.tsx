@@ -46,14 +46,14 @@ function ClaimButton({callback}: {callback: Callback}) {
 /** Places an ordinary call, which leaves the closed callback as it is. */
 function RedialButton({callback}: {callback: Callback}) {
   const {t} = useTranslation();
-  const {placeCall, isPending, callingBlock} = useStartCall();
+  const {placeCall, isPending, isBlocked} = useStartCall();
   return (
     <Button
       icon="phone"
       variant="tinted"
       label={t('callbacks.callAgain')}
       isLoading={isPending}
-      isDisabled={isUndialable(callback) || (callingBlock !== null && !isPending)}
+      isDisabled={isUndialable(callback) || isBlocked}
       onPress={() => placeCall(callback.contactPhone)}
     />
   );

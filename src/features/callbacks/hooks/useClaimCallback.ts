@@ -7,13 +7,13 @@ import {useCallbackNow} from './useOpenCallbacks';
 
 export function useClaimCallback(callback: Callback) {
   const sendCommand = useSendCommand();
-  const {startCall, isPending, callingBlock} = useStartCall();
+  const {startCall, isPending, isBlocked} = useStartCall();
   return {
     claimBlock: getCallbackClaimBlock(callback, useCurrentUser(), useCallbackNow()),
     buttonProps: {
       icon: 'phone',
       isLoading: isPending,
-      isDisabled: callingBlock !== null && !isPending,
+      isDisabled: isBlocked,
       onPress: () =>
         startCall(input => sendCommand('claimCallback', {...input, callbackId: callback.id})),
     } as const,

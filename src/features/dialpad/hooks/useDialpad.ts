@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAsyncAction} from '@core/data';
-import {useServices} from '@core/services';
+import {useCopyText, useServices} from '@core/services';
 import {useWorkspaceSettings} from '@core/workspace';
 import {useStartCall} from '@features/call';
 import {useToast} from '@shared/components';
@@ -14,9 +14,10 @@ import {appendDigit, readPastedText} from '../services/dialInput';
 export function useDialpad(initialPhone = '') {
   const {t} = useTranslation();
   const toast = useToast();
+  const copyText = useCopyText();
   const {device} = useServices();
   const {defaultCountry} = useWorkspaceSettings();
-  const {placeCall, callingBlock, isPending} = useStartCall();
+  const {placeCall, isBlocked: isCallingBlocked, isPending} = useStartCall();
   const [input, setInput] = useState(initialPhone);
   // An incomplete number is an error only once Call has been pressed for it.
   const [rejectedInput, setRejectedInput] = useState<string | null>(null);
@@ -33,11 +34,6 @@ export function useDialpad(initialPhone = '') {
     }
   });
 
-  function copyNumber() {
-    device.copyText(destination.phone ?? input);
-    toast.showSuccess(t('common.copied'));
-  }
-
   async function callNumber() {
     if (destination.isEmergency) {
       await openPhoneDialer();
@@ -48,11 +44,11 @@ export function useDialpad(initialPhone = '') {
     }
   }
 
-  const isBlocked = callingBlock !== null || destination.block !== null || callerId.hasNoNumber;
+  const isBlocked = isCallingBlocked || destination.block !== null || callerId.hasNoNumber;
   return {
     destination,
     callerId,
-    callingBlock,
+    isCallingBlocked,
     isEmpty: input === '',
     isRejected: input === rejectedInput,
     isCalling: isPending,
@@ -62,7 +58,7 @@ export function useDialpad(initialPhone = '') {
     clearNumber: () => setInput(''),
     setInput,
     pasteNumber,
-    copyNumber,
+    copyNumber: () => copyText(destination.phone ?? input),
     callNumber,
   };
 }

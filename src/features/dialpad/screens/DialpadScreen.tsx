@@ -22,7 +22,7 @@ export function DialpadScreen({route}: RouteProps<'Dialpad'>) {
   const dialpad = useDialpad(route.params?.phone);
   const contactPicker = useDisclosure();
   const isSmallScreen = useIsSmallScreen();
-  const isCallingBlocked = dialpad.callingBlock !== null && !dialpad.isCalling;
+  const {isCallingBlocked} = dialpad;
   const keySize = getKeySize(isSmallScreen, isCallingBlocked || dialpad.callerId.hasNoNumber);
   const {isEmergency} = dialpad.destination;
 

@@ -3,9 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {useCommand, useDocument, useSendCommand} from '@core/data';
 import {useRecordingPlayer} from '@core/playback';
 import {useSession} from '@core/session';
-import {usePhoneNumbers, useWorkspace} from '@core/workspace';
-import {canPlaceCalls, type Voicemail} from '@domain';
-import {CallingBlockBanner, ViewContactButton, useStartCall} from '@features/call';
+import {useWorkspace} from '@core/workspace';
+import {type Voicemail} from '@domain';
+import {
+  CallingBlockBanner,
+  useStartCall,
+  useUsableCallerId,
+  ViewContactButton,
+} from '@features/call';
 import {
   Avatar,
   Banner,
@@ -69,13 +74,10 @@ function VoicemailDetails({voicemail}: {voicemail: Voicemail}) {
 function VoicemailActions({voicemail, onDone}: {voicemail: Voicemail; onDone: () => void}) {
   const {t} = useTranslation();
   const {showSuccess} = useToast();
-  const {placeCall, isPending, callingBlock} = useStartCall();
+  const {placeCall, isPending, isBlocked} = useStartCall();
   const setHandled = useCommand('setVoicemailHandled');
   const {id: voicemailId, isHandled, contactPhone, numberId} = voicemail;
-  // A number that has since been released leaves the choice of caller ID to the server.
-  const calledNumber = usePhoneNumbers()
-    .data?.filter(canPlaceCalls)
-    .find(({id}) => id === numberId);
+  const callerIdNumberId = useUsableCallerId(numberId);
 
   async function toggleHandled() {
     if ((await setHandled.execute({voicemailId, isHandled: !isHandled})).isSuccess) {
@@ -97,8 +99,8 @@ function VoicemailActions({voicemail, onDone}: {voicemail: Voicemail; onDone: ()
           icon="phone"
           label={t('voicemail.callBack')}
           isLoading={isPending}
-          isDisabled={callingBlock !== null && !isPending}
-          onPress={() => placeCall(contactPhone, calledNumber?.id)}
+          isDisabled={isBlocked}
+          onPress={() => placeCall(contactPhone, callerIdNumberId)}
         />
       )}
     </ButtonRow>
