@@ -2,13 +2,12 @@ import type {ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {RoundButton} from '@shared/components';
+import {useIsSmallScreen} from '@shared/hooks';
 import {spacing} from '@shared/theme';
 
-import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
-
-/** One cell of the three-column control grid. */
+/** One cell of the control grid, which has three columns, or four on a small screen. */
 export function CallControl(props: ComponentProps<typeof RoundButton>) {
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsSmallScreen();
   return (
     <View style={[styles.cell, isCompact && styles.compactCell]}>
       <RoundButton size={isCompact ? 52 : 68} {...props} />
@@ -18,5 +17,5 @@ export function CallControl(props: ComponentProps<typeof RoundButton>) {
 
 const styles = StyleSheet.create({
   cell: {width: '33.3%', paddingVertical: spacing.sm},
-  compactCell: {paddingVertical: spacing.xs},
+  compactCell: {width: '25%', paddingVertical: spacing.xs},
 });

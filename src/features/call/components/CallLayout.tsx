@@ -3,9 +3,8 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Column, Screen} from '@shared/components';
-import {spacing} from '@shared/theme';
-
-import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
+import {useIsSmallScreen} from '@shared/hooks';
+import {callTheme, spacing} from '@shared/theme';
 
 type CallLayoutProps = Pick<ComponentProps<typeof Screen>, 'backButton' | 'trailing' | 'children'>;
 
@@ -15,7 +14,7 @@ export function CallLayout({
   children,
   ...screenProps
 }: CallLayoutProps & {controls: ReactNode}) {
-  const isCompact = useIsCompactHeight();
+  const isCompact = useIsSmallScreen();
   const paddingBottom = useSafeAreaInsets().bottom + (isCompact ? spacing.md : spacing.xl);
   return (
     <Screen background="call" layout="fixed" {...screenProps}>
@@ -32,7 +31,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
   },
-  controls: {paddingTop: spacing.sm, paddingHorizontal: spacing.lg},
+  controls: {
+    paddingHorizontal: spacing.lg,
+    backgroundColor: callTheme.colors.background,
+    // Fades out the content that scrolls below the controls.
+    boxShadow: `0 0 ${spacing.lg}px ${spacing.md}px ${callTheme.colors.background}`,
+  },
 });

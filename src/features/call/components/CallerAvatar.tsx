@@ -2,10 +2,8 @@ import {useEffect, useState} from 'react';
 import {Animated, View} from 'react-native';
 
 import {Avatar} from '@shared/components';
-import {useReduceMotion} from '@shared/hooks';
+import {useIsSmallScreen, useReduceMotion} from '@shared/hooks';
 import {createStyles, radii} from '@shared/theme';
-
-import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 
 const PULSE_DURATION_MS = 1600;
 /** Each scale is relative to the avatar. */
@@ -16,7 +14,7 @@ const HALOS = [
 
 export function CallerAvatar({name, isPulsing}: {name: string | null; isPulsing?: boolean}) {
   const styles = useStyles();
-  const size = useIsCompactHeight() ? 64 : 108;
+  const size = useIsSmallScreen() ? 64 : 108;
   const isAnimated = !useReduceMotion() && isPulsing;
   const [progress] = useState(() => new Animated.Value(0));
 

@@ -5,15 +5,15 @@ import {StyleSheet} from 'react-native';
 import {FeatureSlot} from '@core/registry';
 import type {Call} from '@domain';
 import {PermissionBanner} from '@features/presence';
-import {Column, Headline, RoundButton, Row} from '@shared/components';
+import {Column, RoundButton, Row} from '@shared/components';
 import {spacing} from '@shared/theme';
 
 import {CallerAvatar} from '../components/CallerAvatar';
 import {CallerHistoryCard} from '../components/CallerHistoryCard';
 import {CallLayout} from '../components/CallLayout';
+import {CustomerHeadline} from '../components/CustomerHeadline';
 import {VisitBadge} from '../components/VisitBadge';
 import {formatCustomerDetails} from '../formatCustomerDetails';
-import {getCustomerName} from '../getCustomerName';
 import {useAudioControls} from '../hooks/useAudioControls';
 import {useOfferActions} from '../hooks/useOfferActions';
 
@@ -65,11 +65,7 @@ export function IncomingCallScreen({call}: {call: Call}) {
       <Column gap="lg" justify="center" style={styles.caller}>
         <Row justify="center">{visit && <VisitBadge visit={visit} />}</Row>
         <CallerAvatar name={call.contactName} isPulsing />
-        <Headline
-          align="center"
-          title={getCustomerName(call)}
-          subtitle={formatCustomerDetails(call)}
-        />
+        <CustomerHeadline call={call} subtitle={formatCustomerDetails(call)} />
         <Column>
           <PermissionBanner name="microphone" />
           <CallerHistoryCard call={call} />

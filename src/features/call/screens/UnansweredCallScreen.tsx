@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {Call, CallEndReason} from '@domain';
-import {Banner, Column, Headline, RoundButton, Row} from '@shared/components';
+import {Banner, Column, RoundButton, Row} from '@shared/components';
 
 import {CallerAvatar} from '../components/CallerAvatar';
 import {CallLayout} from '../components/CallLayout';
+import {CustomerHeadline} from '../components/CustomerHeadline';
 import {formatCustomerDetails} from '../formatCustomerDetails';
-import {getCustomerName} from '../getCustomerName';
 import {useStartCall} from '../hooks/useStartCall';
 
 const EXPLAINED_END_REASONS = ['busy', 'noAnswer', 'answeringMachine', 'agentLost'] as const;
@@ -44,11 +44,7 @@ export function UnansweredCallScreen({call}: {call: Call}) {
     <CallLayout backButton="none" controls={controls}>
       <Column flex={1} gap="lg" justify="center">
         <CallerAvatar name={call.contactName} />
-        <Headline
-          align="center"
-          title={getCustomerName(call)}
-          subtitle={formatCustomerDetails(call)}
-        />
+        <CustomerHeadline call={call} subtitle={formatCustomerDetails(call)} />
         <Banner
           tone="warning"
           icon="phone-missed-outline"

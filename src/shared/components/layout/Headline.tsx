@@ -7,13 +7,14 @@ interface HeadlineProps {
   title: string;
   subtitle?: ReactNode;
   align?: 'left' | 'center';
+  variant?: 'display' | 'figure';
 }
 
 /** The large text that opens a screen, such as the greeting. */
-export function Headline({title, subtitle, align}: HeadlineProps) {
+export function Headline({title, subtitle, align, variant = 'display'}: HeadlineProps) {
   return (
     <Column gap="xs">
-      <Text role="heading" variant="display" align={align}>
+      <Text role="heading" variant={variant} align={align}>
         {title}
       </Text>
       {subtitle ? (
