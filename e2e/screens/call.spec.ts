@@ -95,6 +95,10 @@ test('wrap-up', async ({workspace, openPhone, carrier, timers}) => {
   await endCall(phone);
   await page.getByRole('button', {name: 'Save and take next call'}).click();
   await captureScreen(page, 'call/wrap-up-invalid');
+  await captureScreen(page, 'call/wrap-up-dispositions', {
+    openMenu: () => page.getByLabel(/^Outcome,/).click(),
+    closeMenu: () => page.getByLabel('Sale', {exact: true}).last().click(),
+  });
 
   await page.getByRole('radio', {name: 'Follow-up'}).click();
   await page

@@ -24,9 +24,10 @@ test('dialpad states', async ({workspace, openPhone}) => {
   await expect(page.getByText('in Berlin')).toBeVisible();
   await captureScreen(page, 'dialpad/contact');
 
-  await page.getByLabel(/^Caller ID/).click();
-  await captureScreen(page, 'dialpad/caller-id');
-  await page.getByText('United Kingdom').click();
+  await captureScreen(page, 'dialpad/caller-id', {
+    openMenu: () => page.getByLabel(/^Caller ID/).click(),
+    closeMenu: () => page.getByText('United Kingdom').click(),
+  });
 
   await phone.setAirplaneMode(true);
   await captureScreen(page, 'dialpad/offline');

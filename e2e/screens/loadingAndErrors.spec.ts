@@ -1,97 +1,92 @@
-import type {Locator} from '@playwright/test';
+import {buildCallback, buildVoicemail} from '@dev/builders/calls';
+import {buildRecordedCall} from '@dev/builders/supervision';
+import {writeDocuments} from '@dev/seed/writeDocuments';
 
-import {captureScreen, expect, test, type Phone} from '../support';
-import {addAdmin, openSettingsRow, pressButton} from '../support/adminSteps';
-import {openContacts} from '../support/contacts';
-import {openCallsSegment} from '../support/supervisorSteps';
+import {captureLoadStates, captureScreen, expect, test, type Phone} from '../support';
+import {pressButton} from '../support/adminSteps';
+import {addSupportQueue} from '../support/agentSteps';
+import {addSupervisor, openCallsSegment} from '../support/supervisorSteps';
 
 test.slow();
 
-/** The checklist listens to the same queries as Team. The restart drops their cached results. */
-async function dismissSetupChecklist(phone: Phone): Promise<void> {
-  const skipButton = phone.page.getByRole('button', {name: 'Skip for now'});
-  await skipButton.click();
-  await expect(skipButton).toBeHidden();
-  await phone.restart();
-}
-
-/** Numbers offers "Buy a number" only once it has loaded, so it opens before any interception. */
-async function openNumbers(phone: Phone): Promise<void> {
-  await openSettingsRow(phone, 'Numbers');
-  await expect(phone.page.getByText('Buy your first number')).toBeVisible();
-}
-
-/** Starts on Numbers, opens each screen and captures it once stateLocator is visible. */
-async function captureScreens(phone: Phone, directory: string, stateLocator: Locator) {
-  const {page} = phone;
-
-  async function captureState(name: string): Promise<void> {
-    await expect(stateLocator.first()).toBeVisible();
-    await captureScreen(page, `${directory}/${name}`);
+async function openFromCallsTab(phone: Phone, ...buttonNames: RegExp[]): Promise<void> {
+  await phone.openTab('Calls');
+  for (const name of buttonNames) {
+    await pressButton(phone.page, name);
   }
-
-  await pressButton(page, 'Buy a number');
-  await captureState('buy-number');
-  await pressButton(page, 'Back');
-  await expect(page.getByLabel('Area code')).toBeHidden();
-  await pressButton(page, 'Back');
-
-  await openSettingsRow(phone, 'Plan');
-  await captureState('plan');
-  await pressButton(page, 'Back');
-
-  await phone.openTab('Insights');
-  await captureState('insights');
-  await openCallsSegment(phone, 'History');
-  // HistoryMirror has already loaded the unfiltered query.
-  await page.getByRole('checkbox', {name: 'Flagged'}).click();
-  await captureState('history');
-  await openContacts(phone);
-  await captureState('contacts');
-  await pressButton(page, 'Back');
-
-  await openSettingsRow(phone, 'Team');
-  await captureState('team');
 }
 
-test('loading skeletons', async ({config, workspace, openPhone}) => {
-  const phone = await openPhone(await addAdmin(workspace));
-  const {page} = phone;
-  await dismissSetupChecklist(phone);
-  await openNumbers(phone);
+async function openCallDetail(phone: Phone): Promise<void> {
+  await openCallsSegment(phone, 'History');
+  await pressButton(phone.page, /Lena Weber/);
+}
 
-  // A POST sends a command or adds a listener, and stays pending. GET requests keep the Firestore
-  // channel open, so the app does not report a lost connection.
-  await page.route(
-    ({port}) => [config.ports.firestore, config.ports.functions].includes(Number(port)),
-    async route => {
-      if (route.request().method() !== 'POST') {
-        await route.continue();
-      }
+test('Home, the queue board and callbacks', async ({workspace, openPhone}) => {
+  const {agent} = await addSupportQueue(workspace);
+  await writeDocuments(workspace, 'callbacks', [buildCallback({requestedAt: Date.now()})]);
+
+  await captureLoadStates(await openPhone(agent), [
+    {name: 'home/sections', queries: ['queueEntries', 'callbacks']},
+    {name: 'queueBoard/list', queries: ['queueEntries'], openScreen: openFromCallsTab},
+    {
+      name: 'callbacks/sheet',
+      documents: ['callbacks'],
+      openScreen: phone => openFromCallsTab(phone, /^Lena Weber/),
     },
-  );
-
-  await captureScreens(phone, 'loading', page.getByRole('progressbar', {name: 'Loading'}));
+  ]);
 });
 
-test('errors with Retry', async ({config, workspace, openPhone}) => {
-  const phone = await openPhone(await addAdmin(workspace));
+test('voicemail', async ({workspace, openPhone}) => {
+  await writeDocuments(workspace, 'voicemails', [buildVoicemail({receivedAt: Date.now()})]);
+
+  await captureLoadStates(await openPhone(await addSupervisor(workspace)), [
+    {
+      name: 'voicemail/list',
+      queries: ['voicemails'],
+      openScreen: phone => openFromCallsTab(phone, /^Voicemail/),
+    },
+    {
+      name: 'voicemail/sheet',
+      documents: ['voicemails'],
+      openScreen: phone => openFromCallsTab(phone, /^Voicemail/, /^Lena Weber/),
+    },
+  ]);
+});
+
+test('history and call detail', async ({workspace, openPhone}) => {
+  const now = Date.now();
+  await writeDocuments(workspace, 'calls', [
+    buildRecordedCall({startedAt: now, endedAt: now, transcriptId: 'call-1'}),
+  ]);
+
+  await captureLoadStates(await openPhone(await addSupervisor(workspace)), [
+    {
+      name: 'history/list',
+      queries: ['calls'],
+      openScreen: phone => openCallsSegment(phone, 'History'),
+    },
+    {name: 'callDetail/call', documents: ['calls'], openScreen: openCallDetail},
+    {name: 'callDetail/transcript', documents: ['transcripts'], openScreen: openCallDetail},
+  ]);
+});
+
+test('server outage', async ({config, workspace, openPhone}) => {
+  const phone = await openPhone((await addSupportQueue(workspace)).agent);
   const {page} = phone;
-  await dismissSetupChecklist(phone);
-  await openNumbers(phone);
+  await openCallsSegment(phone, 'History');
+  await expect(page.getByText('No calls yet')).toBeVisible();
 
   // An error status closes the Firestore channel at once, whereas an aborted request is retried.
   await page.route(
     ({port}) => Number(port) === config.ports.firestore,
     route => route.fulfill({status: 503}),
   );
-  await page.route(
-    ({port}) => Number(port) === config.ports.functions,
-    route => route.abort(),
-  );
+  await page.getByRole('checkbox', {name: 'Flagged'}).click();
+  await expect(page.getByText('No saved calls match')).toBeVisible();
+  await captureScreen(page, 'history/outage');
 
-  // History falls back to its saved calls, so it has no Retry.
-  const retryButton = page.getByRole('button', {name: 'Retry', exact: true});
-  const clearFiltersButton = page.getByRole('button', {name: 'Clear filters'});
-  await captureScreens(phone, 'errors', retryButton.or(clearFiltersButton));
+  await page.getByRole('tab', {name: 'Queue'}).click();
+  await pressButton(page, 'Finished');
+  await expect(page.getByRole('heading', {name: 'Can’t reach Dialtide'})).toBeVisible();
+  await captureScreen(page, 'callbacks/history-outage');
 });

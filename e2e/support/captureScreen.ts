@@ -20,6 +20,12 @@ interface Device {
   insets: {top: number; bottom: number};
 }
 
+/** A dropdown measures its anchor only when it opens, so each device must open it anew. */
+interface AnchoredMenu {
+  openMenu: () => Promise<void>;
+  closeMenu: () => Promise<void>;
+}
+
 interface Capture extends ViewportSize {
   image: Buffer;
 }
@@ -55,11 +61,20 @@ async function emulateDevice(page: Page, session: CDPSession, {viewport, insets}
   await page.setViewportSize(viewport);
 }
 
-async function captureVariants(page: Page, session: CDPSession, name: string): Promise<Capture[]> {
+async function captureVariants(
+  page: Page,
+  session: CDPSession,
+  name: string,
+  menu?: AnchoredMenu,
+): Promise<Capture[]> {
   const captures: Capture[] = [];
   for (const device of DEVICES) {
     const {viewport} = device;
     await emulateDevice(page, session, device);
+    if (menu) {
+      await waitForStableLayout(page);
+      await menu.openMenu();
+    }
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({colorScheme});
       await waitForStableLayout(page);
@@ -67,6 +82,7 @@ async function captureVariants(page: Page, session: CDPSession, name: string): P
       const image = await page.screenshot({path: path.join(OUTPUT_DIRECTORY, name, fileName)});
       captures.push({image, ...viewport});
     }
+    await menu?.closeMenu();
   }
   return captures;
 }
@@ -89,11 +105,11 @@ async function writeSheet(captures: Capture[], name: string): Promise<void> {
  * safe-area insets. Writes the four images to .screenshots/<name>/ and a sheet of all four to
  * .screenshots/<name>.png.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(page: Page, name: string, menu?: AnchoredMenu): Promise<void> {
   const originalViewport = page.viewportSize()!;
   const session = await page.context().newCDPSession(page);
 
-  await writeSheet(await captureVariants(page, session, name), name);
+  await writeSheet(await captureVariants(page, session, name, menu), name);
 
   await page.emulateMedia({colorScheme: 'light'});
   await emulateDevice(page, session, {viewport: originalViewport, insets: {top: 0, bottom: 0}});
