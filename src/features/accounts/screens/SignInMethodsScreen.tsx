@@ -10,6 +10,21 @@ import {PasskeySection} from '../components/PasskeySection';
 import {PhoneSection} from '../components/PhoneSection';
 import {useIdentityConfirmation} from '../hooks/useIdentityConfirmation';
 
+const SKELETON_SECTIONS = [
+  {titleKey: 'accounts.methods.emailSection', rowCount: 2},
+  {titleKey: 'accounts.phone.section', rowCount: 1},
+  {titleKey: 'accounts.passkey.section', rowCount: 1},
+] as const;
+
+function MethodsSkeleton() {
+  const {t} = useTranslation();
+  return SKELETON_SECTIONS.map(({titleKey, rowCount}) => (
+    <Section key={titleKey} title={t(titleKey)}>
+      <ListSkeleton rowCount={rowCount} />
+    </Section>
+  ));
+}
+
 export function SignInMethodsScreen({navigation}: RouteProps<'SignInMethods'>) {
   const {t} = useTranslation();
   const query = useCommandQuery('getSignInMethods', {});
@@ -18,7 +33,7 @@ export function SignInMethodsScreen({navigation}: RouteProps<'SignInMethods'>) {
 
   return (
     <Screen title={t('accounts.methods.title')} onRefresh={query.retry}>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={4} leading="tile" />}>
+      <QueryView query={query} skeleton={<MethodsSkeleton />}>
         {methods => (
           <>
             <EmailSection methods={methods} {...actions} />

@@ -4,17 +4,7 @@ import {useAsyncAction, useCommand, useSendCommand} from '@core/data';
 import {openWorkspace} from '@core/session';
 import {useAppDispatch} from '@core/store';
 import type {ReceivedInvitation} from '@domain';
-import {
-  Button,
-  ButtonRow,
-  Caption,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Text,
-  useConfirm,
-} from '@shared/components';
+import {Button, ButtonRow, Card, CardHeader, IconTile, useConfirm} from '@shared/components';
 import {getInitials, joinDetails} from '@shared/utils';
 
 interface InvitationCardProps {
@@ -44,9 +34,9 @@ export function InvitationCard({invitation, variant, onStale}: InvitationCardPro
 
   async function declineInvitation() {
     const isConfirmed = await requestConfirmation({
-      title: t('workspace.picker.declineTitle'),
-      message: t('workspace.picker.declineMessage', {workspaceName}),
-      confirmLabel: t('workspace.picker.decline'),
+      title: t('auth.workspaces.declineTitle'),
+      message: t('auth.workspaces.declineMessage', {workspaceName}),
+      confirmLabel: t('auth.workspaces.decline'),
       isDestructive: true,
     });
     if (isConfirmed && (await decline.execute({workspaceId})).isSuccess) {
@@ -56,26 +46,25 @@ export function InvitationCard({invitation, variant, onStale}: InvitationCardPro
 
   return (
     <Card variant={variant}>
-      <Row>
-        <IconTile text={getInitials(workspaceName)} tone="accent" />
-        <Column flex={1} gap="xxs">
-          <Text variant="title">{workspaceName}</Text>
-          <Caption>
-            {joinDetails(t(`common.roles.${role}`), t('workspace.picker.invitedBy', {inviterName}))}
-          </Caption>
-        </Column>
-      </Row>
+      <CardHeader
+        leading={<IconTile text={getInitials(workspaceName)} tone="accent" />}
+        title={workspaceName}
+        subtitle={joinDetails(
+          t(`common.roles.${role}`),
+          t('auth.workspaces.invitedBy', {inviterName}),
+        )}
+      />
       <ButtonRow>
         <Button
           variant="outline"
-          label={t('workspace.picker.decline')}
+          label={t('auth.workspaces.decline')}
           isLoading={decline.isPending}
           isDisabled={accept.isPending}
           onPress={declineInvitation}
         />
         <Button
-          label={t('workspace.picker.join')}
-          aria-label={t('workspace.picker.joinLabel', {workspaceName})}
+          label={t('auth.workspaces.join')}
+          aria-label={t('auth.workspaces.joinLabel', {workspaceName})}
           isLoading={accept.isPending}
           isDisabled={decline.isPending}
           onPress={acceptInvitation}

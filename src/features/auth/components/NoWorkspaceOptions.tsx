@@ -17,11 +17,11 @@ export function NoWorkspaceOptions({isRefreshing, onRefresh}: NoWorkspaceOptions
     <>
       <Button
         icon="plus"
-        label={t('workspace.picker.create')}
+        label={t('auth.workspaces.create')}
         onPress={() => navigation.navigate('CreateWorkspace')}
       />
-      <Card variant="outlined" title={t('workspace.picker.joinTitle')}>
-        <Caption>{t('auth.workspaces.none.subtitle', {email})}</Caption>
+      <Card variant="outlined" title={t('auth.workspaces.joinTitle')}>
+        <Caption>{t('auth.workspaces.joinHint', {email})}</Caption>
         <Button
           variant="tinted"
           icon="refresh"

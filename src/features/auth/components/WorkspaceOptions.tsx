@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {ListGroup, ListRow, QueryView} from '@shared/components';
+import {ListGroup, ListRow, ListSkeleton, QueryView} from '@shared/components';
 
 import {InvitationCard} from './InvitationCard';
 import {MembershipRow} from './MembershipRow';
@@ -22,7 +22,7 @@ export function WorkspaceOptions({picker}: {picker: WorkspacePicker}) {
           onStale={picker.refreshLists}
         />
       ))}
-      <QueryView query={memberships} isEmpty={() => false}>
+      <QueryView query={memberships} skeleton={<ListSkeleton rowCount={2} />} isEmpty={() => false}>
         {membershipList => (
           <ListGroup variant={variant}>
             {membershipList.map(membership => (
@@ -37,7 +37,7 @@ export function WorkspaceOptions({picker}: {picker: WorkspacePicker}) {
             <ListRow
               icon="plus"
               tone="neutral"
-              title={t('workspace.picker.create')}
+              title={t('auth.workspaces.create')}
               onPress={() => navigation.navigate('CreateWorkspace')}
             />
           </ListGroup>

@@ -1,11 +1,13 @@
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
 import {Button, Column, LinkButton} from '@shared/components';
-import {FormTextField, SubmitButton} from '@shared/forms';
+import {SubmitButton} from '@shared/forms';
 
 import type {AddressType} from '../components/AddressForm';
 import {AuthLayout} from '../components/AuthLayout';
+import {CredentialFields} from '../components/CredentialFields';
 import {PasswordlessMenu} from '../components/PasswordlessMenu';
 import {PromptRow} from '../components/PromptRow';
 import {useSignInForm} from '../hooks/useSignInForm';
@@ -26,23 +28,9 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   return (
     <AuthLayout title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')}>
       <Column gap="lg">
-        <FormTextField
-          control={form.control}
-          name="email"
-          type="email"
-          label={t('auth.address.email')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormTextField
-          control={form.control}
-          name="password"
-          type="password"
-          label={t('auth.signIn.password')}
-          returnKeyType="go"
-          onSubmitEditing={form.submit}
-        />
+        <FormProvider {...form}>
+          <CredentialFields onSubmit={form.submit} />
+        </FormProvider>
         <LinkButton
           label={t('auth.signIn.forgotPassword')}
           align="flex-end"

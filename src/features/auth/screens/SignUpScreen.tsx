@@ -1,11 +1,12 @@
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
-import {MIN_PASSWORD_LENGTH} from '@domain';
 import {Column, LinkButton, useDiscardGuard} from '@shared/components';
 import {FormTextField, SubmitButton} from '@shared/forms';
 
 import {AuthLayout} from '../components/AuthLayout';
+import {CredentialFields} from '../components/CredentialFields';
 import {PromptRow} from '../components/PromptRow';
 import {useSignUpForm} from '../hooks/useSignUpForm';
 
@@ -30,24 +31,9 @@ export function SignUpScreen({route, navigation}: RouteProps<'SignUp'>) {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('email')}
         />
-        <FormTextField
-          control={form.control}
-          name="email"
-          type="email"
-          label={t('auth.address.email')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormTextField
-          control={form.control}
-          name="password"
-          type="newPassword"
-          label={t('auth.signIn.password')}
-          hint={t('auth.signUp.passwordHint', {length: MIN_PASSWORD_LENGTH})}
-          returnKeyType="go"
-          onSubmitEditing={form.submit}
-        />
+        <FormProvider {...form}>
+          <CredentialFields isNewPassword onSubmit={form.submit} />
+        </FormProvider>
         <SubmitButton hasRetry label={t('auth.signUp.submit')} form={form} />
       </Column>
       <PromptRow prompt={t('auth.signUp.existingUser')}>

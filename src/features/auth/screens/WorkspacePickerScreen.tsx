@@ -33,14 +33,12 @@ export function WorkspacePickerScreen({navigation}: RouteProps<'WorkspacePicker'
   const isEmpty = !hasMemberships && picker.invitations.length === 0;
   const listTitle = hasMemberships
     ? t('auth.workspaces.choose.title')
-    : t('workspace.picker.invitedTitle');
+    : t('auth.workspaces.invitedTitle');
   return (
     <AuthLayout
-      title={isEmpty ? t('workspace.picker.emptyTitle') : listTitle}
+      title={isEmpty ? t('auth.workspaces.emptyTitle') : listTitle}
       subtitle={
-        isEmpty
-          ? t('workspace.picker.emptySubtitle')
-          : t('auth.workspaces.choose.subtitle', {email})
+        isEmpty ? t('auth.workspaces.emptySubtitle') : t('auth.workspaces.choose.subtitle', {email})
       }>
       {formerWorkspaceName && (
         <Banner

@@ -46,7 +46,7 @@ export function DeleteWorkspaceRow() {
         <FormTextField
           control={form.control}
           name="name"
-          autoCorrect={false}
+          type="identifier"
           label={t('workspace.delete.label', {name})}
         />
       </Sheet>

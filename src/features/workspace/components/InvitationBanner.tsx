@@ -21,9 +21,9 @@ export function InvitationBanner() {
     <Banner
       tone="primary"
       icon="email-outline"
-      message={t('workspace.picker.invitationNotice', {inviterName, workspaceName})}
+      message={t('workspace.invitationNotice', {inviterName, workspaceName})}
       action={{
-        label: t('workspace.picker.viewInvitation'),
+        label: t('workspace.viewInvitation'),
         onPress: () => navigation.navigate('WorkspacePicker'),
       }}
     />

@@ -6,12 +6,12 @@ import {useSendCommand} from '@core/data';
 import {openWorkspace} from '@core/session';
 import {useAppDispatch} from '@core/store';
 import {newWorkspaceSchema, TRIAL_PLAN} from '@domain';
-import {ListGroup, ListRow, Card, Headline, Screen, useDiscardGuard} from '@shared/components';
+import {Card, Headline, ListGroup, ListRow} from '@shared/components';
 import {
   FormCountryPicker,
+  FormScreen,
   FormTextField,
   FormTimezonePicker,
-  SubmitButton,
   useSchemaForm,
 } from '@shared/forms';
 import {getDeviceTimezone} from '@shared/utils';
@@ -40,13 +40,12 @@ export function CreateWorkspaceScreen() {
     },
   });
   const {control} = form;
-  useDiscardGuard(form.hasUnsavedChanges);
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('workspace.create.title')}
-      backButton="close"
-      footer={<SubmitButton form={form} label={t('workspace.create.submit')} />}>
+      submitLabel={t('workspace.create.submit')}>
       <Headline title={t('workspace.create.headline')} />
       <Card gap="lg">
         <FormTextField
@@ -76,6 +75,6 @@ export function CreateWorkspaceScreen() {
           subtitle={t('workspace.create.trialMessage', TRIAL_PLAN.limits)}
         />
       </ListGroup>
-    </Screen>
+    </FormScreen>
   );
 }

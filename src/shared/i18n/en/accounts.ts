@@ -62,7 +62,8 @@ export const accounts = {
     },
     soleWorkspaces: {
       title: 'Workspaces with only you are deleted',
-      description: 'Their numbers are released, and their contacts, calls and texts are erased.',
+      description:
+        'Their numbers are released, and their calls, recordings, voicemail, contacts and texts are erased.',
     },
     history: {
       title: 'Your team keeps its history',

@@ -3,21 +3,8 @@ export const workspace = {
   name: 'Business name',
   timezone: 'Time zone',
   country: 'Default country',
-  picker: {
-    create: 'Create a workspace',
-    join: 'Join',
-    joinLabel: 'Join {{workspaceName}}',
-    decline: 'Decline',
-    declineTitle: 'Decline the invitation?',
-    declineMessage: 'You’d need a new one to join {{workspaceName}}.',
-    invitedBy: 'invited by {{inviterName}}',
-    invitedTitle: 'You’re invited',
-    invitationNotice: '{{inviterName}} invited you to {{workspaceName}}.',
-    viewInvitation: 'View',
-    emptyTitle: 'Set up your\ncall center',
-    emptySubtitle: 'A workspace holds your numbers, your team and your calls.',
-    joinTitle: 'Joining a team?',
-  },
+  invitationNotice: '{{inviterName}} invited you to {{workspaceName}}.',
+  viewInvitation: 'View',
   create: {
     title: 'New workspace',
     headline: 'Tell us about\nyour business',
@@ -84,7 +71,7 @@ export const workspace = {
   delete: {
     action: 'Delete workspace',
     warning:
-      'Your numbers are released, and all calls, contacts and texts are erased. This can’t be undone.',
+      'Your numbers are released, and all calls, recordings, voicemail, contacts and texts are erased. This can’t be undone.',
     label: 'Type “{{name}}” to confirm',
     mismatch: 'That isn’t the workspace’s name.',
     submit: 'Delete for good',
