@@ -2,7 +2,7 @@ import type {AppFeature} from '@core/registry';
 
 import {PlanScreen} from './screens/PlanScreen';
 
-export {UsageMeter} from './components/UsageMeter';
+export {UsageMeter, UsageMeterSkeleton} from './components/UsageMeter';
 
 export type PlanRoutes = {Plan: undefined};
 

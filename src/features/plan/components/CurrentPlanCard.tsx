@@ -1,16 +1,22 @@
 import {useTranslation} from 'react-i18next';
 
+import type {QueryResult} from '@core/data';
 import {usePlan, useWorkspace} from '@core/workspace';
 import {TRIAL_PLAN} from '@domain';
 import {Caption, Card, Column, IconTile, Row, Text} from '@shared/components';
 import {formatTimezone} from '@shared/utils';
 
-import {UsageMeter} from './UsageMeter';
+import {UsageMeter, UsageMeterSkeleton} from './UsageMeter';
 import type {PlanUsage} from '../services/planUsage';
 
 const LIMIT_NAMES = ['seatCount', 'numberCount', 'dailyCallCount', 'dailyMessageCount'] as const;
 
-export function CurrentPlanCard({usage}: {usage: PlanUsage}) {
+/** Names the plan even while usage is loading or has failed to load. */
+export function CurrentPlanCard({
+  usage: {data: usage, isLoading},
+}: {
+  usage: QueryResult<PlanUsage>;
+}) {
   const {t} = useTranslation();
   const {id, name, limits} = usePlan();
   const timezone = formatTimezone(useWorkspace().timezone);
@@ -27,14 +33,16 @@ export function CurrentPlanCard({usage}: {usage: PlanUsage}) {
           </Caption>
         </Column>
       </Row>
-      {LIMIT_NAMES.map(limitName => (
-        <UsageMeter
-          key={limitName}
-          label={t(`plan.usage.${limitName}`)}
-          usedCount={usage[limitName]}
-          limit={limits[limitName]}
-        />
-      ))}
+      {isLoading && LIMIT_NAMES.map(limitName => <UsageMeterSkeleton key={limitName} />)}
+      {usage &&
+        LIMIT_NAMES.map(limitName => (
+          <UsageMeter
+            key={limitName}
+            label={t(`plan.usage.${limitName}`)}
+            usedCount={usage[limitName]}
+            limit={limits[limitName]}
+          />
+        ))}
     </Card>
   );
 }

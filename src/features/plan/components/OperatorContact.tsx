@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import {useAsyncAction} from '@core/data';
-import {useServices} from '@core/services';
+import {useCopyText, useServices} from '@core/services';
 import {useWorkspace} from '@core/workspace';
-import {ListGroup, ListRow, useToast} from '@shared/components';
+import {ListGroup, ListRow} from '@shared/components';
 
 /** The operator needs the workspace id to assign a plan. */
 export function OperatorContact({contactEmail}: {contactEmail: string}) {
   const {t} = useTranslation();
-  const toast = useToast();
+  const copyText = useCopyText();
   const {device} = useServices();
   const {id, name} = useWorkspace();
   const composeMail = useAsyncAction(() => {
@@ -16,11 +16,6 @@ export function OperatorContact({contactEmail}: {contactEmail: string}) {
     const body = encodeURIComponent(t('plan.contact.body', {id}));
     return device.openUrl(`mailto:${contactEmail}?subject=${subject}&body=${body}`);
   });
-
-  function copyWorkspaceId() {
-    device.copyText(id);
-    toast.showSuccess(t('common.copied'));
-  }
 
   return (
     <ListGroup>
@@ -35,7 +30,7 @@ export function OperatorContact({contactEmail}: {contactEmail: string}) {
         tone="neutral"
         title={t('plan.contact.copyReference')}
         hasChevron={false}
-        onPress={copyWorkspaceId}
+        onPress={() => copyText(id)}
       />
     </ListGroup>
   );

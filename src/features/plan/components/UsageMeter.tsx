@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {Rect} from 'react-native-svg';
 
-import {Caption, Column, ProgressBar, Row, Text} from '@shared/components';
+import {Caption, Column, ProgressBar, Row, Skeleton, Text} from '@shared/components';
 import type {Tone} from '@shared/theme';
 
 const WARNING_RATIO = 0.8;
@@ -29,5 +30,15 @@ export function UsageMeter({label, usedCount, limit}: UsageMeterProps) {
       </Row>
       <ProgressBar label={label} progress={ratio} tone={getUsageTone(ratio)} />
     </Column>
+  );
+}
+
+export function UsageMeterSkeleton() {
+  return (
+    <Skeleton height={34}>
+      <Rect y={3} width="35%" height={12} rx={6} />
+      <Rect x="82%" y={3} width="18%" height={12} rx={6} />
+      <Rect y={26} width="100%" height={8} rx={4} />
+    </Skeleton>
   );
 }

@@ -39,3 +39,23 @@ it('names the plan of a restored purchase', async () => {
 
   expect(screen.getByText('You’re on the Starter plan')).toBeOnTheScreen();
 });
+
+it('reports a restore that finds no other plan', async () => {
+  const {user, backend} = await renderPlanScreen(null);
+  backend.commandHandlers.restorePlan = () => buildPlan();
+
+  await user.press(screen.getByRole('button', {name: 'Restore purchase'}));
+
+  expect(
+    screen.getByText('Nothing new found. You’re still on the Business plan.'),
+  ).toBeOnTheScreen();
+});
+
+it('shows the usage although the catalog fails to load', async () => {
+  await renderScreen(PlanScreen, {
+    member: {role: 'admin'},
+    prepare: ({backend}) => backend.failCommand('getPlanCatalog', 'timeout'),
+  });
+
+  expect(screen.getByText('1 of 500')).toBeOnTheScreen();
+});

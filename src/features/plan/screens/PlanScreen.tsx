@@ -2,18 +2,11 @@ import {useTranslation} from 'react-i18next';
 
 import {combineResults, useCommand, useCommandQuery} from '@core/data';
 import {usePlan} from '@core/workspace';
-import {
-  Banner,
-  Button,
-  CardSkeleton,
-  QueryView,
-  Screen,
-  Section,
-  useToast,
-} from '@shared/components';
+import {Banner, Button, ErrorCard, QueryView, Screen, Section, useToast} from '@shared/components';
 
 import {CurrentPlanCard} from '../components/CurrentPlanCard';
 import {OfferCard} from '../components/OfferCard';
+import {OfferSkeleton} from '../components/OfferSkeleton';
 import {OperatorContact} from '../components/OperatorContact';
 import {usePlanUsage} from '../hooks/usePlanUsage';
 import {exceedsPlan} from '../services/planUsage';
@@ -22,26 +15,31 @@ export function PlanScreen() {
   const {t} = useTranslation();
   const toast = useToast();
   const plan = usePlan();
-  const query = combineResults({
-    usage: usePlanUsage(),
-    catalog: useCommandQuery('getPlanCatalog', {}),
-  });
+  const usageQuery = usePlanUsage();
+  const query = combineResults({usage: usageQuery, catalog: useCommandQuery('getPlanCatalog', {})});
   const restore = useCommand('restorePlan');
 
   async function restorePlan() {
     const result = await restore.execute({});
     if (result.isSuccess) {
-      toast.showSuccess(t('plan.changed', {name: result.output.name}));
+      const {id, name} = result.output;
+      if (id === plan.id) {
+        toast.showInfo(t('plan.unchanged', {name}));
+      } else {
+        toast.showSuccess(t('plan.changed', {name}));
+      }
     }
   }
 
   return (
     <Screen title={t('plan.title')}>
-      <QueryView query={query} skeleton={<CardSkeleton height={280} />}>
+      {usageQuery.data && exceedsPlan(usageQuery.data, plan) && (
+        <Banner tone="warning" message={t('plan.overLimit')} />
+      )}
+      <CurrentPlanCard usage={usageQuery} />
+      <QueryView query={query} skeleton={<OfferSkeleton />} ErrorComponent={ErrorCard}>
         {({usage, catalog: {offers, contactEmail}}) => (
           <>
-            {exceedsPlan(usage, plan) && <Banner tone="warning" message={t('plan.overLimit')} />}
-            <CurrentPlanCard usage={usage} />
             {contactEmail && <OperatorContact contactEmail={contactEmail} />}
             {offers.length > 0 && (
               <Section title={t('plan.plans')} hint={t('plan.plansHint')}>

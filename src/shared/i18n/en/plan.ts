@@ -41,6 +41,7 @@ export const plan = {
   confirmDataKept: 'Nothing is deleted.',
   confirm: 'Switch plan',
   changed: 'You’re on the {{name}} plan',
+  unchanged: 'Nothing new found. You’re still on the {{name}} plan.',
   restore: 'Restore purchase',
   refresh: 'Check for a plan change',
   contact: {
