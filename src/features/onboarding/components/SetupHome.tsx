@@ -5,6 +5,7 @@ import {useWorkspace, useWorkspaceSettings} from '@core/workspace';
 import {LinkButton, QueryView, Screen} from '@shared/components';
 
 import {SetupChecklist} from './SetupChecklist';
+import {SetupSkeleton} from './SetupSkeleton';
 import {useSetupProgress} from '../hooks/useSetupProgress';
 import {useSetupVisibility} from '../hooks/useSetupVisibility';
 
@@ -23,7 +24,9 @@ function AdminSetupHome({children}: PropsWithChildren) {
   }
   return (
     <Screen title={workspace.name}>
-      <QueryView query={query}>{progress => <SetupChecklist progress={progress} />}</QueryView>
+      <QueryView query={query} skeleton={<SetupSkeleton />}>
+        {progress => <SetupChecklist progress={progress} />}
+      </QueryView>
       <LinkButton label={t('onboarding.skip')} align="center" onPress={dismissSetup} />
     </Screen>
   );

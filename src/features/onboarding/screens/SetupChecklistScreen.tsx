@@ -4,6 +4,7 @@ import type {RouteProps} from '@core/registry';
 import {LinkButton, QueryView, Screen} from '@shared/components';
 
 import {SetupChecklist} from '../components/SetupChecklist';
+import {SetupSkeleton} from '../components/SetupSkeleton';
 import {useSetupProgress} from '../hooks/useSetupProgress';
 import {useSetupVisibility} from '../hooks/useSetupVisibility';
 
@@ -19,7 +20,7 @@ export function SetupChecklistScreen({navigation}: RouteProps<'SetupChecklist'>)
 
   return (
     <Screen title={t('onboarding.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SetupSkeleton />}>
         {progress => (
           <>
             <SetupChecklist progress={progress} />

@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {usePlanAction} from '@core/paidFeatures';
 import {usePlan} from '@core/workspace';
 import {INVITATION_LIFETIME_DAYS, invitationInputSchema, listSkills} from '@domain';
-import {Card, EmptyView, Screen, Section, useDiscardGuard} from '@shared/components';
+import {Card, EmptyView, Screen, Section} from '@shared/components';
 import {
   bindInput,
   FormMultiOptionPicker,
+  FormScreen,
   FormTagInput,
   FormTextField,
-  SubmitButton,
   useSchemaForm,
 } from '@shared/forms';
 
@@ -40,7 +40,6 @@ export function InvitationForm({team: {users, queues, usedSeatCount}}: {team: Te
     },
   });
   const {control, formState} = form;
-  useDiscardGuard(form.hasUnsavedChanges);
 
   // The invitation in progress may be the one that takes the last seat.
   const isInProgress = formState.isDirty || formState.isSubmitting || formState.isSubmitted;
@@ -57,10 +56,7 @@ export function InvitationForm({team: {users, queues, usedSeatCount}}: {team: Te
     );
   }
   return (
-    <Screen
-      title={t('team.invite.title')}
-      backButton="close"
-      footer={<SubmitButton form={form} label={t('team.invite.submit')} />}>
+    <FormScreen form={form} title={t('team.invite.title')} submitLabel={t('team.invite.submit')}>
       <Card>
         <FormTextField
           control={control}
@@ -94,6 +90,6 @@ export function InvitationForm({team: {users, queues, usedSeatCount}}: {team: Te
           />
         </Card>
       </Section>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -19,9 +19,17 @@ export function MemberSummary({user, team}: {user: User; team: Team}) {
     <>
       <ListGroup>
         <ListRow
-          leading={<Avatar name={user.name} size={56} />}
+          leading={<Avatar name={user.name} size={48} />}
           title={user.name}
-          subtitle={`${user.email}\n${t('team.member.joined', {date})}`}
+          subtitle={t('team.member.joined', {date})}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="email-outline"
+          tone="neutral"
+          title={t('team.member.email')}
+          subtitle={user.email}
         />
         <ListRow
           icon="tag-multiple-outline"

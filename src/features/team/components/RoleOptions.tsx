@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ROLES, type Role} from '@domain';
-import {ListGroup, OptionRow} from '@shared/components';
+import {ListGroup, ListSkeleton, OptionRow, Section} from '@shared/components';
 
 import {ROLE_STYLES} from '../roleStyles';
 
@@ -30,5 +30,14 @@ export function RoleOptions({value, isLocked, onChange}: RoleOptionsProps) {
         />
       ))}
     </ListGroup>
+  );
+}
+
+export function RoleSkeleton() {
+  const {t} = useTranslation();
+  return (
+    <Section title={t('team.role')}>
+      <ListSkeleton rowCount={ROLES.length} />
+    </Section>
   );
 }

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {FormSkeleton, QueryView, Screen} from '@shared/components';
+import {FormSkeleton} from '@shared/components';
+import {FormScreenFallback} from '@shared/forms';
 
 import {InvitationForm} from '../components/InvitationForm';
+import {RoleSkeleton} from '../components/RoleOptions';
 import {useTeam} from '../hooks/useTeam';
 
 export function InviteMemberScreen() {
@@ -11,11 +13,11 @@ export function InviteMemberScreen() {
   if (team.data) {
     return <InvitationForm team={team.data} />;
   }
-  return (
-    <Screen title={t('team.invite.title')} backButton="close">
-      <QueryView query={team} skeleton={<FormSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+  const skeleton = (
+    <>
+      <FormSkeleton fieldCount={1} />
+      <RoleSkeleton />
+    </>
   );
+  return <FormScreenFallback title={t('team.invite.title')} query={team} skeleton={skeleton} />;
 }

@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
 import {useSession} from '@core/session';
-import {EmptyView, FormSkeleton, ListGroup, QueryView, Screen} from '@shared/components';
+import {EmptyView, ListGroup, ListSkeleton, QueryView, Screen} from '@shared/components';
 
 import {MemberQueuesSection} from '../components/MemberQueuesSection';
 import {MemberRoleSection} from '../components/MemberRoleSection';
 import {MemberSummary} from '../components/MemberSummary';
 import {RemoveMemberRow} from '../components/RemoveMemberRow';
+import {RoleSkeleton} from '../components/RoleOptions';
 import {useTeam, type Team} from '../hooks/useTeam';
 
 export function MemberDetailScreen({route}: RouteProps<'MemberDetail'>) {
@@ -35,9 +36,16 @@ export function MemberDetailScreen({route}: RouteProps<'MemberDetail'>) {
     );
   }
 
+  const skeleton = (
+    <>
+      <ListSkeleton rowCount={1} leading="avatar" />
+      <ListSkeleton rowCount={3} />
+      <RoleSkeleton />
+    </>
+  );
   return (
     <Screen title={t('team.member.title')}>
-      <QueryView query={teamQuery} skeleton={<FormSkeleton />}>
+      <QueryView query={teamQuery} skeleton={skeleton}>
         {renderMember}
       </QueryView>
     </Screen>

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {RouteProps} from '@core/registry';
 import {usePlan} from '@core/workspace';
 import type {Invitation, User} from '@domain';
-import {UsageMeter} from '@features/plan';
+import {UsageMeter, UsageMeterSkeleton} from '@features/plan';
 import {
   Card,
   EmptyView,
@@ -16,6 +16,7 @@ import {
   QueryView,
   Screen,
   SearchField,
+  Section,
 } from '@shared/components';
 import {matchesSearch} from '@shared/utils';
 
@@ -31,6 +32,20 @@ function buildSection(title: string, people: (User | Invitation)[], searchText: 
     return matchesSearch([name, person.email, ...person.skills].join(' '), searchText);
   });
   return {title, count: items.length, items};
+}
+
+function TeamSkeleton() {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Card>
+        <UsageMeterSkeleton />
+      </Card>
+      <Section title={t('team.members')}>
+        <ListSkeleton leading="avatar" />
+      </Section>
+    </>
+  );
 }
 
 export function TeamScreen({navigation}: RouteProps<'Team'>) {
@@ -60,8 +75,8 @@ export function TeamScreen({navigation}: RouteProps<'Team'>) {
           />
         )
       }
-      floatingAction={!isAlone && <FloatingActionButton {...inviteAction} />}>
-      <QueryView query={team} skeleton={<ListSkeleton leading="avatar" />}>
+      floatingAction={team.data && !isAlone && <FloatingActionButton {...inviteAction} />}>
+      <QueryView query={team} skeleton={<TeamSkeleton />}>
         {({users, invitations, usedSeatCount}) => (
           <GroupedList
             header={

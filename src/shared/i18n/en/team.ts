@@ -47,6 +47,7 @@ export const team = {
     title: 'Team member',
     missing: 'No longer on the team',
     joined: 'Joined {{date}}',
+    email: 'Email',
     performance: 'Status and performance',
     lastAdminHint: 'A workspace needs an admin. Make someone else an admin before changing this.',
     roleTitle: 'Change {{name}}’s role to {{role}}?',
