@@ -3,11 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {usePreferences} from '@core/preferences';
 import {ListGroup, OptionRow, Screen, Section} from '@shared/components';
 
-const APPEARANCE_OPTIONS = [
-  {value: 'system', icon: 'theme-light-dark', tone: 'primary'},
-  {value: 'light', icon: 'white-balance-sunny', tone: 'warning'},
-  {value: 'dark', icon: 'weather-night', tone: 'accent'},
-] as const;
+import {AppearancePreview} from '../components/AppearancePreview';
+
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function AppearanceScreen() {
   const {t} = useTranslation();
@@ -16,11 +14,11 @@ export function AppearanceScreen() {
     <Screen title={t('settings.appearance.title')}>
       <Section title={t('settings.appearance.section')}>
         <ListGroup>
-          {APPEARANCE_OPTIONS.map(({value, ...iconProps}) => (
+          {APPEARANCES.map(value => (
             <OptionRow
               key={value}
               option={{
-                ...iconProps,
+                leading: <AppearancePreview appearance={value} />,
                 label: t(`settings.appearance.options.${value}.label`),
                 description: t(`settings.appearance.options.${value}.description`),
               }}
