@@ -4,6 +4,8 @@ import {TARGET_STYLES} from '@features/routeTargets';
 import {QueueEditorScreen} from './screens/QueueEditorScreen';
 import {QueuesScreen} from './screens/QueuesScreen';
 
+export {MemberSkillsSheet} from './components/MemberSkillsSheet';
+
 export type QueuesRoutes = {Queues: undefined; QueueEditor: {queueId?: string}};
 
 export const queuesFeature: AppFeature<QueuesRoutes> = {
@@ -16,4 +18,3 @@ export const queuesFeature: AppFeature<QueuesRoutes> = {
     QueueEditor: {component: QueueEditorScreen, access: 'admin', presentation: 'modal'},
   },
 };
-export {MemberSkillsSheet} from './components/MemberSkillsSheet';

@@ -1,3 +1,4 @@
+export {RoutingListScreen} from './components/RoutingListScreen';
 export {FormTargetFields, UNCHOSEN_TARGET, type NodeChoice} from './components/TargetFields';
 export {FormTargetPicker, TargetPicker} from './components/TargetPicker';
 export {
@@ -6,5 +7,5 @@ export {
   TARGET_STYLES,
   type TargetDescription,
 } from './describeTarget';
-export {useTargetDirectory} from './hooks/useTargetDirectory';
+export {useIvrMenus, useTargetDirectory} from './hooks/useTargetDirectory';
 export {useDeleteTarget} from './hooks/useDeleteTarget';

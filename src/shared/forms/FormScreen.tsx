@@ -6,16 +6,18 @@ import {SubmitButton} from './SubmitButton';
 interface FormScreenProps {
   form: ComponentProps<typeof SubmitButton>['form'] & {hasUnsavedChanges: boolean};
   title: string;
+  subtitle?: string;
   submitLabel: string;
   children: ReactNode;
 }
 
 /** A modal form with its submit button in the footer. Asks before it discards changes. */
-export function FormScreen({form, title, submitLabel, children}: FormScreenProps) {
+export function FormScreen({form, title, subtitle, submitLabel, children}: FormScreenProps) {
   useDiscardGuard(form.hasUnsavedChanges);
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       backButton="close"
       footer={<SubmitButton form={form} label={submitLabel} />}>
       {children}

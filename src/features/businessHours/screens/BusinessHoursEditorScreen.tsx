@@ -11,19 +11,19 @@ import {
   formatPhone,
   getLocalDate,
   listVoiceNumbers,
+  WEEKDAYS,
   type PhoneNumber,
   type TargetDirectory,
 } from '@domain';
 import {FormTargetPicker, useTargetDirectory} from '@features/routeTargets';
+import {ErrorView, ListGroup, ListSkeleton, useToast} from '@shared/components';
 import {
-  ErrorView,
-  ListGroup,
-  QueryView,
-  Screen,
-  useDiscardGuard,
-  useToast,
-} from '@shared/components';
-import {FormMultiOptionPicker, SubmitButton, useFormField, useSchemaForm} from '@shared/forms';
+  FormMultiOptionPicker,
+  FormScreen,
+  FormScreenFallback,
+  useFormField,
+  useSchemaForm,
+} from '@shared/forms';
 import {useNow} from '@shared/hooks';
 
 import {ClosedNowSwitch} from '../components/ClosedNowRow';
@@ -59,14 +59,13 @@ function BusinessHoursForm({number, numbers, directory}: BusinessHoursFormProps)
       navigation.goBack();
     },
   });
-  useDiscardGuard(form.hasUnsavedChanges);
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('businessHours.title')}
       subtitle={formatPhone(number.e164)}
-      backButton="close"
-      footer={<SubmitButton form={form} label={t('common.save')} />}>
+      submitLabel={t('common.save')}>
       <ListGroup>
         <ClosedNowSwitch {...useFormField(control, 'isClosedNow')} />
         <FormTargetPicker
@@ -97,7 +96,7 @@ function BusinessHoursForm({number, numbers, directory}: BusinessHoursFormProps)
           />
         </ListGroup>
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -108,9 +107,15 @@ export function BusinessHoursEditorScreen({route}: RouteProps<'BusinessHoursEdit
   if (query.data && number) {
     return <BusinessHoursForm {...query.data} number={number} />;
   }
+  const skeleton = (
+    <>
+      <ListSkeleton rowCount={2} />
+      <ListSkeleton rowCount={WEEKDAYS.length} leading="none" />
+    </>
+  );
   return (
-    <Screen title={t('businessHours.title')} backButton="close">
-      <QueryView query={query}>{() => <ErrorView error={{code: 'notFound'}} />}</QueryView>
-    </Screen>
+    <FormScreenFallback title={t('businessHours.title')} query={query} skeleton={skeleton}>
+      <ErrorView error={{code: 'notFound'}} />
+    </FormScreenFallback>
   );
 }

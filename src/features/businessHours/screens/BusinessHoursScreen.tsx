@@ -5,7 +5,15 @@ import type {RouteProps} from '@core/registry';
 import {usePhoneNumbers, useWorkspace} from '@core/workspace';
 import {formatPhone, isWithinBusinessHours, listVoiceNumbers, type BusinessHours} from '@domain';
 import {useTargetDirectory} from '@features/routeTargets';
-import {Badge, EmptyView, GroupedList, ListRow, QueryView, Screen} from '@shared/components';
+import {
+  Badge,
+  EmptyView,
+  GroupedList,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  Screen,
+} from '@shared/components';
 import {useNow} from '@shared/hooks';
 import {formatTimezone} from '@shared/utils';
 
@@ -43,6 +51,7 @@ export function BusinessHoursScreen({navigation}: RouteProps<'BusinessHours'>) {
     <Screen title={t('businessHours.title')} subtitle={formatTimezone(timezone)} layout="fixed">
       <QueryView
         query={query}
+        skeleton={<ListSkeleton rowCount={4} leading="none" />}
         isEmpty={({numbers}) => listVoiceNumbers(numbers).length === 0}
         empty={empty}>
         {({numbers, directory}) => (

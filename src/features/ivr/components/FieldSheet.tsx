@@ -11,7 +11,7 @@ import {
   updateIvrNode,
 } from '@domain';
 import {FormTargetFields} from '@features/routeTargets';
-import {LinkButton} from '@shared/components';
+import {LinkButton, useConfirm} from '@shared/components';
 import {FormSheet, FormTextField} from '@shared/forms';
 
 import {suggestPrompt} from '../describeNode';
@@ -23,9 +23,23 @@ const timeoutFormSchema = z.object({timeoutTarget: ivrTargetSchema});
 
 function PromptSheet({model, branch, onClosed}: NodeSheetProps) {
   const {t} = useTranslation();
+  const requestConfirmation = useConfirm();
   const workspaceName = useWorkspace().name;
   const {id, name, prompt, options} = branch.node;
   const suggestion = suggestPrompt(model, branch, workspaceName);
+
+  /** Resolves to the suggestion, or to currentPrompt if the admin wants to keep it. */
+  async function choosePrompt(currentPrompt: string): Promise<string> {
+    const isConfirmed =
+      ['', suggestion].includes(currentPrompt.trim()) ||
+      (await requestConfirmation({
+        title: t('ivr.prompt.replaceTitle'),
+        message: t('routeTargets.quotation', {text: suggestion}),
+        confirmLabel: t('ivr.prompt.replace'),
+      }));
+    return isConfirmed ? suggestion : currentPrompt;
+  }
+
   return (
     <FormSheet
       title={name}
@@ -33,7 +47,7 @@ function PromptSheet({model, branch, onClosed}: NodeSheetProps) {
       defaultValues={{name, prompt}}
       onSubmit={values => model.editTree(updateIvrNode(model.tree, id, values))}
       onClosed={onClosed}>
-      {({control, setValue}) => (
+      {({control, getValues, setValue}) => (
         <>
           <FormTextField control={control} name="name" type="name" label={t('ivr.name')} />
           <FormTextField
@@ -50,7 +64,9 @@ function PromptSheet({model, branch, onClosed}: NodeSheetProps) {
               icon="auto-fix"
               label={t('ivr.prompt.suggest')}
               align="flex-start"
-              onPress={() => setValue('prompt', suggestion, {shouldDirty: true})}
+              onPress={async () =>
+                setValue('prompt', await choosePrompt(getValues('prompt')), {shouldDirty: true})
+              }
             />
           )}
         </>

@@ -9,7 +9,7 @@ import {formatPercent} from '@shared/utils';
 import {IssueTexts, useIssueOutline} from './IssueTexts';
 
 export const CONNECTOR_WIDTH = 48;
-const KEY_SIZE = 30;
+export const KEY_SIZE = 30;
 /** Below this window width, a nested row has no room for its icon. */
 const MIN_NESTED_ICON_WINDOW_WIDTH = 360;
 

@@ -115,9 +115,21 @@ it('keeps the typed message when the removal of a nested node is cancelled', asy
   await pressButton('Done');
 
   await pressButton('Cancel');
+  await screen.findByRole('button', {name: 'Done', busy: false});
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('keeps a typed prompt when its replacement is cancelled', async () => {
+  const {pressButton, user} = await renderEditor();
+  await pressButton(/^Callers hear/);
+  await user.paste(await screen.findByLabelText('Callers hear'), 'Thanks for calling.');
+  await pressButton('Write it from the options');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText('Callers hear')).toHaveDisplayValue('Thanks for calling.');
 });
 
 describe('the simulation', () => {

@@ -13,6 +13,7 @@ import {useDisclosure} from '@shared/hooks';
 import {DraftFooter, PublicationBadge} from '../components/DraftStatus';
 import {MenuNumbers, ParentOption} from '../components/EntryRows';
 import {FieldSheet} from '../components/FieldSheet';
+import {IvrEditorSkeleton} from '../components/IvrEditorSkeleton';
 import {MenuActions} from '../components/MenuActions';
 import {NodeTree} from '../components/NodeTree';
 import {SimulationSheet} from '../components/SimulationSheet';
@@ -99,7 +100,9 @@ export function IvrEditorScreen({route}: RouteProps<'IvrEditor'>) {
   }
   return (
     <Screen title={t('routeTargets.menuDetail')}>
-      <QueryView query={query}>{() => <ErrorView error={{code: 'notFound'}} />}</QueryView>
+      <QueryView query={query} skeleton={<IvrEditorSkeleton />}>
+        {() => <ErrorView error={{code: 'notFound'}} />}
+      </QueryView>
     </Screen>
   );
 }

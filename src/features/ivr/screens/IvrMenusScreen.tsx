@@ -10,15 +10,8 @@ import {
   type IvrMenu,
   type PhoneNumber,
 } from '@domain';
-import {TARGET_STYLES, useTargetDirectory} from '@features/routeTargets';
-import {
-  EmptyView,
-  FloatingActionButton,
-  GroupedList,
-  ListRow,
-  QueryView,
-  Screen,
-} from '@shared/components';
+import {RoutingListScreen, TARGET_STYLES, useIvrMenus} from '@features/routeTargets';
+import {ListRow} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
 import {formatList} from '@shared/utils';
 
@@ -46,33 +39,18 @@ function IvrMenuRow({menu, numbers}: {menu: IvrMenu; numbers: PhoneNumber[]}) {
 export function IvrMenusScreen() {
   const {t} = useTranslation();
   const sheet = useDisclosure();
-  const query = combineResults({numbers: usePhoneNumbers(), directory: useTargetDirectory()});
-  const hasMenus = Boolean(query.data?.directory.menus.length);
-  const createAction = {label: t('ivr.create'), icon: 'plus', onPress: sheet.open} as const;
-  const empty = (
-    <EmptyView
-      illustration="menu"
-      title={t('ivr.emptyTitle')}
-      message={t('ivr.emptyMessage')}
-      action={createAction}
-    />
-  );
-
+  const query = combineResults({menus: useIvrMenus(), numbers: usePhoneNumbers()});
   return (
-    <Screen
+    <RoutingListScreen
       title={t('ivr.title')}
-      layout="fixed"
-      floatingAction={hasMenus && <FloatingActionButton {...createAction} />}>
-      <QueryView query={query} isEmpty={() => !hasMenus} empty={empty}>
-        {({numbers, directory}) => (
-          <GroupedList
-            items={directory.menus}
-            getKey={({id}) => id}
-            renderItem={menu => <IvrMenuRow menu={menu} numbers={numbers} />}
-          />
-        )}
-      </QueryView>
-      {sheet.isOpen && <NewMenuSheet isFirstMenu={!hasMenus} onClosed={sheet.close} />}
-    </Screen>
+      query={query}
+      getItems={({menus}) => menus}
+      renderItem={(menu, {numbers}) => <IvrMenuRow menu={menu} numbers={numbers} />}
+      empty={{illustration: 'menu', title: t('ivr.emptyTitle'), message: t('ivr.emptyMessage')}}
+      createAction={{label: t('ivr.create'), onPress: sheet.open}}>
+      {sheet.isOpen && (
+        <NewMenuSheet isFirstMenu={query.data?.menus.length === 0} onClosed={sheet.close} />
+      )}
+    </RoutingListScreen>
   );
 }

@@ -6,7 +6,7 @@ import {useWorkspaceSettings} from '@core/workspace';
 import type {PhoneNumber, TargetDirectory} from '@domain';
 import {ClosedNowRow, formatBusinessHours} from '@features/businessHours';
 import {TargetPicker} from '@features/routeTargets';
-import {Button, Icon, ListGroup, ListRow, Section} from '@shared/components';
+import {Icon, ListGroup, ListRow, Section, Spinner, Text} from '@shared/components';
 
 interface IncomingCallSettingsProps {
   number: PhoneNumber;
@@ -44,26 +44,24 @@ export function OutgoingCallSettings({numberId}: {numberId: string}) {
   const {t} = useTranslation();
   const isDefault = useWorkspaceSettings().defaultNumberId === numberId;
   const {execute, isPending} = useCommand('setDefaultNumber');
-  const makeDefaultButton = (
-    <Button
-      variant="tinted"
-      size="small"
-      label={t('numbers.detail.makeDefault')}
-      aria-label={t('numbers.detail.makeDefaultLabel')}
-      isLoading={isPending}
-      onPress={() => execute({numberId})}
-    />
-  );
   return (
     <Section title={t('numbers.detail.outgoing')} hint={t('numbers.detail.callerIdHint')}>
       <ListGroup>
-        <ListRow
-          icon="phone-outgoing-outline"
-          title={t('numbers.statuses.defaultCallerId')}
-          subtitle={t(isDefault ? 'numbers.detail.isDefault' : 'numbers.detail.isNotDefault')}
-          trailing={isDefault && <Icon name="check-circle" color="success" />}
-          action={!isDefault && makeDefaultButton}
-        />
+        {isDefault ? (
+          <ListRow
+            icon="phone-outgoing-outline"
+            title={t('numbers.statuses.defaultCallerId')}
+            trailing={<Icon name="check-circle" color="success" />}
+          />
+        ) : (
+          <ListRow
+            icon="phone-outgoing-outline"
+            title={<Text color="primary">{t('numbers.detail.makeDefault')}</Text>}
+            trailing={isPending && <Spinner />}
+            hasChevron={false}
+            onPress={() => execute({numberId})}
+          />
+        )}
       </ListGroup>
     </Section>
   );

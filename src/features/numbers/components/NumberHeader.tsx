@@ -1,21 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {Rect} from 'react-native-svg';
 
-import {useServices} from '@core/services';
+import {useCopyText} from '@core/services';
 import {formatPhone, type PhoneNumber} from '@domain';
-import {Button, Caption, Card, Column, CountryFlag, Text, useToast} from '@shared/components';
+import {Button, Caption, Card, Column, CountryFlag, Skeleton, Text} from '@shared/components';
 
 import {formatLocation} from '../formatNumberDetails';
 
 export function NumberHeader({number}: {number: PhoneNumber}) {
   const {t} = useTranslation();
-  const {device} = useServices();
-  const toast = useToast();
-
-  function copyNumber() {
-    device.copyText(number.e164);
-    toast.showSuccess(t('common.copied'));
-  }
-
+  const copyText = useCopyText();
   return (
     <Card>
       <Column align="center">
@@ -32,10 +26,23 @@ export function NumberHeader({number}: {number: PhoneNumber}) {
             size="small"
             icon="content-copy"
             label={t('common.copy')}
-            onPress={copyNumber}
+            onPress={() => copyText(number.e164)}
           />
         )}
       </Column>
+    </Card>
+  );
+}
+
+export function NumberHeaderSkeleton() {
+  return (
+    <Card>
+      <Skeleton height={126}>
+        <Rect x="45%" y={4} width="10%" height={20} rx={4} />
+        <Rect x="18%" y={34} width="64%" height={22} rx={8} />
+        <Rect x="28%" y={65} width="44%" height={10} rx={5} />
+        <Rect x="35%" y={90} width="30%" height={36} rx={18} />
+      </Skeleton>
     </Card>
   );
 }

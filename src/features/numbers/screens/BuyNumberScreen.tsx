@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCommandQuery} from '@core/data';
+import {usePlanAction} from '@core/paidFeatures';
 import type {RouteProps} from '@core/registry';
 import {usePhoneNumbers, usePlan, useWorkspaceSettings} from '@core/workspace';
 import {formatPhone, listHeldNumbers} from '@domain';
@@ -10,6 +11,7 @@ import {
   EmptyView,
   GroupedList,
   ListRow,
+  ListSkeleton,
   QueryView,
   Screen,
   Text,
@@ -27,6 +29,7 @@ const DEFAULT_FILTERS = {areaCode: '', capabilities: {voice: true, sms: false}};
 export function BuyNumberScreen({navigation}: RouteProps<'BuyNumber'>) {
   const {t} = useTranslation();
   const plan = usePlan();
+  const planAction = usePlanAction();
   const {data: numbers = []} = usePhoneNumbers();
   const [search, setSearch] = useState<NumberSearch>({
     country: useWorkspaceSettings().defaultCountry,
@@ -47,7 +50,7 @@ export function BuyNumberScreen({navigation}: RouteProps<'BuyNumber'>) {
           illustration="locked"
           title={t('numbers.buy.limitTitle')}
           message={t('numbers.buy.limitMessage', {count: limit, planName: plan.name})}
-          action={{label: t('plan.seePlans'), onPress: () => navigation.navigate('Plan')}}
+          action={planAction}
         />
       </Screen>
     );
@@ -70,7 +73,7 @@ export function BuyNumberScreen({navigation}: RouteProps<'BuyNumber'>) {
       title={t('numbers.buy.title')}
       layout="fixed"
       toolbar={<NumberSearchFields value={search} onChange={setSearch} />}>
-      <QueryView query={offers} empty={empty}>
+      <QueryView query={offers} skeleton={<ListSkeleton leading="none" />} empty={empty}>
         {items => (
           <GroupedList
             items={items}

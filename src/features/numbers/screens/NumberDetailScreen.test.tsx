@@ -30,7 +30,7 @@ it('copies the number in E.164 form', async () => {
 it('makes the number the default caller ID', async () => {
   const {user, backend} = await renderDetail();
 
-  await user.press(screen.getByRole('button', {name: 'Use this as the default caller ID'}));
+  await user.press(screen.getByRole('button', {name: 'Use as default caller ID'}));
 
   expect(backend.getCommandInputs('setDefaultNumber')).toEqual([{numberId: 'london'}]);
 });

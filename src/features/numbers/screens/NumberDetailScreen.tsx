@@ -12,6 +12,7 @@ import {
   DetailRow,
   ErrorView,
   ListGroup,
+  ListSkeleton,
   QueryView,
   Screen,
   Section,
@@ -19,7 +20,7 @@ import {
 import {formatInstant} from '@shared/utils';
 
 import {IncomingCallSettings, OutgoingCallSettings} from '../components/CallSettings';
-import {NumberHeader} from '../components/NumberHeader';
+import {NumberHeader, NumberHeaderSkeleton} from '../components/NumberHeader';
 import {formatCapabilities, formatMonthlyCost} from '../formatNumberDetails';
 import {useReleaseAction} from '../hooks/useReleaseAction';
 
@@ -81,9 +82,17 @@ export function NumberDetailScreen({route}: RouteProps<'NumberDetail'>) {
   e164.current =
     query.data?.numbers.find(({id}) => id === route.params.numberId)?.e164 ?? e164.current;
 
+  const skeleton = (
+    <>
+      <NumberHeaderSkeleton />
+      <Section title={t('numbers.detail.incoming')}>
+        <ListSkeleton rowCount={3} />
+      </Section>
+    </>
+  );
   return (
     <Screen title={t('numbers.detail.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={skeleton}>
         {({numbers, directory}) => {
           const number = numbers.find(candidate => candidate.e164 === e164.current);
           return number ? (

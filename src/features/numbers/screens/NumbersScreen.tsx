@@ -4,18 +4,8 @@ import {combineResults} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import {usePhoneNumbers, usePlan} from '@core/workspace';
 import {listHeldNumbers, type PhoneNumber} from '@domain';
-import {useTargetDirectory} from '@features/routeTargets';
-import {
-  Card,
-  EmptyView,
-  FloatingActionButton,
-  GroupedList,
-  QueryView,
-  Screen,
-  Stat,
-  StatRow,
-  type ButtonAction,
-} from '@shared/components';
+import {RoutingListScreen, useTargetDirectory} from '@features/routeTargets';
+import {Card, ListSkeleton, Stat, StatRow, StatsSkeleton} from '@shared/components';
 import {NO_DATA} from '@shared/utils';
 
 import {NumberRow} from '../components/NumberRow';
@@ -44,35 +34,28 @@ function UsageCard({numbers}: {numbers: PhoneNumber[]}) {
 export function NumbersScreen({navigation}: RouteProps<'Numbers'>) {
   const {t} = useTranslation();
   const query = combineResults({numbers: usePhoneNumbers(), directory: useTargetDirectory()});
-  const buyAction = {
-    label: t('numbers.buy.title'),
-    icon: 'plus',
-    onPress: () => navigation.navigate('BuyNumber'),
-  } satisfies ButtonAction;
-  const empty = (
-    <EmptyView
-      illustration="numbers"
-      title={t('numbers.emptyTitle')}
-      message={t('numbers.emptyMessage')}
-      action={buyAction}
-    />
-  );
-
   return (
-    <Screen
+    <RoutingListScreen
       title={t('numbers.title')}
-      layout="fixed"
-      floatingAction={query.data?.numbers.length ? <FloatingActionButton {...buyAction} /> : null}>
-      <QueryView query={query} isEmpty={({numbers}) => numbers.length === 0} empty={empty}>
-        {({numbers, directory}) => (
-          <GroupedList
-            header={<UsageCard numbers={numbers} />}
-            items={numbers}
-            getKey={({id}) => id}
-            renderItem={number => <NumberRow number={number} directory={directory} />}
-          />
-        )}
-      </QueryView>
-    </Screen>
+      query={query}
+      getItems={({numbers}) => numbers}
+      renderHeader={numbers => <UsageCard numbers={numbers} />}
+      renderItem={(number, {directory}) => <NumberRow number={number} directory={directory} />}
+      skeleton={
+        <>
+          <StatsSkeleton statCount={2} />
+          <ListSkeleton rowCount={4} />
+        </>
+      }
+      empty={{
+        illustration: 'numbers',
+        title: t('numbers.emptyTitle'),
+        message: t('numbers.emptyMessage'),
+      }}
+      createAction={{
+        label: t('numbers.buy.title'),
+        onPress: () => navigation.navigate('BuyNumber'),
+      }}
+    />
   );
 }

@@ -5,16 +5,8 @@ import type {RouteProps} from '@core/registry';
 import {usePhoneNumbers} from '@core/workspace';
 import {listSkills} from '@domain';
 import {useDeleteTarget, useTargetDirectory} from '@features/routeTargets';
-import {
-  Button,
-  Card,
-  ErrorView,
-  FormSkeleton,
-  QueryView,
-  Screen,
-  useDiscardGuard,
-} from '@shared/components';
-import {FormTagInput, FormTextField, SubmitButton} from '@shared/forms';
+import {Button, Card, ErrorView, FormSkeleton, ListSkeleton, Section} from '@shared/components';
+import {FormScreen, FormScreenFallback, FormTagInput, FormTextField} from '@shared/forms';
 
 import {MemberSection} from '../components/MemberSection';
 import {
@@ -35,15 +27,12 @@ function QueueEditor(props: QueueFormOptions) {
     message: t('queues.editor.deleteMessage'),
     sendDeleteCommand: () => sendCommand('deleteQueue', {queueId: form.queueId}),
   });
-  useDiscardGuard(form.hasUnsavedChanges && !isDeleting);
 
   return (
-    <Screen
+    <FormScreen
+      form={{...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleting}}
       title={title}
-      backButton="close"
-      footer={
-        <SubmitButton form={form} label={t(queue ? 'common.save' : 'queues.editor.create')} />
-      }>
+      submitLabel={t(queue ? 'common.save' : 'queues.editor.create')}>
       <Card>
         <FormTextField
           control={form.control}
@@ -72,7 +61,19 @@ function QueueEditor(props: QueueFormOptions) {
           onPress={deleteTarget}
         />
       )}
-    </Screen>
+    </FormScreen>
+  );
+}
+
+function QueueEditorSkeleton() {
+  const {t} = useTranslation();
+  return (
+    <>
+      <FormSkeleton fieldCount={2} />
+      <Section title={t('queues.editor.members')}>
+        <ListSkeleton rowCount={4} leading="avatar" />
+      </Section>
+    </>
   );
 }
 
@@ -85,10 +86,11 @@ export function QueueEditorScreen({route}: RouteProps<'QueueEditor'>) {
     return <QueueEditor key={queueId} {...query.data} queue={queue} />;
   }
   return (
-    <Screen title={t('routeTargets.types.queue')} backButton="close">
-      <QueryView query={query} skeleton={<FormSkeleton />}>
-        {() => <ErrorView error={{code: 'notFound'}} />}
-      </QueryView>
-    </Screen>
+    <FormScreenFallback
+      title={t(queueId ? 'routeTargets.types.queue' : 'queues.create')}
+      query={query}
+      skeleton={<QueueEditorSkeleton />}>
+      <ErrorView error={{code: 'notFound'}} />
+    </FormScreenFallback>
   );
 }

@@ -5,17 +5,8 @@ import {combineResults} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import {useQueues, useUsers} from '@core/workspace';
 import {getStaffingProblem, type Queue, type User} from '@domain';
-import {TARGET_STYLES} from '@features/routeTargets';
-import {
-  EmptyView,
-  FloatingActionButton,
-  GroupedList,
-  ListRow,
-  QueryView,
-  Screen,
-  Text,
-  type ButtonAction,
-} from '@shared/components';
+import {RoutingListScreen, TARGET_STYLES} from '@features/routeTargets';
+import {ListRow, Text} from '@shared/components';
 import {formatDurationUnits, formatList, joinDetails} from '@shared/utils';
 
 function QueueSettingsRow({queue, users}: {queue: Queue; users: User[]}) {
@@ -50,36 +41,21 @@ function QueueSettingsRow({queue, users}: {queue: Queue; users: User[]}) {
 export function QueuesScreen({navigation}: RouteProps<'Queues'>) {
   const {t} = useTranslation();
   const query = combineResults({queues: useQueues(), users: useUsers()});
-  const createAction = {
-    label: t('queues.create'),
-    icon: 'plus',
-    onPress: () => navigation.navigate('QueueEditor', {}),
-  } satisfies ButtonAction;
-  const empty = (
-    <EmptyView
-      illustration="queue"
-      title={t('queues.emptyTitle')}
-      message={t('queues.emptyMessage')}
-      action={createAction}
-    />
-  );
-
   return (
-    <Screen
+    <RoutingListScreen
       title={t('queues.title')}
-      layout="fixed"
-      floatingAction={
-        query.data?.queues.length ? <FloatingActionButton {...createAction} /> : null
-      }>
-      <QueryView query={query} isEmpty={({queues}) => queues.length === 0} empty={empty}>
-        {({queues, users}) => (
-          <GroupedList
-            items={queues}
-            getKey={({id}) => id}
-            renderItem={queue => <QueueSettingsRow queue={queue} users={users} />}
-          />
-        )}
-      </QueryView>
-    </Screen>
+      query={query}
+      getItems={({queues}) => queues}
+      renderItem={(queue, {users}) => <QueueSettingsRow queue={queue} users={users} />}
+      empty={{
+        illustration: 'queue',
+        title: t('queues.emptyTitle'),
+        message: t('queues.emptyMessage'),
+      }}
+      createAction={{
+        label: t('queues.create'),
+        onPress: () => navigation.navigate('QueueEditor', {}),
+      }}
+    />
   );
 }

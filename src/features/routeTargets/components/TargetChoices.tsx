@@ -1,10 +1,8 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {IvrTarget, TargetDirectory, TargetReference} from '@domain';
 import {
   Avatar,
-  Banner,
   Caption,
   Field,
   ListGroup,
@@ -13,6 +11,8 @@ import {
   type SelectOption,
 } from '@shared/components';
 import {i18n} from '@shared/i18n';
+
+import {NoChoicesBanner} from './NoChoicesBanner';
 
 /** A longer list moves into its own sheet. */
 const MAX_INLINE_CHOICE_COUNT = 6;
@@ -72,8 +72,6 @@ export function TargetChoices({
   nodeChoices = [],
 }: TargetChoicesProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const route = useRoute();
   const type = value.type === 'node' ? 'ivr' : value.type;
   const documentChoices = listDocumentChoices(type, directory);
   const choices = [
@@ -88,7 +86,7 @@ export function TargetChoices({
   const fieldProps = {
     label: t(`routeTargets.types.${type}`),
     hint: type === 'user' ? t('routeTargets.userHint') : undefined,
-    error,
+    error: error && t(`routeTargets.required.${type}`),
     isLabelHidden: true,
   };
 
@@ -99,20 +97,9 @@ export function TargetChoices({
     }
   }
 
-  if (choices.length === 0) {
-    const createQueueAction = {
-      label: t('queues.create'),
-      onPress: () => navigation.navigate('QueueEditor', {}),
-    };
-    const canCreateQueue = type === 'queue' && route.name !== 'QueueEditor';
-    return (
-      <Field {...fieldProps}>
-        <Banner
-          message={t(`routeTargets.empty.${type}`)}
-          action={canCreateQueue ? createQueueAction : undefined}
-        />
-      </Field>
-    );
+  // The users always include the admin who is choosing.
+  if (type !== 'user' && choices.every(({isDisabled}) => isDisabled)) {
+    return <NoChoicesBanner type={type} hasError={Boolean(error)} />;
   }
   if (choices.length > MAX_INLINE_CHOICE_COUNT) {
     const options = choices.map((choice, index) => ({...choice, value: index}));
@@ -130,7 +117,7 @@ export function TargetChoices({
     <Field {...fieldProps} error={undefined}>
       {error ? (
         <Caption role="alert" color="danger">
-          {error}
+          {fieldProps.error}
         </Caption>
       ) : null}
       <ListGroup variant="outlined">

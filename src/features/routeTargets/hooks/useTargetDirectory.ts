@@ -1,12 +1,12 @@
 import {combineResults, useCollection, type QueryResult} from '@core/data';
 import {useQueues, useUsers} from '@core/workspace';
-import type {TargetDirectory} from '@domain';
+import type {IvrMenu, TargetDirectory} from '@domain';
 
 /** Only admins can read menus. */
+export function useIvrMenus(): QueryResult<IvrMenu[]> {
+  return useCollection('ivrMenus', {orderBy: [['name', 'asc']]});
+}
+
 export function useTargetDirectory(): QueryResult<TargetDirectory> {
-  return combineResults({
-    menus: useCollection('ivrMenus', {orderBy: [['name', 'asc']]}),
-    queues: useQueues(),
-    users: useUsers(),
-  });
+  return combineResults({menus: useIvrMenus(), queues: useQueues(), users: useUsers()});
 }

@@ -44,6 +44,8 @@ export const ivr = {
     placeholder: 'For sales press 1, for support press 2.',
     hint: 'It’s read aloud, so name each key.',
     suggest: 'Write it from the options',
+    replaceTitle: 'Replace your text with this?',
+    replace: 'Replace',
     greeting: 'Welcome to {{workspaceName}}.',
     keyNames: {'*': 'star', '#': 'the hash key'},
     sentences: {
