@@ -10,7 +10,7 @@ export function BrowserStyledTextInput({children, style, ...props}: StyledTextIn
   const caretStyle = {caretColor: props.cursorColor} as TextStyle;
   return (
     <View style={styles.container}>
-      <Text aria-hidden style={style}>
+      <Text aria-hidden style={[style, styles.text]}>
         {children}
         {ZERO_WIDTH_SPACE}
       </Text>
@@ -21,5 +21,6 @@ export function BrowserStyledTextInput({children, style, ...props}: StyledTextIn
 
 const styles = StyleSheet.create({
   container: {flex: 1, flexDirection: 'row'},
+  text: {minWidth: 0},
   input: {position: 'absolute', width: '100%', height: '100%', color: 'transparent'},
 });

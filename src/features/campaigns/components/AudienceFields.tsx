@@ -15,8 +15,8 @@ interface AudienceFieldsProps {
 export function AudienceFields({filter, onChange}: AudienceFieldsProps) {
   const {t} = useTranslation();
   const options = useAudienceOptions();
-  const lastContactedOption = options.lastContacted.find(({value}) =>
-    isEqual(value, filter.lastContacted),
+  const lastContactedOption = options.lastContacted.find(({criterion}) =>
+    isEqual(criterion, filter.lastContacted),
   );
 
   function getPickerProps<Name extends keyof AudienceFilter>(name: Name) {
@@ -28,6 +28,11 @@ export function AudienceFields({filter, onChange}: AudienceFieldsProps) {
       value: filter[name],
       onChange: (value: AudienceFilter[Name]) => onChange({...filter, [name]: value}),
     };
+  }
+
+  function changeLastContacted(value: number | null) {
+    const option = options.lastContacted.find(candidate => candidate.value === value);
+    onChange({...filter, lastContacted: option?.criterion ?? null});
   }
 
   return (
@@ -57,6 +62,7 @@ export function AudienceFields({filter, onChange}: AudienceFieldsProps) {
         tone="neutral"
         options={options.lastContacted}
         value={lastContactedOption?.value ?? null}
+        onChange={changeLastContacted}
       />
     </ListGroup>
   );

@@ -15,6 +15,17 @@ const OTHER_COUNTS: CampaignCountName[] = ['held', 'skipped', 'replied', 'optedO
 const MIN_CELL_WIDTH = 70;
 const DIGIT_WIDTH = 14;
 
+/** Four columns if they fit, else two. A single row needs no aligned columns, so it fits sooner. */
+function useCellStyle(largestCount: number, isSingleRow: boolean) {
+  const {width, fontScale} = useWindowDimensions();
+  const countWidth = formatCount(largestCount).length * DIGIT_WIDTH;
+  const cellWidth = isSingleRow ? countWidth : Math.max(MIN_CELL_WIDTH, countWidth);
+  if (4 * cellWidth * fontScale > width - 4 * spacing.lg) {
+    return styles.halfCell;
+  }
+  return isSingleRow ? undefined : styles.quarterCell;
+}
+
 interface CampaignProgressCardProps {
   campaign: Campaign;
   onPress?: () => void;
@@ -26,13 +37,7 @@ export function CampaignProgressCard({campaign, onPress, onPressCount}: Campaign
   const {t} = useTranslation();
   const {counts} = campaign;
   const countNames = onPressCount ? [...MAIN_COUNTS, ...OTHER_COUNTS] : MAIN_COUNTS;
-  const {width, fontScale} = useWindowDimensions();
-  const widestCellWidth = Math.max(
-    MIN_CELL_WIDTH,
-    formatCount(counts.targeted).length * DIGIT_WIDTH,
-  );
-  const fitsFourColumns = 4 * widestCellWidth * fontScale <= width - 4 * spacing.lg;
-  const cellStyle = fitsFourColumns ? styles.quarterCell : styles.halfCell;
+  const cellStyle = useCellStyle(counts.targeted, !onPressCount);
   const barSegments = [
     {countName: 'delivered', value: counts.delivered, tone: 'success'},
     {countName: 'sent', value: counts.sent - counts.delivered, tone: 'primary'},
@@ -71,7 +76,12 @@ export function CampaignProgressCard({campaign, onPress, onPressCount}: Campaign
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+  },
   quarterCell: {width: '25%'},
   halfCell: {width: '50%'},
 });

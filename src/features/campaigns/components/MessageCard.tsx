@@ -29,7 +29,7 @@ function insertText(body: string, text: string, index: number): string {
 
 export function MessageCard({control, recipient}: MessageCardProps) {
   const {t} = useTranslation();
-  const {value: body, onChange} = useFormField(control, 'body');
+  const {value: body, onChange, error} = useFormField(control, 'body');
   // Null until the input has reported a selection.
   const cursorIndex = useRef<number | null>(null);
   const segments = useMemo(
@@ -55,7 +55,7 @@ export function MessageCard({control, recipient}: MessageCardProps) {
         multiline
         placeholder={t('campaigns.editor.messagePlaceholder')}
         maxLength={MAX_DRAFT_BODY_LENGTH}
-        counter={<SegmentCounter segments={segments} minSegmentCount={1} />}
+        counter={!error && <SegmentCounter segments={segments} minSegmentCount={1} />}
         onSelectionChange={({nativeEvent}) => {
           cursorIndex.current = nativeEvent.selection.end;
         }}>

@@ -16,11 +16,13 @@ export function useAudienceOptions() {
   return {
     leadLists: [anyOption, ...leadLists.map(({id, name}) => ({value: id, label: name}))],
     dispositions: dispositions.map(({id, label}) => ({value: id, label})),
+    // An option's value must be a primitive, because it is the key of its row.
     lastContacted: [
-      anyOption,
-      ...LAST_CONTACTED_CRITERIA.map(value => ({
-        value,
-        label: t(`campaigns.audience.${value.comparison}`, {count: value.dayCount}),
+      {...anyOption, criterion: null},
+      ...LAST_CONTACTED_CRITERIA.map((criterion, index) => ({
+        value: index,
+        label: t(`campaigns.audience.${criterion.comparison}`, {count: criterion.dayCount}),
+        criterion,
       })),
     ],
   };

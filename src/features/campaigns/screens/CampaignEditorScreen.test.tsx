@@ -137,6 +137,20 @@ it.each([
   expect(within(screen.getByLabelText('Message')).getByText(tag)).toHaveStyle({color});
 });
 
+it('stores the chosen last-contacted criterion', async () => {
+  const {backend, user} = await renderEditor(buildCampaignDraft());
+  await user.press(screen.getByRole('button', {name: 'Edit audience'}));
+  await user.press(await screen.findByRole('button', {name: /^Last contacted/}));
+
+  await user.press(await screen.findByRole('radio', {name: 'Not contacted for 30 days'}));
+  await advanceTime(SECOND_MS);
+
+  expect(backend.getDocument('campaigns', 'renewal')?.audienceFilter.lastContacted).toEqual({
+    comparison: 'notWithin',
+    dayCount: 30,
+  });
+});
+
 it('shows every error beside its field and schedules nothing', async () => {
   const draft = buildCampaignDraft({
     name: '',

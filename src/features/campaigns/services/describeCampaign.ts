@@ -64,9 +64,11 @@ export function describeCampaign(
     case 'sending':
       return describeProgress(campaign, messagesPerSecond);
     case 'paused':
-      return i18n.t('campaigns.summary.remaining', {
-        count: campaign.counts.queued + campaign.counts.held,
-      });
+      return campaign.isAudienceComplete
+        ? i18n.t('campaigns.summary.remaining', {
+            count: campaign.counts.queued + campaign.counts.held,
+          })
+        : i18n.t('campaigns.summary.pausedWhilePreparing');
     case 'done':
       return describeResult(campaign.counts);
     case 'cancelled':
