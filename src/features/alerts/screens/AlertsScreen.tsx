@@ -7,15 +7,7 @@ import type {RouteProps} from '@core/registry';
 import {useHasRole} from '@core/session';
 import {useWorkspace} from '@core/workspace';
 import {ALERT_STATES, type Alert} from '@domain';
-import {
-  EmptyView,
-  groupByDay,
-  GroupedList,
-  QueryView,
-  Screen,
-  SegmentedControl,
-} from '@shared/components';
-import {useNow} from '@shared/hooks';
+import {EmptyView, PagedDayList, Screen, SegmentedControl} from '@shared/components';
 
 import {AcknowledgeAllButton} from '../components/AcknowledgeAllButton';
 import {AlertListSkeleton} from '../components/AlertListSkeleton';
@@ -25,7 +17,6 @@ import {ALERT_PAGE_SIZE, buildAlertQuery} from '../hooks/useOpenAlerts';
 export function AlertsScreen({navigation}: RouteProps<'Alerts'>) {
   const {t} = useTranslation();
   const {timezone} = useWorkspace();
-  const now = useNow();
   const isAdmin = useHasRole('admin');
   const [state, setState] = useState<Alert['state']>('open');
   const query = usePagedCollection('alerts', buildAlertQuery(state), ALERT_PAGE_SIZE);
@@ -63,18 +54,15 @@ export function AlertsScreen({navigation}: RouteProps<'Alerts'>) {
       layout="fixed"
       toolbar={toolbar}
       actions={openAlerts.length > 1 && <AcknowledgeAllButton alerts={openAlerts} />}>
-      <QueryView query={query} skeleton={<AlertListSkeleton />} empty={emptyView}>
-        {alerts => (
-          <GroupedList
-            key={state}
-            sections={groupByDay(alerts, ({raisedAt}) => raisedAt, timezone, now)}
-            getKey={({id}) => id}
-            renderItem={alert => <AlertRow key={alert.id} alert={alert} />}
-            onEndReached={query.loadMore}
-            isLoadingMore={query.isLoadingMore}
-          />
-        )}
-      </QueryView>
+      <PagedDayList
+        key={state}
+        query={query}
+        getTime={({raisedAt}) => raisedAt}
+        timezone={timezone}
+        renderItem={alert => <AlertRow key={alert.id} alert={alert} />}
+        skeleton={<AlertListSkeleton />}
+        empty={emptyView}
+      />
     </Screen>
   );
 }

@@ -18,8 +18,8 @@ import {
   ErrorBanner,
   ProgressRing,
   Row,
+  RowTitle,
   Section,
-  Text,
 } from '@shared/components';
 import {useIsSmallScreen} from '@shared/hooks';
 import {formatPercent, joinDetails} from '@shared/utils';
@@ -38,9 +38,9 @@ function LeadHeader({lead}: {lead: DialerLead}) {
     <Row>
       {!isSmallScreen && <Avatar name={name} size={52} />}
       <Column flex={1} gap="xxs">
-        <Text role="heading" variant="header" weight="semibold">
+        <RowTitle role="heading" variant="header">
           {name ?? formatPhone(phone)}
-        </Text>
+        </RowTitle>
         {contact?.company ? <Caption numberOfLines={1}>{contact.company}</Caption> : null}
         <Caption>{joinDetails(localTime, attempt)}</Caption>
       </Column>

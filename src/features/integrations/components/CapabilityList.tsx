@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCommand} from '@core/data';
+import {useOptimisticValue, useSendCommand} from '@core/data';
 import {getCrmSystemInfo, type CrmSystem, type Integration} from '@domain';
 import {ListGroup, ListRow, SwitchRow} from '@shared/components';
 
@@ -17,7 +17,11 @@ interface CapabilityListProps {
 
 export function CapabilityList({system, integration}: CapabilityListProps) {
   const {t} = useTranslation();
-  const {execute, isPending} = useCommand('updateIntegration');
+  const sendCommand = useSendCommand();
+  const {syncsContacts = false, logsCalls = false} = integration ?? {};
+  const settings = useOptimisticValue({syncsContacts, logsCalls}, value =>
+    sendCommand('updateIntegration', {system, ...value}),
+  );
   const {isFullFeatured} = getCrmSystemInfo(system);
 
   function renderCapability({operation, setting, icon}: (typeof OPTIONAL_CAPABILITIES)[number]) {
@@ -29,14 +33,13 @@ export function CapabilityList({system, integration}: CapabilityListProps) {
     if (!integration) {
       return <ListRow key={operation} {...props} />;
     }
-    const {syncsContacts, logsCalls} = integration;
     return (
       <SwitchRow
         key={operation}
         {...props}
-        value={integration[setting]}
-        isDisabled={isPending}
-        onChange={value => execute({system, syncsContacts, logsCalls, [setting]: value})}
+        value={settings.value[setting]}
+        isDisabled={settings.isDisabled}
+        onChange={value => settings.onChange({...settings.value, [setting]: value})}
       />
     );
   }

@@ -9,7 +9,7 @@ import {
   type Integration,
 } from '@domain';
 import {Caption, Card, Column, Icon, LinkButton, Row, Spinner, Text} from '@shared/components';
-import {formatList} from '@shared/utils';
+import {formatSentenceList} from '@shared/utils';
 
 import {CrmRecordCard, type CrmCardOptions} from './CrmRecordCard';
 import {useActiveIntegrations} from '../hooks/useActiveIntegrations';
@@ -25,7 +25,7 @@ function LookupCards({phone, integrations, variant, contactName}: LookupCardsPro
   const {results, requestLookup} = useCrmLookups(phone, integrations);
   const hasState = (state: CrmLookup['state']) => results.some(result => result.state === state);
   const formatSystemNames = (state: CrmLookup['state']) =>
-    formatList(
+    formatSentenceList(
       results
         .filter(result => result.state === state)
         .map(({system}) => getCrmSystemInfo(system).name),

@@ -40,11 +40,8 @@ export function CrmRecordCard({system, phone, record, variant, contactName}: Crm
     company,
     !deal && !ticket && email,
   ]);
-  // A small phone's call screen has room for four lines above its controls.
-  const isCompact = useIsSmallScreen();
-  const lineCount = isCompact ? 1 : 2;
-  const hasRoomForTicket = !isCompact || !deal;
-  const hasRoomForNote = !isCompact || !subtitle || !(deal || ticket);
+  // With single lines, the card fits above the call controls of a small phone.
+  const lineCount = useIsSmallScreen() ? 1 : 2;
 
   return (
     <>
@@ -65,8 +62,8 @@ export function CrmRecordCard({system, phone, record, variant, contactName}: Crm
           </Text>
         )}
         {deal && <DealLine deal={deal} lineCount={lineCount} />}
-        {ticket && hasRoomForTicket && <TicketLine ticket={ticket} lineCount={lineCount} />}
-        {note && hasRoomForNote && (
+        {ticket && <TicketLine ticket={ticket} lineCount={lineCount} />}
+        {note && (
           <>
             <Divider />
             <NoteLine note={note} lineCount={lineCount} />

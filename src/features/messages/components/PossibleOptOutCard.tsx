@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import {useCommand} from '@core/data';
+import type {MessageThread} from '@domain';
 import {Button, ButtonRow, Card, CardHeader, IconTile, Text, useConfirm} from '@shared/components';
 
-export function PossibleOptOutCard({threadId, body}: {threadId: string; body: string}) {
+export function PossibleOptOutCard({thread}: {thread: MessageThread}) {
   const {t} = useTranslation();
   const {execute, isPending} = useCommand('resolvePossibleOptOut');
   const requestConfirmation = useConfirm();
+  const {id: threadId, possibleOptOutBody: body, lastMessage} = thread;
 
   async function confirmOptOut() {
     const isConfirmed = await requestConfirmation({
@@ -28,9 +30,11 @@ export function PossibleOptOutCard({threadId, body}: {threadId: string; body: st
         title={t('messages.possibleOptOut.title')}
         subtitle={t('messages.possibleOptOut.message')}
       />
-      <Card variant="inset" padding="md">
-        <Text numberOfLines={2}>{t('messages.possibleOptOut.quote', {body})}</Text>
-      </Card>
+      {body !== null && body !== lastMessage.body && (
+        <Card variant="inset" padding="md">
+          <Text numberOfLines={2}>{t('messages.possibleOptOut.quote', {body})}</Text>
+        </Card>
+      )}
       <ButtonRow>
         <Button
           label={t('messages.possibleOptOut.dismiss')}

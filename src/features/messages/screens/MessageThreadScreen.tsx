@@ -43,11 +43,7 @@ export function MessageThreadScreen({route}: RouteProps<'MessageThread'>) {
         {items => (
           <ThreadTimeline
             items={items}
-            footer={
-              thread?.possibleOptOutBody ? (
-                <PossibleOptOutCard threadId={phone} body={thread.possibleOptOutBody} />
-              ) : null
-            }
+            footer={thread?.possibleOptOutBody ? <PossibleOptOutCard thread={thread} /> : null}
             isLoadingMore={timeline.isLoadingMore}
             onLoadMore={timeline.loadMore}
           />

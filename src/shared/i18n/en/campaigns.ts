@@ -54,6 +54,7 @@ export const campaigns = {
     people_one: '{{count, number}}\u00a0person',
     people_other: '{{count, number}}\u00a0people',
     preparing: 'Preparing the texts',
+    pausedWhilePreparing: 'Paused while preparing the texts',
     timeLeft: 'About {{duration}} left',
     almostDone: 'Less than a minute left',
     held: '{{count, number}} held for quiet hours',

@@ -61,7 +61,7 @@ export const messages = {
     title: 'Opted out of texts',
     customer: 'You can text them again once they reply START.',
     member:
-      'Your team turned texts off for this number. You can change that on their contact page.',
+      'Your team turned texts off for this number. A supervisor can allow them again on the contact page.',
   },
   possibleOptOut: {
     label: 'Possible opt-out',
