@@ -1,3 +1,4 @@
+export * from './assertBelowLimit';
 export * from './CommandError';
 export * from './commands';
 export * from './contract';

@@ -39,7 +39,7 @@ export const ivrCommands = {
   deleteIvrMenu: defineCommand({access: 'admin', input: menuIdInputSchema}),
 };
 
-export type IvrErrorCode = 'ivrMenuChanged' | IvrLimit;
+export type IvrErrorCode = 'ivrMenuChanged' | 'ivrMenuLimitReached' | IvrLimit;
 
 export interface IvrCollections {
   ivrMenus: IvrMenu;

@@ -6,6 +6,8 @@ import {MAX_PROMPT_LENGTH, routeTargetSchema} from '../routing/routeTarget';
 export const IVR_DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0', '*', '#'] as const;
 export type IvrDigit = (typeof IVR_DIGITS)[number];
 
+/** Per workspace. Bounds the commands and listeners that read every menu. */
+export const MAX_IVR_MENU_COUNT = 100;
 export const MAX_IVR_NODE_COUNT = 50;
 /** The root node has depth 1. */
 export const MAX_IVR_DEPTH = 5;

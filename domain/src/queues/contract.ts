@@ -33,7 +33,11 @@ export const queueCommands = {
 };
 
 export type QueueErrorCode =
-  'queueNameTaken' | 'queueOverflowsToItself' | 'queueHasCallers' | 'queueHasCallbacks';
+  | 'queueLimitReached'
+  | 'queueNameTaken'
+  | 'queueOverflowsToItself'
+  | 'queueHasCallers'
+  | 'queueHasCallbacks';
 
 export interface QueueCollections {
   queues: Queue;

@@ -3,6 +3,8 @@ import {z} from 'zod';
 import {idSchema, nameSchema, type EpochMs} from '../common';
 import {routeTargetSchema, skillSchema} from '../routing/routeTarget';
 
+/** Per workspace. Bounds the commands and listeners that read every queue. */
+export const MAX_QUEUE_COUNT = 200;
 export const MAX_QUEUE_PRIORITY = 5;
 
 export const queueSettingsSchema = z.object({

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {DAY_MS, emailSchema, idSchema, type EpochMs} from '../common';
 import {ROLES} from './user';
-import {memberSkillsSchema} from '../queues/queue';
+import {MAX_QUEUE_COUNT, memberSkillsSchema} from '../queues/queue';
 
 export const INVITATION_LIFETIME_DAYS = 7;
 export const INVITATION_LIFETIME_MS = INVITATION_LIFETIME_DAYS * DAY_MS;
@@ -12,7 +12,7 @@ export const DAILY_INVITATIONS_PER_SEAT = 4;
 export const invitationInputSchema = memberSkillsSchema.extend({
   email: emailSchema,
   role: z.enum(ROLES),
-  queueIds: z.array(idSchema).max(100),
+  queueIds: z.array(idSchema).max(MAX_QUEUE_COUNT),
 });
 export type InvitationInput = z.infer<typeof invitationInputSchema>;
 

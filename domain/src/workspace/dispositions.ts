@@ -1,4 +1,5 @@
 import type {Disposition} from './workspace';
+import {assertBelowLimit} from '../api/assertBelowLimit';
 import {CommandError} from '../api/CommandError';
 
 /** Includes the archived ones. */
@@ -20,12 +21,7 @@ export function upsertDisposition(
       `Disposition ${id} is the last with isArchived false`,
     );
   }
-  if (others.length >= MAX_DISPOSITION_COUNT) {
-    const limit = MAX_DISPOSITION_COUNT;
-    throw new CommandError('dispositionLimitReached', `dispositions reached limit ${limit}`, {
-      limit,
-    });
-  }
+  assertBelowLimit('dispositionLimitReached', others.length, MAX_DISPOSITION_COUNT);
   return others.length === dispositions.length
     ? [...dispositions, disposition]
     : dispositions.map(current => (current.id === id ? disposition : current));

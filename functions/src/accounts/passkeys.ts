@@ -1,7 +1,7 @@
 import type {AuthenticationResponseJSON, RegistrationResponseJSON} from '@simplewebauthn/server';
 import {isUndefined, omitBy} from 'es-toolkit';
 
-import {CommandError, MAX_PASSKEY_COUNT} from '@domain';
+import {assertBelowLimit, CommandError, MAX_PASSKEY_COUNT} from '@domain';
 
 import {loadDocuments, type CommandHandler, type ServerContext} from '../server';
 import {getAccountCollection, getHashedRef, type Passkey} from './accountDocuments';
@@ -32,11 +32,7 @@ function throwPasskeyRefused(reason: unknown): never {
 }
 
 function assertBelowPasskeyLimit({length}: Passkey[]): void {
-  if (length >= MAX_PASSKEY_COUNT) {
-    throw new CommandError('passkeyLimitReached', `The account has ${length} passkeys`, {
-      limit: MAX_PASSKEY_COUNT,
-    });
-  }
+  assertBelowLimit('passkeyLimitReached', length, MAX_PASSKEY_COUNT);
 }
 
 export const startPasskeyRegistration: CommandHandler<

@@ -1,17 +1,19 @@
 import {isEqual} from 'es-toolkit';
 
 import {
+  assertBelowLimit,
   CommandError,
   createIvrNode,
   getExceededIvrLimit,
   listIvrBranches,
+  MAX_IVR_MENU_COUNT,
   type CommandOutput,
   type IvrTree,
   type ParsedCommandInput,
 } from '@domain';
 
 import {assertTargetUnused, changeRoutingConfig} from '../routingConfig';
-import {loadDocument, type WorkspaceContext} from '../server';
+import {countDocuments, loadDocument, type WorkspaceContext} from '../server';
 import {assertRevision, getMenuRef, replaceDraft} from './menuDocuments';
 
 const ROOT_NODE_ID = 'root';
@@ -36,7 +38,12 @@ export function createIvrMenu(
   const menuRef = getMenuRef(context, menuId);
   const now = context.clock.now();
   return changeRoutingConfig(context, async batch => {
-    if (!(await menuRef.get()).exists) {
+    const [{exists}, menuCount] = await Promise.all([
+      menuRef.get(),
+      countDocuments(menuRef.parent),
+    ]);
+    if (!exists) {
+      assertBelowLimit('ivrMenuLimitReached', menuCount, MAX_IVR_MENU_COUNT);
       batch.create(menuRef, {
         id: menuId,
         name,

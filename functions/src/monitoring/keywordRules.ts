@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {
   areRulesOverlapping,
+  assertBelowLimit,
   CommandError,
   createKeywordRule,
   MAX_KEYWORD_RULE_COUNT,
@@ -37,9 +38,8 @@ async function assertRuleAllowed(scope: WorkspaceScope, rule: KeywordRule): Prom
     const {id, phrase} = duplicate;
     throw new CommandError('duplicatePhrase', `Rule ${rule.id} overlaps rule ${id}`, {phrase});
   }
-  const limit = MAX_KEYWORD_RULE_COUNT;
-  if (!storedRule.exists && ruleCount >= limit) {
-    throw new CommandError('keywordRuleLimitReached', `Rule count must be <= ${limit}`, {limit});
+  if (!storedRule.exists) {
+    assertBelowLimit('keywordRuleLimitReached', ruleCount, MAX_KEYWORD_RULE_COUNT);
   }
 }
 

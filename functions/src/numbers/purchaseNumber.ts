@@ -1,4 +1,10 @@
-import {CommandError, listHeldNumbers, type AvailableNumber, type PhoneNumber} from '@domain';
+import {
+  assertBelowLimit,
+  CommandError,
+  listHeldNumbers,
+  type AvailableNumber,
+  type PhoneNumber,
+} from '@domain';
 
 import {changeRoutingConfig} from '../routingConfig';
 import {
@@ -35,11 +41,11 @@ function reserveNumber(context: WorkspaceContext, offer: AvailableNumber): Promi
     if (route && route.workspaceId !== workspaceId) {
       throw new CommandError('numberUnavailable', `${offer.e164} is not available`);
     }
-    const limit = plan.limits.numberCount;
-    if (listHeldNumbers(numbers).length >= limit) {
-      const message = `Plan ${plan.id} has limits.numberCount ${limit}`;
-      throw new CommandError('numberLimitReached', message, {limit});
-    }
+    assertBelowLimit(
+      'numberLimitReached',
+      listHeldNumbers(numbers).length,
+      plan.limits.numberCount,
+    );
 
     // A repeated order replaces the failed one and keeps its configuration.
     const number: PhoneNumber = {

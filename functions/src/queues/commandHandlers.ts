@@ -1,11 +1,20 @@
 import {difference, union, uniq} from 'es-toolkit';
 import type {WriteBatch} from 'firebase-admin/firestore';
 
-import {CommandError, getQueueProblem, listSkills, OPEN_CALLBACK_STATES, type Queue} from '@domain';
+import {
+  assertBelowLimit,
+  CommandError,
+  getQueueProblem,
+  listSkills,
+  MAX_QUEUE_COUNT,
+  OPEN_CALLBACK_STATES,
+  type Queue,
+} from '@domain';
 
 import {routeWaitingCalls} from '../routing';
 import {assertTargetExists, assertTargetUnused, changeRoutingConfig} from '../routingConfig';
 import {
+  countDocuments,
   getCollection,
   loadDocument,
   loadDocuments,
@@ -55,8 +64,15 @@ async function assertQueueEmpty(scope: WorkspaceScope, queueId: string): Promise
 export const createQueue: CommandHandler<'createQueue'> = (context, input) =>
   changeRoutingConfig(context, async batch => {
     const {queueId: id, settings, numberIds} = input;
+    const [snapshot, queueCount] = await Promise.all([
+      getQueueRef(context, id).get(),
+      countDocuments(getCollection(context, 'queues')),
+    ]);
     // The queue exists if the response to an earlier attempt was lost.
-    const previous = (await getQueueRef(context, id).get()).data();
+    const previous = snapshot.data();
+    if (!previous) {
+      assertBelowLimit('queueLimitReached', queueCount, MAX_QUEUE_COUNT);
+    }
     const createdAt = previous?.createdAt ?? context.clock.now();
     const queue = {...settings, memberIds: uniq(settings.memberIds), id, createdAt};
     await addQueueWrites(context, batch, queue, previous?.memberIds ?? []);

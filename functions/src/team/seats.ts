@@ -1,4 +1,4 @@
-import {CommandError, type Plan} from '@domain';
+import {assertBelowLimit, type Plan} from '@domain';
 
 import {countDocuments, getCollection, type WorkspaceScope} from '../server';
 
@@ -8,8 +8,5 @@ export function countMembers(scope: WorkspaceScope): Promise<number> {
 
 /** Call it inside the changeRoutingConfig that takes the seat. */
 export function assertSeatAvailable(usedSeatCount: number, {limits}: Plan): void {
-  if (usedSeatCount >= limits.seatCount) {
-    const message = `usedSeatCount ${usedSeatCount} reached limit ${limits.seatCount}`;
-    throw new CommandError('seatLimitReached', message);
-  }
+  assertBelowLimit('seatLimitReached', usedSeatCount, limits.seatCount);
 }

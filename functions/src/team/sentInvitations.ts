@@ -1,6 +1,7 @@
 import type {WriteBatch} from 'firebase-admin/firestore';
 
 import {
+  assertBelowLimit,
   CommandError,
   countUsedSeats,
   DAILY_INVITATIONS_PER_SEAT,
@@ -51,10 +52,7 @@ async function addSentCountWrite(
   const countRef = getCollection(context, 'invitationCounts').doc(date);
   const sentCount = (await countRef.get()).data()?.sentCount ?? 0;
   const limit = plan.limits.seatCount * DAILY_INVITATIONS_PER_SEAT;
-  if (sentCount >= limit) {
-    const message = `sentCount ${sentCount} reached limit ${limit}`;
-    throw new CommandError('invitationLimitReached', message, {limit});
-  }
+  assertBelowLimit('invitationLimitReached', sentCount, limit);
   batch.set(countRef, {sentCount: sentCount + 1});
 }
 

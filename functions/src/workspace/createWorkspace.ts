@@ -1,6 +1,6 @@
 import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 
-import {buildDefaultSettings, CommandError, MAX_TRIAL_COUNT, TRIAL_PLAN} from '@domain';
+import {assertBelowLimit, buildDefaultSettings, MAX_TRIAL_COUNT, TRIAL_PLAN} from '@domain';
 
 import {
   addGuardedWrite,
@@ -38,10 +38,7 @@ export const createWorkspace: CommandHandler<'createWorkspace'> = async (context
     if (previousIds.includes(workspaceId)) {
       return;
     }
-    if (previousIds.length >= MAX_TRIAL_COUNT) {
-      const message = `User ${idToken.uid} reached MAX_TRIAL_COUNT ${MAX_TRIAL_COUNT}`;
-      throw new CommandError('trialLimitReached', message, {limit: MAX_TRIAL_COUNT});
-    }
+    assertBelowLimit('trialLimitReached', previousIds.length, MAX_TRIAL_COUNT);
     const settings = buildDefaultSettings(name, defaultCountry);
     const batch = firestore
       .batch()
