@@ -66,6 +66,7 @@ const PRIVATE_COLLECTIONS = [
 const PRIVATE_ROOT_COLLECTIONS = [
   'numberRoutes',
   'passkeys',
+  'recordingDeletions',
   'signInChallenges',
   'signInCodes',
   'signInRateLimits',

@@ -97,6 +97,14 @@ export class RecordingStore {
     return renderSamples(startedAt, endAt);
   }
 
+  hasRecording(recordingId: string): boolean {
+    return this.recordings.has(recordingId);
+  }
+
+  deleteRecording(recordingId: string): void {
+    this.recordings.delete(recordingId);
+  }
+
   createDownloadUrl(recordingId: string): TelephonyResult<'getRecordingUrl'> {
     this.getRecording(recordingId);
     const token = randomUUID();
@@ -105,11 +113,11 @@ export class RecordingStore {
     return {url: `${this.publicUrl}/recordings/${token}.wav`, expiresAt};
   }
 
-  /** Returns the recordingId, or null if token is unknown or has expired. */
+  /** Returns the recordingId, or null if token is unknown, expired or of a deleted recording. */
   resolveDownloadToken(token: string): string | null {
     const download = this.downloads.get(token);
     const isValid = download && download.expiresAt > this.network.scheduler.getTime();
-    return isValid ? download.recordingId : null;
+    return isValid && this.hasRecording(download.recordingId) ? download.recordingId : null;
   }
 
   private getRecording(recordingId: string): Recording {

@@ -35,9 +35,16 @@ export class LegRecorder {
   }
 
   listRecordings(leg: Leg): TelephonyResult<'listRecordings'> {
-    const recordings = this.readyRecordingsByLegId.get(leg.legId) ?? [];
+    const readyRecordings = this.getReadyRecordings(leg);
     const startedCount = compact([leg.callRecording, leg.voicemail]).length;
-    return {recordings, isComplete: leg.state === 'ended' && recordings.length === startedCount};
+    return {
+      recordings: readyRecordings.filter(({recordingId}) => this.store.hasRecording(recordingId)),
+      isComplete: leg.state === 'ended' && readyRecordings.length === startedCount,
+    };
+  }
+
+  private getReadyRecordings({legId}: Leg): LegRecording[] {
+    return this.readyRecordingsByLegId.get(legId) ?? [];
   }
 
   private reportRecording(
@@ -49,8 +56,7 @@ export class LegRecorder {
     const {recordingId, startedAt} = recording;
     this.store.finishRecording(recording, result => {
       const readyRecording = {kind, recordingId, startedAt, transcriptText, ...result};
-      const {recordings} = this.listRecordings(leg);
-      this.readyRecordingsByLegId.set(leg.legId, [...recordings, readyRecording]);
+      this.readyRecordingsByLegId.set(leg.legId, [...this.getReadyRecordings(leg), readyRecording]);
       this.legs.emitEvent(leg, {type: 'recording.ready', commandId, ...readyRecording});
     });
   }

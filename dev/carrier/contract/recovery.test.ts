@@ -1,15 +1,9 @@
 import {describeCarriers} from '../../testing/carrier/describeCarriers';
-import {buildCommand, BUSINESS_NUMBER, startAnsweredCall} from '../testing/testCalls';
+import {BUSINESS_NUMBER, startAnsweredCall, startRecordedCall} from '../testing/testCalls';
 
 describeCarriers('recovery from lost events', carrier => {
-  async function startRecordedCall(): Promise<string> {
-    const legId = await startAnsweredCall(carrier);
-    await carrier.telephony.setRecording(buildCommand({legId, state: 'recording' as const}));
-    return legId;
-  }
-
   it('lists no recording while the leg is active', async () => {
-    const legId = await startRecordedCall();
+    const legId = await startRecordedCall(carrier);
 
     expect(await carrier.telephony.listRecordings({legId})).toEqual({
       recordings: [],
@@ -18,7 +12,7 @@ describeCarriers('recovery from lost events', carrier => {
   });
 
   it('lists the recording of an ended leg', async () => {
-    const legId = await startRecordedCall();
+    const legId = await startRecordedCall(carrier);
     carrier.clock.advanceTo(2000);
 
     await carrier.control.hangUp(legId);

@@ -1,6 +1,7 @@
 import {ManualClock} from '../../testing/ManualClock';
 import {measurePeak} from '../audio/analysis';
 import {decodeWav} from '../audio/wav';
+import {buildCommand} from '../testing/testCalls';
 import {startHttpCarrier, type HttpTestCarrier} from '../testing/testCarriers';
 
 let clock: ManualClock;
@@ -53,6 +54,12 @@ it('allows downloads from any origin', async () => {
 
 it('rejects an expired URL', async () => {
   clock.advanceTo(download.expiresAt);
+
+  expect((await fetch(download.url)).status).toBe(404);
+});
+
+it('rejects the URL of a deleted recording', async () => {
+  await carrier.telephony.deleteRecording(buildCommand({recordingId: 'seeded'}));
 
   expect((await fetch(download.url)).status).toBe(404);
 });

@@ -41,6 +41,7 @@ export function createCommandHandlers(simulation: Simulation): CommandHandlers {
     createVoiceSession: params => voiceSessions.createSession(params),
     getRecordingUrl: ({recordingId}) => recordings.createDownloadUrl(recordingId),
     listRecordings: ({legId}) => recorder.listRecordings(legs.getLeg(legId)),
+    deleteRecording: ({recordingId}) => recordings.deleteRecording(recordingId),
     listActiveLegs: () =>
       legs
         .listLegs()

@@ -52,3 +52,9 @@ export function joinConference(
     buildCommand({legId, conferenceId: 'conference', mode, whisperToLegId}),
   );
 }
+
+export async function startRecordedCall(carrier: TestCarrier): Promise<string> {
+  const legId = await startAnsweredCall(carrier);
+  await carrier.telephony.setRecording(buildCommand({legId, state: 'recording' as const}));
+  return legId;
+}

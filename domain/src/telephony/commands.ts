@@ -64,6 +64,8 @@ export const telephonyCommandSchemas = {
   createVoiceSession: legCommandSchema,
   getRecordingUrl: z.object({recordingId: z.string()}),
   listRecordings: z.object({legId: z.string().min(1)}),
+  /** Erases a finished recording and voids its URLs. Succeeds for an unknown recordingId too. */
+  deleteRecording: mutationSchema.extend({recordingId: z.string()}),
   listActiveLegs: z.object({}),
   /** Lists the incoming legs that have ended since endedSince without receiving any command. */
   listMissedLegs: z.object({endedSince: epochMsSchema}),

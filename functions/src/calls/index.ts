@@ -16,6 +16,7 @@ export {abandonLead, connectLead, dialLead} from './outbound/leadCalls';
 export {placeAgentCall} from './outbound/placeAgentCall';
 export type {OutboundCallRequest} from './outbound/prepareOutboundCall';
 export {endOrphanLeg, loadActiveLegs} from './recovery/activeLegs';
+export {listLegRecordings} from './recovery/listLegRecordings';
 
 export const callFeature: ServerFeature = {
   commandHandlers: callCommandHandlers,

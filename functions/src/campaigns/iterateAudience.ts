@@ -17,7 +17,7 @@ import {
 import {loadContactFields} from '../contacts';
 import {
   getCollection,
-  loadDocuments,
+  iteratePages,
   loadSettings,
   loadSnapshotsById,
   type WorkspaceScope,
@@ -48,19 +48,12 @@ async function* iterateLeadList(scope: WorkspaceScope, leadListId: string, after
   yield* chunk(sortBy(remainingContacts, ['phone']), MAX_CAMPAIGN_BATCH_SIZE);
 }
 
-async function* iterateContacts(scope: WorkspaceScope, tags: string[], afterPhone: string) {
+function iterateContacts(scope: WorkspaceScope, tags: string[], afterPhone: string) {
   const contacts = getCollection(scope, 'contacts').select(
     ...AUDIENCE_CONTACT_FIELDS,
   ) as Query<AudienceContact>;
-  const query = (tags.length > 0 ? contacts.where('tags', 'array-contains-any', tags) : contacts)
-    .orderBy('phone')
-    .limit(MAX_CAMPAIGN_BATCH_SIZE);
-  let cursor: string | undefined = afterPhone;
-  while (cursor !== undefined) {
-    const page: AudienceContact[] = await loadDocuments(query.startAfter(cursor));
-    yield page;
-    cursor = page[MAX_CAMPAIGN_BATCH_SIZE - 1]?.phone;
-  }
+  const query = tags.length > 0 ? contacts.where('tags', 'array-contains-any', tags) : contacts;
+  return iteratePages(query.orderBy('phone').startAfter(afterPhone), MAX_CAMPAIGN_BATCH_SIZE);
 }
 
 /**

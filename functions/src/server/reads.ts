@@ -1,5 +1,10 @@
 import {compact, uniq} from 'es-toolkit';
-import type {DocumentReference, DocumentSnapshot, Query} from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 
 import {
   CommandError,
@@ -37,6 +42,20 @@ export async function loadDocument<Data>(reference: DocumentReference<Data>): Pr
 
 export async function loadDocuments<Data>(query: Query<Data>): Promise<Data[]> {
   return (await query.get()).docs.map(snapshot => snapshot.data());
+}
+
+/** Yields the query's results in pages of pageSize, so that they need not all fit in memory. */
+export async function* iteratePages<Data>(
+  query: Query<Data>,
+  pageSize = BULK_CHUNK_SIZE,
+): AsyncGenerator<Data[]> {
+  const pageQuery = query.limit(pageSize);
+  let cursor: QueryDocumentSnapshot<Data> | undefined;
+  do {
+    const {docs} = await (cursor ? pageQuery.startAfter(cursor) : pageQuery).get();
+    yield docs.map(snapshot => snapshot.data());
+    cursor = docs[pageSize - 1];
+  } while (cursor);
 }
 
 export async function countDocuments(query: Query<unknown>): Promise<number> {

@@ -19,6 +19,7 @@ export abstract class BaseTelephony implements Telephony {
   createVoiceSession = this.bindCommand('createVoiceSession');
   getRecordingUrl = this.bindCommand('getRecordingUrl');
   listRecordings = this.bindCommand('listRecordings');
+  deleteRecording = this.bindCommand('deleteRecording');
   listActiveLegs = this.bindCommand('listActiveLegs');
   listMissedLegs = this.bindCommand('listMissedLegs');
   searchNumbers = this.bindCommand('searchNumbers');

@@ -9,6 +9,7 @@ import {
   type WorkspaceContext,
   type WorkspaceScope,
 } from '../server';
+import {enqueueRecordingDeletions} from './recordingDeletions';
 import {countMembers} from '../team/seats';
 
 /** The app cannot open a workspace without these, so they are deleted last and in one commit. */
@@ -63,5 +64,6 @@ export async function deleteWorkspace(context: WorkspaceContext): Promise<void> 
     invitationRefs.forEach(reference => batch.delete(reference));
   });
   await releaseAllNumbers(context);
+  await enqueueRecordingDeletions(context);
   await deleteAllDocuments(context);
 }
