@@ -18,7 +18,7 @@ export type CallbackAction = {callbackId: string} & (
   | {type: 'schedule'; fields: CallbackRequest & Pick<Callback, 'dueAt' | 'ownerId' | 'ownerName'>}
   /** The waiting caller declined the offer. */
   | {type: 'withdraw'}
-  /** An agent answered the customer in the callback's queue. */
+  /** An agent has reached the customer in a call of the callback's queue. */
   | {type: 'resolve'}
   | {type: 'claim'; agent: User}
   | {type: 'finishAttempt'; result: AttemptResult}
@@ -27,6 +27,10 @@ export type CallbackAction = {callbackId: string} & (
 export type AttemptResult = 'answered' | 'unanswered' | 'notDialed';
 
 const UNCLAIMED = {state: 'pending', claimedBy: null, claimedByName: null} as const;
+
+function isCallbackOpen({state}: Callback): boolean {
+  return OPEN_CALLBACK_STATES.includes(state);
+}
 
 function createCallback(
   call: Call,
@@ -83,23 +87,15 @@ export function applyCallbackAction(
   const id = action.callbackId;
   switch (action.type) {
     case 'request':
-      if (callback?.state === 'pending') {
-        return {
-          ...callback,
-          waitingCallId: action.fields.waitingCallId,
-          dueAt: null,
-          attemptCount: 0,
-        };
-      }
-      return callback?.state === 'claimed'
-        ? callback
+      return callback && isCallbackOpen(callback)
+        ? {...callback, waitingCallId: action.fields.waitingCallId, dueAt: null, attemptCount: 0}
         : createCallback(call, {id, kind: 'queue', ...action.fields});
     case 'schedule':
       return createCallback(call, {id, kind: 'scheduled', ...action.fields});
     case 'withdraw':
       return callback?.waitingCallId === call.id ? null : callback;
     case 'resolve':
-      if (!callback || !OPEN_CALLBACK_STATES.includes(callback.state)) {
+      if (!callback || !isCallbackOpen(callback)) {
         return callback;
       }
       return callback.sourceCallId === call.id

@@ -1,5 +1,6 @@
-import {createQueueTestContext} from '@dev/testing/calls';
-import {SECOND_MS} from '@domain';
+import {buildCallback} from '@dev/builders/calls';
+import {createQueueTestContext, CUSTOMER_PHONE} from '@dev/testing/calls';
+import {DAY_MS, getCallbackId, SECOND_MS} from '@domain';
 
 /** A caller who is hearing the callback offer, while maya is away. */
 async function createOfferContext() {
@@ -109,5 +110,76 @@ describe('a customer who calls again', () => {
     await driver.connectCall(maya);
 
     expect(await listCallbacks()).toMatchObject([{state: 'done'}]);
+  });
+});
+
+describe('an offer to a customer whose callback is being dialed', () => {
+  /** The third attempt rings while the customer, who has called again, hears the offer. */
+  async function createClaimedOfferContext() {
+    const context = await createQueueTestContext({
+      agent: {status: 'away'},
+      queue: {maxWaitSeconds: 10},
+    });
+    const callback = buildCallback({attemptCount: 2});
+    await context.workspace.setDocument('callbacks', callback.id, callback);
+    const outboundCallId = await context.driver.claimCallback(context.maya, callback.id);
+    const inboundCallId = await context.driver.receiveCall();
+    await context.advanceClock(10 * SECOND_MS);
+    const getCallback = () => context.workspace.getDocument('callbacks', callback.id);
+    return {...context, outboundCallId, inboundCallId, getCallback};
+  }
+
+  it('blocks the next claim while they stay in the queue', async () => {
+    const {driver, outboundCallId, inboundCallId, getCallback} = await createClaimedOfferContext();
+
+    await driver.resolveDial(outboundCallId, 'busy');
+
+    expect(await getCallback()).toMatchObject({state: 'pending', waitingCallId: inboundCallId});
+  });
+
+  it('keeps the callback open after 1, although the last attempt then fails', async () => {
+    const {driver, outboundCallId, inboundCallId, getCallback} = await createClaimedOfferContext();
+    await driver.pressDigits(inboundCallId, '1');
+
+    await driver.resolveDial(outboundCallId, 'busy');
+
+    expect(await getCallback()).toMatchObject({state: 'pending', waitingCallId: null});
+  });
+});
+
+describe('a customer with a scheduled and an offered callback in one queue', () => {
+  async function createTwoCallbackContext() {
+    const context = await createQueueTestContext({queue: {maxWaitSeconds: 10}});
+    const {driver, workspace, clock, advanceClock, maya} = context;
+    await driver.completeCall(maya, {callbackAt: clock.now() + DAY_MS});
+    await driver.requestStatus(maya, 'away');
+    const callId = await driver.receiveCall();
+    await advanceClock(10 * SECOND_MS);
+    await driver.hangUpCustomer(callId);
+    return {...context, listCallbacks: () => workspace.listDocuments('callbacks')};
+  }
+
+  it('keeps the scheduled one when they answer the offered one', async () => {
+    const {driver, maya, listCallbacks} = await createTwoCallbackContext();
+    const callbackId = getCallbackId('queue', 'support', CUSTOMER_PHONE);
+
+    await driver.resolveDial(await driver.claimCallback(maya, callbackId), 'answer');
+
+    expect(await listCallbacks()).toMatchObject([
+      {kind: 'queue', state: 'done', attemptCount: 1},
+      {kind: 'scheduled', state: 'pending'},
+    ]);
+  });
+
+  it('has neither left when they answer the scheduled one', async () => {
+    const {driver, maya, listCallbacks} = await createTwoCallbackContext();
+    const callbackId = getCallbackId('scheduled', 'support', CUSTOMER_PHONE);
+
+    await driver.resolveDial(await driver.claimCallback(maya, callbackId), 'answer');
+
+    expect(await listCallbacks()).toMatchObject([
+      {kind: 'queue', state: 'done'},
+      {kind: 'scheduled', state: 'done'},
+    ]);
   });
 });

@@ -1,10 +1,23 @@
+import {compact, uniq} from 'es-toolkit';
+
 import {endAppLeg} from './appLegs';
 import {stopPrompt} from './playback';
 import {appendLogEntry, closeSpans, getElapsedSeconds, type Draft} from './transition';
 import {closeVisit} from './visits';
+import {getCallbackId} from '../../callbacks/callback';
 import {WRAP_UP_TIMEOUT_MS} from '../calls.config';
 import {getAgentLeg} from '../callSelectors';
 import type {CallHandling} from '../callVisit';
+
+function resolveQueueCallbacks({call, callbackActions}: Draft): void {
+  if (call.customerPhone === null) {
+    return;
+  }
+  for (const queueId of uniq(compact(call.visits.map(visit => visit.queueId)))) {
+    const callbackId = getCallbackId('queue', queueId, call.customerPhone);
+    callbackActions.push({type: 'resolve', callbackId});
+  }
+}
 
 /** Answers the open visit. */
 export function startConversation(
@@ -36,6 +49,7 @@ export function startConversation(
   call.agentName = agentName;
   call.answeredAt ??= now;
   appendLogEntry(draft, {type: 'answered', agentName});
+  resolveQueueCallbacks(draft);
 }
 
 /** Removes the agent from the call. An agent who reached the customer goes to wrap-up. */

@@ -1,5 +1,3 @@
-import {compact, uniq} from 'es-toolkit';
-
 import {addAppLeg} from './appLegs';
 import {getLookup} from './callConfig';
 import type {CallEventOf} from './callEvent';
@@ -9,7 +7,6 @@ import {startVoicemail} from './termination';
 import {appendLogEntry, type Draft} from './transition';
 import {closeOffer, closeVisit, openOffer} from './visits';
 import {CommandError} from '../../api/CommandError';
-import {getCallbackId} from '../../callbacks/callback';
 import {isAgentEligible} from '../../routing/matchCallsToAgents';
 import {getQueueEntry} from '../../routing/queueEntry';
 import {DECLINE_COOLDOWN_MS} from '../calls.config';
@@ -28,16 +25,6 @@ export function offerToMatchedAgent(draft: Draft, userId: string): void {
   }
 }
 
-function resolveQueueCallbacks({call, callbackActions}: Draft): void {
-  if (call.customerPhone === null) {
-    return;
-  }
-  for (const queueId of uniq(compact(call.visits.map(visit => visit.queueId)))) {
-    const callbackId = getCallbackId('queue', queueId, call.customerPhone);
-    callbackActions.push({type: 'resolve', callbackId});
-  }
-}
-
 export function acceptOffer(draft: Draft, {userId, offerId}: CallEventOf<'offerAccepted'>): void {
   const {call} = draft;
   const isRepeatedAnswer = getAgentLeg(call)?.userId === userId;
@@ -49,7 +36,6 @@ export function acceptOffer(draft: Draft, {userId, offerId}: CallEventOf<'offerA
   }
   startConversation(draft, call.offer);
   addAppLeg(draft, {userId});
-  resolveQueueCallbacks(draft);
 }
 
 /** Ends the ring unanswered. A queued caller keeps their position. */

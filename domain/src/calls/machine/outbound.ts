@@ -59,6 +59,9 @@ export function connectOutboundCall(
   agent: Pick<CallHandling, 'agentId' | 'agentName'>,
 ): void {
   const {queueId, queueName, startedAt, callbackId} = draft.call;
+  if (callbackId !== null) {
+    draft.callbackActions.push({type: 'finishAttempt', callbackId, result: 'answered'});
+  }
   openVisit(draft, {
     kind: 'outbound',
     origin: 'initial',
@@ -68,9 +71,6 @@ export function connectOutboundCall(
   });
   startConversation(draft, agent);
   startRecording(draft);
-  if (callbackId !== null) {
-    draft.callbackActions.push({type: 'finishAttempt', callbackId, result: 'answered'});
-  }
 }
 
 export function handleCustomerAnswered(draft: Draft): void {
