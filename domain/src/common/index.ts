@@ -1,2 +1,3 @@
+export * from './firestoreLimits';
 export * from './schemas';
 export * from './time';

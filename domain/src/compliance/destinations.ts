@@ -2,8 +2,13 @@ import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
 
 import type {CountryCode} from '../phone';
 
-export type DestinationBlock =
-  'invalidPhone' | 'premiumNumber' | 'satelliteNumber' | 'countryBlocked';
+const DESTINATION_BLOCKS = [
+  'invalidPhone',
+  'premiumNumber',
+  'satelliteNumber',
+  'countryBlocked',
+] as const;
+export type DestinationBlock = (typeof DESTINATION_BLOCKS)[number];
 
 /** Inmarsat, Global Mobile Satellite System and International Networks. */
 const SATELLITE_PREFIXES = ['+870', '+881', '+882', '+883'];
@@ -25,4 +30,8 @@ export function getDestinationBlock(
   }
   const {country} = phoneNumber;
   return country && blockedCountries.includes(country) ? 'countryBlocked' : null;
+}
+
+export function isDestinationBlock(code: string): code is DestinationBlock {
+  return DESTINATION_BLOCKS.some(block => block === code);
 }

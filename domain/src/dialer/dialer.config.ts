@@ -1,9 +1,8 @@
-import {MINUTE_MS, SECOND_MS} from '../common';
+import {MAX_FILTER_VALUE_COUNT, MINUTE_MS, SECOND_MS} from '../common';
 
 /** With 20-character ids, contactIds then takes a fifth of Firestore's 1 MiB document limit. */
 export const MAX_LEAD_LIST_SIZE = 10_000;
-/** Firestore's limit for array-contains-any. */
-export const MAX_LEAD_LIST_TAG_COUNT = 30;
+export const MAX_LEAD_LIST_TAG_COUNT = MAX_FILTER_VALUE_COUNT;
 
 export const MIN_DIAL_RATIO = 1;
 export const MAX_DIAL_RATIO = 3;

@@ -2,7 +2,7 @@ import type {IvrNode, IvrTarget, IvrTree} from './ivrMenu';
 import {findIvrNode} from './ivrTree';
 import type {RouteTarget} from '../routing/routeTarget';
 
-export const MAX_IVR_FAILURE_COUNT = 3;
+const MAX_IVR_FAILURE_COUNT = 3;
 
 export const DEFAULT_IVR_TARGET: RouteTarget = {type: 'voicemail'};
 

@@ -13,6 +13,10 @@ export const KEYWORD_SPEAKERS = ['anyone', 'agent', 'customer'] as const;
 /** Calls are transcribed, and keyword rules apply, on a plan that has any of these. */
 export const TRANSCRIPTION_FEATURES: PaidFeature[] = ['monitoring', 'speechAnalytics'];
 
+export function hasTranscription(features: PaidFeature[]): boolean {
+  return TRANSCRIPTION_FEATURES.some(feature => features.includes(feature));
+}
+
 export const keywordRuleFieldsSchema = z.object({
   phrase: z
     .string()

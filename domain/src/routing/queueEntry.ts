@@ -1,7 +1,7 @@
 import {orderBy} from 'es-toolkit';
 
 import type {Call} from '../calls/call';
-import type {EpochMs} from '../common';
+import {MAX_FILTER_VALUE_COUNT, type EpochMs} from '../common';
 
 /** The part of a waiting call that every member may read. Stored under the call's id. */
 export interface QueueEntry {
@@ -24,9 +24,6 @@ export interface QueueEntry {
   state: 'waiting' | 'ringing';
   ringingAgentName: string | null;
 }
-
-/** Firestore's limit for "in" and "array-contains-any". */
-export const MAX_FILTER_VALUE_COUNT = 30;
 
 /** True if one query filter can hold queueIds. Otherwise the query must cover all queues. */
 export function isQueueFilterable(queueIds: string[]): boolean {

@@ -17,7 +17,7 @@ const legCommandSchema = mutationSchema.extend({legId: z.string().min(1)});
 export const numberCapabilitiesSchema = z.object({voice: z.boolean(), sms: z.boolean()});
 export type NumberCapabilities = z.infer<typeof numberCapabilitiesSchema>;
 
-export const moneySchema = z.object({minorUnits: z.int(), currency: z.string().length(3)});
+const moneySchema = z.object({minorUnits: z.int(), currency: z.string().length(3)});
 
 /** Commands that the call state machine emits. Their results arrive as events. */
 export const legCommandSchemas = {

@@ -5,7 +5,7 @@ import {countrySchema} from '../phone';
 import {NO_DISPOSITION_ID} from './workspace';
 
 export const MAX_HELP_TEXT_LENGTH = 320;
-export const MAX_DISPOSITION_LABEL_LENGTH = 40;
+const MAX_DISPOSITION_LABEL_LENGTH = 40;
 
 const minuteOfDaySchema = z.int().min(0).max(MINUTES_PER_DAY);
 

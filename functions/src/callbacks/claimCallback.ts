@@ -1,18 +1,16 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
 
-import {CommandError, type Callback, type EpochMs, type ErrorCode} from '@domain';
+import {CommandError, isDestinationBlock, type Callback, type EpochMs} from '@domain';
 
 import {placeAgentCall} from '../calls';
 import {getCollection, ignoreWriteConflict, type CommandHandler} from '../server';
 
-/** Refusals that every later claim would meet too. */
-const UNDIALABLE_CODES: ErrorCode[] = [
-  'doNotCall',
-  'invalidPhone',
-  'premiumNumber',
-  'satelliteNumber',
-  'countryBlocked',
-];
+/** True for a refusal that every later claim would meet too. */
+function isUndialable(error: unknown): boolean {
+  return (
+    error instanceof CommandError && (error.code === 'doNotCall' || isDestinationBlock(error.code))
+  );
+}
 
 function markCallbackFailed({ref, updateTime}: DocumentSnapshot<Callback>, closedAt: EpochMs) {
   return ref
@@ -39,8 +37,7 @@ export const claimCallback: CommandHandler<'claimCallback'> = async (
       fields: {callbackId, queueId, queueName},
     });
   } catch (error) {
-    const isUndialable = error instanceof CommandError && UNDIALABLE_CODES.includes(error.code);
-    if (isUndialable && callback.state === 'pending') {
+    if (isUndialable(error) && callback.state === 'pending') {
       await markCallbackFailed(snapshot, context.clock.now());
     }
     throw error;

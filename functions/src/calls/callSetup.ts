@@ -1,6 +1,6 @@
 import type {DocumentReference} from 'firebase-admin/firestore';
 
-import type {CallPolicy, Contact, WorkspaceSettings} from '@domain';
+import {hasTranscription, type CallPolicy, type Contact, type WorkspaceSettings} from '@domain';
 
 import {getPlanRef, getSettingsRef, getWorkspaceRef, type WorkspaceContext} from '../server';
 import {findBatchedContact} from './batchedRequests';
@@ -37,7 +37,7 @@ export async function loadCallSetup(
     timezone: workspace.timezone,
     isRecorded: isEnabled,
     playsRecordingNotice: playsNotice,
-    isTranscribed: features.includes('monitoring') || features.includes('speechAnalytics'),
+    isTranscribed: hasTranscription(features),
   };
   return {settings, policy, contact, snapshots};
 }

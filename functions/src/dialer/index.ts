@@ -1,9 +1,10 @@
 import type {ServerFeature} from '../server';
-import * as agentCommands from './agentCommands';
+import {pauseDialing, renewDialerLeg, startAutoDialing, startPreviewDialing} from './agentCommands';
 import {createDialerSession} from './createDialerSession';
 import {dialerCallObserver} from './dialerCallObserver';
 import {handleStandingLegEvents} from './handleStandingLegEvents';
 import {deleteLeadList, saveLeadList} from './leadListCommands';
+import {callLead, skipLead} from './previewCommands';
 import {reconcileDialer} from './reconcileDialer';
 import {DIALER_TIMER_NAME, runDialer} from './run/runDialer';
 import {retrainSaleModel, TRAINING_TIMER_NAME} from './saleModel/storedModel';
@@ -16,7 +17,12 @@ import {
 
 export const dialerFeature: ServerFeature = {
   commandHandlers: {
-    ...agentCommands,
+    startPreviewDialing,
+    startAutoDialing,
+    renewDialerLeg,
+    pauseDialing,
+    callLead,
+    skipLead,
     saveLeadList,
     deleteLeadList,
     createDialerSession,

@@ -1,9 +1,10 @@
 import {
-  type CommandError,
   countDialAttempts,
   excludeLead,
+  isDestinationBlock,
   isLeadReservedFor,
   releaseLead,
+  type CommandError,
   type DialerLead,
   type ErrorCode,
   type LeadExclusion,
@@ -13,13 +14,12 @@ import type {OutboundCallRequest} from '../calls';
 import {retryOnConflict, type WorkspaceScope} from '../server';
 import {addLeadWrites, getLeadRef} from './dialerDocuments';
 
-const EXCLUSIONS_BY_ERROR_CODE: Partial<Record<ErrorCode, LeadExclusion>> = {
-  doNotCall: 'doNotCall',
-  invalidPhone: 'blockedDestination',
-  premiumNumber: 'blockedDestination',
-  satelliteNumber: 'blockedDestination',
-  countryBlocked: 'blockedDestination',
-};
+function getExclusion(code: ErrorCode): LeadExclusion | null {
+  if (code === 'doNotCall') {
+    return code;
+  }
+  return isDestinationBlock(code) ? 'blockedDestination' : null;
+}
 
 export function buildLeadCallRequest(lead: DialerLead, callId: string): OutboundCallRequest {
   const {id: leadId, sessionId, agentId, phone, prediction} = lead;
@@ -57,9 +57,9 @@ export async function releaseRefusedLead(
   reservedLead: DialerLead,
   {code}: CommandError,
 ): Promise<boolean> {
-  const exclusion = EXCLUSIONS_BY_ERROR_CODE[code];
+  const exclusion = getExclusion(code);
   await updateReservedLead(scope, reservedLead, lead =>
     exclusion ? excludeLead(lead, exclusion) : releaseLead(lead),
   );
-  return exclusion !== undefined;
+  return exclusion !== null;
 }

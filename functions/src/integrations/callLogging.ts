@@ -1,16 +1,7 @@
 import {clamp} from 'es-toolkit';
 import type {DocumentReference} from 'firebase-admin/firestore';
 
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  type CountryCode,
-  type CrmCallLog,
-  type CrmCallLogDelivery,
-  type EpochMs,
-  type Integration,
-} from '@domain';
+import {DAY_MS, HOUR_MS, MINUTE_MS, type CrmCallLog, type EpochMs, type Integration} from '@domain';
 
 import {
   getCollection,
@@ -23,7 +14,7 @@ import {
   type WorkspaceContext,
 } from '../server';
 import {buildCallSummary} from './callSummary';
-import {findContact, type CallSummary, type CrmSession} from './engine';
+import {deliverCallLog} from './deliverCallLog';
 import {loadUsableIntegrations} from './integrationStore';
 import {catchCrmError, runCrmOperation} from './runCrmOperation';
 
@@ -35,49 +26,6 @@ const MAX_CALLS_PER_RUN = 500;
 const MIN_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 const MAX_RETRY_AGE_MS = 7 * DAY_MS;
-
-interface CallLogJob {
-  reference: DocumentReference<CrmCallLog>;
-  callLog: CrmCallLog;
-  summary: CallSummary;
-  phone: string;
-  defaultCountry: CountryCode;
-}
-
-/**
- * Stores the intent before createEntry. If the outcome of that request is never learned, the next
- * attempt searches the CRM for the entry instead of creating a second one.
- */
-async function deliverCallLog(
-  session: CrmSession,
-  {system, connectionId}: Integration,
-  job: CallLogJob,
-): Promise<void> {
-  const {api} = session;
-  const {callLogger} = session.connector;
-  const {revision, deliveries} = job.callLog;
-  const previous = deliveries?.[system];
-  const knownIds = previous?.connectionId === connectionId ? previous : null;
-  const contactId =
-    knownIds?.contactId ?? (await findContact(session, job.phone, job.defaultCountry))?.id;
-  if (!callLogger || !contactId) {
-    return;
-  }
-  const saveDelivery = (entryId: string | null) => {
-    const delivery: CrmCallLogDelivery = {connectionId, contactId, entryId, revision};
-    return job.reference.update(`deliveries.${system}`, delivery);
-  };
-
-  let entryId =
-    previous && (knownIds?.entryId ?? (await callLogger.findEntry(api, contactId, job.summary)));
-  if (!entryId) {
-    await saveDelivery(null);
-    entryId = await callLogger.createEntry(api, contactId, job.summary);
-  } else if (previous?.revision !== revision) {
-    await callLogger.updateEntry(api, entryId, job.summary);
-  }
-  await saveDelivery(entryId);
-}
 
 function isDelivered({deliveries, revision}: CrmCallLog, {system}: Integration): boolean {
   const delivery = deliveries?.[system];

@@ -1,6 +1,6 @@
 import {compact} from 'es-toolkit';
 
-import {formatPhone, type Call, type Disposition} from '@domain';
+import {formatPhone, getHandlings, type Call, type Disposition} from '@domain';
 
 import type {CallSummary} from './engine';
 
@@ -12,8 +12,8 @@ function getCallTitle({direction, answeredAt}: Call): string {
 }
 
 /** Returns the wrap-up of each agent who handled the call, in order. */
-export function getWrapUps({visits}: Call) {
-  return compact(visits.map(({handling}) => handling)).map(({agentName, disposition, note}) => ({
+export function getWrapUps(call: Call) {
+  return getHandlings(call).map(({agentName, disposition, note}) => ({
     agentName,
     disposition,
     note,

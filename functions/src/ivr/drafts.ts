@@ -13,7 +13,7 @@ import {
 } from '@domain';
 
 import {assertTargetUnused, changeRoutingConfig} from '../routingConfig';
-import {countDocuments, loadDocument, type WorkspaceContext} from '../server';
+import {countDocuments, loadDocument, type CommandHandler, type WorkspaceContext} from '../server';
 import {assertRevision, getMenuRef, replaceDraft} from './menuDocuments';
 
 const ROOT_NODE_ID = 'root';
@@ -76,12 +76,8 @@ export async function saveIvrDraft(
 }
 
 /** The menu's versions remain, because calls in progress still read them. */
-export function deleteIvrMenu(
-  context: WorkspaceContext,
-  {menuId}: ParsedCommandInput<'deleteIvrMenu'>,
-): Promise<void> {
-  return changeRoutingConfig(context, async batch => {
+export const deleteIvrMenu: CommandHandler<'deleteIvrMenu'> = (context, {menuId}) =>
+  changeRoutingConfig(context, async batch => {
     await assertTargetUnused(context, {type: 'ivr', id: menuId});
     batch.delete(getMenuRef(context, menuId));
   });
-}

@@ -5,14 +5,18 @@ import {
   findIvrIssues,
   getIvrVersionId,
   listIvrTargets,
-  type CommandOutput,
   type IvrIssue,
   type IvrMenu,
-  type ParsedCommandInput,
 } from '@domain';
 
 import {changeRoutingConfig, loadPublishedVersions, loadTargetDirectory} from '../routingConfig';
-import {getCollection, loadDocument, loadDocuments, type WorkspaceContext} from '../server';
+import {
+  getCollection,
+  loadDocument,
+  loadDocuments,
+  type CommandHandler,
+  type WorkspaceContext,
+} from '../server';
 import {assertRevision, getMenuRef, replaceDraft} from './menuDocuments';
 
 async function findDraftIssues(context: WorkspaceContext, menu: IvrMenu): Promise<IvrIssue[]> {
@@ -38,11 +42,8 @@ function addPublishWrites(context: WorkspaceContext, batch: WriteBatch, menu: Iv
   return publishedMenu;
 }
 
-export function publishIvrMenu(
-  context: WorkspaceContext,
-  {menuId, revision}: ParsedCommandInput<'publishIvrMenu'>,
-): Promise<CommandOutput<'publishIvrMenu'>> {
-  return changeRoutingConfig(context, async batch => {
+export const publishIvrMenu: CommandHandler<'publishIvrMenu'> = (context, {menuId, revision}) =>
+  changeRoutingConfig(context, async batch => {
     const menu = await loadDocument(getMenuRef(context, menuId));
     assertRevision(menu, revision);
     if (menu.publishedRevision === revision) {
@@ -54,14 +55,10 @@ export function publishIvrMenu(
     }
     return {issues};
   });
-}
 
 /** Publishes the same tree under a new revision, so that other open editors detect the change. */
-export function discardIvrDraft(
-  context: WorkspaceContext,
-  {menuId, revision}: ParsedCommandInput<'discardIvrDraft'>,
-): Promise<IvrMenu> {
-  return changeRoutingConfig(context, async batch => {
+export const discardIvrDraft: CommandHandler<'discardIvrDraft'> = (context, {menuId, revision}) =>
+  changeRoutingConfig(context, async batch => {
     const menu = await loadDocument(getMenuRef(context, menuId));
     assertRevision(menu, revision);
     const [version] = await loadPublishedVersions(context, [menu]);
@@ -70,4 +67,3 @@ export function discardIvrDraft(
     }
     return addPublishWrites(context, batch, replaceDraft(menu, version.tree, context.clock.now()));
   });
-}

@@ -5,8 +5,8 @@ import {
   assertBelowLimit,
   CommandError,
   createKeywordRule,
+  hasTranscription,
   MAX_KEYWORD_RULE_COUNT,
-  TRANSCRIPTION_FEATURES,
   type KeywordRule,
 } from '@domain';
 
@@ -30,7 +30,7 @@ async function assertRuleAllowed(scope: WorkspaceScope, rule: KeywordRule): Prom
     countDocuments(collection),
     loadDocuments(collection.where('normalizedPhrase', '==', rule.normalizedPhrase)),
   ]);
-  if (!TRANSCRIPTION_FEATURES.some(feature => plan.features.includes(feature))) {
+  if (!hasTranscription(plan.features)) {
     throw new CommandError('featureNotInPlan', `Plan ${plan.id} does not include transcription`);
   }
   const duplicate = samePhraseRules.find(candidate => areRulesOverlapping(candidate, rule));
