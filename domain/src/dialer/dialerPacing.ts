@@ -3,12 +3,6 @@ import type {DialerCounters, DialerSession} from './dialerSession';
 
 type PacedSession = Pick<DialerSession, 'dialRatio' | 'counters'>;
 
-/** Returns the abandoned share of live answers, or null before the first. */
-export function getAbandonRate({connected, abandoned}: DialerCounters): number | null {
-  const liveAnswerCount = connected + abandoned;
-  return liveAnswerCount > 0 ? abandoned / liveAnswerCount : null;
-}
-
 /** Returns how many more connected calls bring the abandon rate down to MAX_ABANDON_RATE. */
 export function countConnectionsUntilFullRatio({connected, abandoned}: DialerCounters): number {
   return Math.max(0, Math.ceil(abandoned / MAX_ABANDON_RATE) - abandoned - connected);

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
-import {idSchema, nameSchema, type EpochMs} from '../common';
+import {MAX_QUEUE_WAIT_MS} from '../calls/calls.config';
+import {idSchema, nameSchema, SECOND_MS, type EpochMs} from '../common';
 import {routeTargetSchema, skillSchema} from '../routing/routeTarget';
 
 /** Per workspace. Bounds the commands and listeners that read every queue. */
@@ -13,7 +14,10 @@ export const queueSettingsSchema = z.object({
   requiredSkills: z.array(skillSchema).max(10),
   /** Callers in a queue with a higher priority are served first. */
   priority: z.int().min(1).max(MAX_QUEUE_PRIORITY),
-  maxWaitSeconds: z.int().min(10).max(1800),
+  maxWaitSeconds: z
+    .int()
+    .min(10)
+    .max(MAX_QUEUE_WAIT_MS / SECOND_MS),
   callbackEnabled: z.boolean(),
   overflowTarget: routeTargetSchema,
   serviceLevelSeconds: z.int().min(1).max(600),

@@ -2,8 +2,7 @@ import type {DocumentReference} from 'firebase-admin/firestore';
 
 import type {CountryCode, CrmCallLog, CrmCallLogDelivery, Integration} from '@domain';
 
-import type {CallSummary} from './engine/Connector';
-import {findContact, type CrmSession} from './engine/findContact';
+import {findContact, type CallSummary, type CrmSession} from './engine';
 
 interface CallLogJob {
   reference: DocumentReference<CrmCallLog>;
