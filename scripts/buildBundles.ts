@@ -1,19 +1,30 @@
 // Builds each platform's release bundle and Hermes bytecode as Gradle and Xcode do, without an SDK.
-import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {execFile} from 'node:child_process';
+import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
+import {promisify} from 'node:util';
 
-const PLATFORMS = ['android', 'ios'];
+import {assertNoDevModules} from './assertNoDevModules';
+
 const ENTRY_FILE = 'index.js';
 const OUTPUT_DIRECTORY = '.build/bundles';
+const SHARED_TRANSFORM_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'transforms');
 const HERMESC_PATH = path.join(
   'node_modules/hermes-compiler/hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
 );
 
-function buildBundle(platform: string, bundlePath: string): void {
+const runExecutable = promisify(execFile);
+
+function getBundlePath(platform: string): string {
+  return path.join(OUTPUT_DIRECTORY, `${platform}.js`);
+}
+
+async function buildBundle(platform: string): Promise<void> {
+  const bundlePath = getBundlePath(platform);
   const options = [
+    '--config=scripts/bundles/metro.config.js',
     `--platform=${platform}`,
     `--entry-file=${ENTRY_FILE}`,
     '--dev=false',
@@ -22,9 +33,10 @@ function buildBundle(platform: string, bundlePath: string): void {
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ];
-  execFileSync('node_modules/.bin/react-native', ['bundle', ...options], {
-    stdio: ['ignore', 'ignore', 'inherit'],
+  await runExecutable('node_modules/.bin/react-native', ['bundle', ...options], {
+    env: {...process.env, SHARED_TRANSFORM_DIRECTORY},
   });
+  assertNoDevModules(bundlePath, listModulePaths(bundlePath));
 }
 
 /** Returns paths relative to the project root. */
@@ -37,30 +49,30 @@ function listModulePaths(bundlePath: string): string[] {
   return modulePaths;
 }
 
-function assertNoDevModules(bundlePath: string): void {
-  const devModulePaths = listModulePaths(bundlePath).filter(file => file.startsWith('dev/'));
-  if (devModulePaths.length > 0) {
-    throw new Error(`${bundlePath} contains dev modules: ${devModulePaths.join(', ')}`);
-  }
-}
-
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
+async function compileBytecode(platform: string): Promise<void> {
+  const bundlePath = getBundlePath(platform);
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
   const options = ['-emit-binary', '-O', '-output-source-map', '-w', '-out', bytecodePath];
-  execFileSync(HERMESC_PATH, [...options, bundlePath], {stdio: 'inherit'});
+  await runExecutable(HERMESC_PATH, [...options, bundlePath]);
+  console.log(
+    `${platform}: ${formatFileSize(bundlePath)} JavaScript, ${formatFileSize(bytecodePath)} Hermes bytecode`,
+  );
 }
 
 function formatFileSize(filePath: string): string {
   return `${(statSync(filePath).size / 1e6).toFixed(1)} MB`;
 }
 
-mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-for (const platform of PLATFORMS) {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
-  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  buildBundle(platform, bundlePath);
-  assertNoDevModules(bundlePath);
-  compileBytecode(bundlePath, bytecodePath);
-  console.log(
-    `${platform}: ${formatFileSize(bundlePath)} JavaScript, ${formatFileSize(bytecodePath)} Hermes bytecode`,
-  );
+async function main(): Promise<void> {
+  // The shared transforms are keyed by path alone, so those of an earlier build may be outdated.
+  rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
+  mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+  await buildBundle('android');
+  // hermesc uses one core, which leaves the others to the iOS build.
+  await Promise.all([
+    compileBytecode('android'),
+    buildBundle('ios').then(() => compileBytecode('ios')),
+  ]);
 }
+
+void main();

@@ -3,6 +3,7 @@ import path from 'node:path';
 import {PROJECT_ROOT} from '@dev/stack/paths';
 
 import firebaseConfig from '../firebase.json';
+import {assertNoDevModules} from './assertNoDevModules';
 import {createFunctionsBundler} from './createFunctionsBundler';
 
 async function main(): Promise<void> {
@@ -14,10 +15,7 @@ async function main(): Promise<void> {
   const {metafile} = await bundler.rebuild().finally(bundler.dispose);
 
   const modulePaths = Object.keys(metafile.inputs);
-  const devModulePaths = modulePaths.filter(modulePath => modulePath.startsWith('dev/'));
-  if (devModulePaths.length > 0) {
-    throw new Error(`The production functions bundle contains ${devModulePaths.join(', ')}`);
-  }
+  assertNoDevModules(source, modulePaths);
   console.log(`Bundled ${modulePaths.length} modules into ${source}, none from dev/`);
 }
 

@@ -34,6 +34,8 @@ const defaultConfig = getDefaultConfig(PROJECT_ROOT);
 
 module.exports = mergeConfig(defaultConfig, {
   projectRoot: PROJECT_ROOT,
+  // The default is one worker on a 2-core CI machine.
+  maxWorkers: Math.max(defaultConfig.maxWorkers, 2),
   resolver: {
     platforms: ['web'],
     assetExts: [...defaultConfig.resolver.assetExts, 'wasm'],
