@@ -11,7 +11,7 @@ const releaseTransformer = require(releaseConfig.transformerPath);
 /** The expressions that babel-preset-expo replaces with a platform's value. */
 const PLATFORM_EXPRESSION_PATTERN = /Platform\W+(OS|select)\b|EXPO_OS/;
 
-async function transform(config, projectRoot, modulePath, source, options) {
+async function transformModule(config, projectRoot, modulePath, source, options) {
   const runTransform = () =>
     releaseTransformer.transform(config, projectRoot, modulePath, source, options);
   if (options.type !== 'module' || PLATFORM_EXPRESSION_PATTERN.test(source.toString())) {
@@ -28,4 +28,4 @@ async function transform(config, projectRoot, modulePath, source, options) {
   return result;
 }
 
-module.exports = {...releaseTransformer, transform};
+module.exports = {...releaseTransformer, transform: transformModule};
