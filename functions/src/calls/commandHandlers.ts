@@ -8,14 +8,22 @@ import {
   type ServerFeature,
 } from '../server';
 import {assertParticipantOrSupervisor} from './assertParticipant';
-import {commitCallEvent} from './commit/commitCallEvent';
+import {commitCallEvent, type CommitOptions} from './commit/commitCallEvent';
+import {SnapshotCache} from './commit/SnapshotCache';
 import {completeCallCommit, dispatchCallEvent} from './dispatchCallEvent';
 import {issueRecordingUrl} from './issueRecordingUrl';
 import {issueVoiceSession} from './issueVoiceSession';
 import {placeAgentCall} from './outbound/placeAgentCall';
 
+/** Reuses authorization's read of the member. If it is stale, the commit conflicts and reads again. */
+function buildCommitOptions(context: MemberContext): CommitOptions {
+  const snapshots = new SnapshotCache(context);
+  snapshots.addSnapshots([context.memberSnapshot]);
+  return {snapshots};
+}
+
 async function applyMemberEvent(context: MemberContext, callId: string, event: CallEvent) {
-  await dispatchCallEvent(context, callId, event);
+  await dispatchCallEvent(context, callId, event, buildCommitOptions(context));
 }
 
 /** For an event that gives the member a leg in the call. */
@@ -24,7 +32,7 @@ async function joinCall(
   callId: string,
   event: CallEvent,
 ): Promise<VoiceSession> {
-  const commit = await commitCallEvent(context, callId, event);
+  const commit = await commitCallEvent(context, callId, event, buildCommitOptions(context));
   const voiceSession = issueVoiceSession(context, commit.call, context.member.id);
   await waitForAll([voiceSession, completeCallCommit(context, commit)]);
   return voiceSession;

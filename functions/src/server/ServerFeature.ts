@@ -1,4 +1,5 @@
 import type {DecodedIdToken} from 'firebase-admin/auth';
+import type {DocumentSnapshot} from 'firebase-admin/firestore';
 
 import type {
   CommandName,
@@ -23,6 +24,8 @@ export interface AccountContext extends PublicContext {
 export interface MemberContext extends AccountContext, WorkspaceContext {
   /** The caller's member document, read for this request. */
   member: User;
+  /** The snapshot of member, for a write that is guarded by its updateTime. */
+  memberSnapshot: DocumentSnapshot<User>;
 }
 
 type CommandContext<Name extends CommandName> = {

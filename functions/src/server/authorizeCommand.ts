@@ -6,15 +6,15 @@ import {
   workspaceClaimsSchema,
   type CommandDefinition,
   type PaidFeature,
+  type Plan,
   type Role,
 } from '@domain';
 
-import {loadPlan} from './reads';
-import {getCollection, type WorkspaceScope} from './references';
+import {requireData} from './reads';
+import {getCollection, getPlanRef} from './references';
 import type {AccountContext, MemberContext, PublicContext} from './ServerFeature';
 
-async function assertPaidFeature(scope: WorkspaceScope, feature: PaidFeature): Promise<void> {
-  const plan = await loadPlan(scope);
+function assertPaidFeature(plan: Plan, feature: PaidFeature): void {
   if (!plan.features.includes(feature)) {
     throw new CommandError('featureNotInPlan', `Plan ${plan.id} does not include ${feature}`);
   }
@@ -25,14 +25,22 @@ async function authorizeMember(
   context: AccountContext,
   workspaceId: string | null | undefined,
   minimumRole: Role,
+  paidFeature: PaidFeature | undefined,
 ): Promise<MemberContext> {
   const {uid} = context.idToken;
   const claims = workspaceClaimsSchema.safeParse(context.idToken).data;
   if (claims && claims.workspaceId === workspaceId && hasRole(claims.role, minimumRole)) {
     const workspaceContext = {...context, workspaceId};
-    const member = (await getCollection(workspaceContext, 'users').doc(uid).get()).data();
+    const [memberSnapshot, planSnapshot] = await Promise.all([
+      getCollection(workspaceContext, 'users').doc(uid).get(),
+      paidFeature && getPlanRef(workspaceContext).get(),
+    ]);
+    const member = memberSnapshot.data();
     if (member && hasRole(member.role, minimumRole)) {
-      return {...workspaceContext, member};
+      if (paidFeature && planSnapshot) {
+        assertPaidFeature(requireData(planSnapshot), paidFeature);
+      }
+      return {...workspaceContext, member, memberSnapshot};
     }
   }
   throw new CommandError(
@@ -57,9 +65,5 @@ export async function authorizeCommand(
   if (access === 'signedIn') {
     return {...context, idToken};
   }
-  const memberContext = await authorizeMember({...context, idToken}, workspaceId, access);
-  if (paidFeature) {
-    await assertPaidFeature(memberContext, paidFeature);
-  }
-  return memberContext;
+  return authorizeMember({...context, idToken}, workspaceId, access, paidFeature);
 }
