@@ -1,3 +1,5 @@
+import {compact} from 'es-toolkit';
+import type {DocumentReference} from 'firebase-admin/firestore';
 import {DateTime} from 'luxon';
 
 import {
@@ -8,12 +10,15 @@ import {
   isWithinDailyWindow,
   type Call,
   type NewCall,
+  type User,
 } from '@domain';
 
 import {loadPhoneConsent, resolveRecipientTimezones} from '../../compliance';
 import {getCollection, type WorkspaceContext} from '../../server';
 import {loadCallSetup, type CallSetup} from '../callSetup';
 import {loadCallerId} from './loadCallerId';
+import {getCallRefs} from '../commit/commitCallEvent';
+import type {SnapshotCache} from '../commit/SnapshotCache';
 
 export interface OutboundCallRequest {
   /** The idempotency key, which becomes the id of the call. */
@@ -36,17 +41,29 @@ async function assertWithinCallingHours(phone: string, {contact, policy}: CallSe
   }
 }
 
-/** Checks the destination, its consent and its local time, and returns the call to create. */
+/** The documents that the request names and that its checks or its first commit read. */
+function listRequestRefs(
+  context: WorkspaceContext,
+  agent: User | null,
+  {callId, callerIdNumberId, fields}: OutboundCallRequest,
+): DocumentReference<unknown>[] {
+  return compact([
+    ...getCallRefs(context, callId),
+    agent && getCollection(context, 'users').doc(agent.id),
+    callerIdNumberId && getCollection(context, 'numbers').doc(callerIdNumberId),
+    fields?.callbackId && getCollection(context, 'callbacks').doc(fields.callbackId),
+  ]);
+}
+
+/** Checks the destination, its consent and its local time. Returns the call to create and the reads. */
 export async function prepareOutboundCall(
   context: WorkspaceContext,
+  agent: User | null,
   request: OutboundCallRequest,
-): Promise<Call> {
-  const {callId, to, callerIdNumberId} = request;
-  const numberRefs = callerIdNumberId
-    ? [getCollection(context, 'numbers').doc(callerIdNumberId)]
-    : [];
+): Promise<{newCall: Call; snapshots: SnapshotCache}> {
+  const {callId, to} = request;
   const [setup, consent] = await Promise.all([
-    loadCallSetup(context, to, numberRefs),
+    loadCallSetup(context, to, listRequestRefs(context, agent, request)),
     loadPhoneConsent(context, to),
   ]);
   const block =
@@ -59,7 +76,7 @@ export async function prepareOutboundCall(
   if (!request.isOutsideHoursConfirmed) {
     await assertWithinCallingHours(to, setup, context.clock.now());
   }
-  return createCall({
+  const newCall = createCall({
     id: callId,
     workspaceId: context.workspaceId,
     direction: 'outbound',
@@ -71,4 +88,5 @@ export async function prepareOutboundCall(
     contact: setup.contact,
     ...request.fields,
   });
+  return {newCall, snapshots: setup.snapshots};
 }

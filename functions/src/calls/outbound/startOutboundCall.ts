@@ -18,12 +18,15 @@ async function createOutboundCall(
   agent: User | null,
   request: OutboundCallRequest,
 ): Promise<Call> {
-  const newCall = await prepareOutboundCall(context, request);
+  const {newCall, snapshots} = await prepareOutboundCall(context, agent, request);
   await reserveDailyUsage(context, 'call');
   let isCreated = false;
   try {
     const event = {type: 'outboundStarted', agent} as const;
-    const {call, change} = await dispatchCallEvent(context, newCall.id, event, {newCall});
+    const {call, change} = await dispatchCallEvent(context, newCall.id, event, {
+      newCall,
+      snapshots,
+    });
     isCreated = change !== null;
     return call;
   } finally {
