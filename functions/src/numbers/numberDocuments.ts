@@ -49,18 +49,17 @@ export function markNumberFailed(scope: WorkspaceScope, numberId: string): Promi
 
 /** If the number was the default caller ID, the oldest remaining voice number takes over. */
 export function deleteNumber(scope: WorkspaceScope, numberId: string): Promise<void> {
+  const numberRef = getNumberRef(scope, numberId);
   return changeRoutingConfig(scope, async batch => {
-    const [numbers, {defaultNumberId}] = await Promise.all([
-      loadDocuments(getCollection(scope, 'numbers').orderBy('createdAt')),
-      loadSettings(scope),
-    ]);
-    const number = numbers.find(({id}) => id === numberId);
-    batch.delete(getNumberRef(scope, numberId));
+    const [snapshot, {defaultNumberId}] = await Promise.all([numberRef.get(), loadSettings(scope)]);
+    const number = snapshot.data();
+    batch.delete(numberRef);
     if (number && number.state !== 'failed') {
       batch.delete(getNumberRouteRef(scope.firestore, number.e164));
     }
     if (defaultNumberId === numberId) {
-      const nextDefault = numbers.find(other => other !== number && canPlaceCalls(other));
+      const numbers = await loadDocuments(getCollection(scope, 'numbers').orderBy('createdAt'));
+      const nextDefault = numbers.find(other => other.id !== numberId && canPlaceCalls(other));
       batch.update(getSettingsRef(scope), {defaultNumberId: nextDefault?.id ?? null});
     }
   });

@@ -15,7 +15,9 @@ import {
 } from '../server';
 
 async function assertNotLastAdmin(scope: WorkspaceScope, userId: string): Promise<void> {
-  const admins = await loadDocuments(getCollection(scope, 'users').where('role', '==', 'admin'));
+  const admins = await loadDocuments(
+    getCollection(scope, 'users').where('role', '==', 'admin').limit(2),
+  );
   if (isLastAdmin(userId, admins)) {
     const {id, name} = await loadWorkspace(scope);
     const message = `User ${userId} is the last admin of workspace ${id}`;
