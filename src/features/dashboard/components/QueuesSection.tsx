@@ -9,6 +9,8 @@ import {QueueStatusRow} from './QueueStatusRow';
 import {useOpenCallsTab} from '../hooks/useOpenCallsTab';
 import type {QueueStatus} from '../services/queueStatus';
 
+const INITIAL_ROW_COUNT = 8;
+
 interface QueuesSectionProps {
   statuses: QueueStatus[];
   getQueueCounters: (queue: Queue) => KpiCounters;
@@ -41,7 +43,7 @@ export function QueuesSection({statuses, getQueueCounters}: QueuesSectionProps) 
     <Section
       title={t('dashboard.queues.title')}
       action={statuses.length > 0 ? seeAllAction : undefined}>
-      <ListGroup>
+      <ListGroup initialRowCount={INITIAL_ROW_COUNT}>
         {statuses.map(status => (
           <QueueStatusRow
             key={status.queue.id}

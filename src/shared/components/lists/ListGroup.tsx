@@ -1,15 +1,34 @@
-import {Children, Fragment, isValidElement, type PropsWithChildren} from 'react';
+import {Children, Fragment, isValidElement, useState, type PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {ListRow} from './ListRow';
 import {Card} from '../layout/Card';
 import {Divider} from '../primitives/Divider';
+import {Text} from '../primitives/Text';
+
+const PAGE_ROW_COUNT = 25;
+
+interface ListGroupProps extends PropsWithChildren {
+  variant?: 'raised' | 'outlined';
+  /** Later children mount only when the user presses "Show more". */
+  initialRowCount?: number;
+}
+
+function ShowMoreRow({onPress}: {onPress: () => void}) {
+  const {t} = useTranslation();
+  const title = <Text color="primary">{t('common.showMore')}</Text>;
+  return <ListRow title={title} hasChevron={false} onPress={onPress} />;
+}
 
 /** A card with a divider between its direct children. For unbounded data use GroupedList. */
-export function ListGroup({
-  variant,
-  children,
-}: PropsWithChildren<{variant?: 'raised' | 'outlined'}>) {
-  const rows = Children.toArray(children).filter(isValidElement);
+export function ListGroup({variant, initialRowCount = Infinity, children}: ListGroupProps) {
+  const [rowCount, setRowCount] = useState(initialRowCount);
+  const allRows = Children.toArray(children).filter(isValidElement);
+  const rows = allRows.slice(0, rowCount);
+  if (allRows.length > rowCount) {
+    rows.push(<ShowMoreRow key="more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />);
+  }
   return (
     <Card variant={variant} padding="none" gap="none" style={styles.group}>
       {rows.map((row, index) => (
