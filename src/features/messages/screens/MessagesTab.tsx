@@ -1,25 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SegmentedTabScreen, type TabScreenProps} from '@core/registry';
 import {IconButton, useAndroidBack} from '@shared/components';
 
+import {useInbox} from '../hooks/useInbox';
 import {MessageSearchContext} from '../hooks/useMessageSearch';
-import {useUnreadThreads} from '../hooks/useUnreadThreads';
 
-export function MessagesTab() {
+function MessagesScreen() {
   const {t} = useTranslation();
-  const navigation = useNavigation<TabScreenProps<'Messages'>['navigation']>();
-  const unreadCount = useUnreadThreads().data?.length;
   const [text, setText] = useState<string | null>(null);
   const search = useMemo(() => ({text, setText}), [text]);
   const isSearchOpen = text !== null;
   useAndroidBack(isSearchOpen ? () => setText(null) : undefined);
-
-  useEffect(() => {
-    navigation.setOptions({tabBarBadge: unreadCount || undefined});
-  }, [navigation, unreadCount]);
 
   return (
     <MessageSearchContext value={search}>
@@ -35,4 +29,22 @@ export function MessagesTab() {
       />
     </MessageSearchContext>
   );
+}
+
+/** Mounts when the app starts, to set its badge, but renders nothing before its first visit. */
+export function MessagesTab() {
+  const navigation = useNavigation<TabScreenProps<'Messages'>['navigation']>();
+  // This also loads the latest threads, so that the inbox can open without a connection.
+  const {unreadCount} = useInbox('all', '');
+  const isFocused = useIsFocused();
+  const [isVisited, setIsVisited] = useState(false);
+  if (isFocused && !isVisited) {
+    setIsVisited(true);
+  }
+
+  useEffect(() => {
+    navigation.setOptions({tabBarBadge: unreadCount || undefined});
+  }, [navigation, unreadCount]);
+
+  return isVisited && <MessagesScreen />;
 }
