@@ -3,12 +3,12 @@ import {maxBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 import {useHasRole} from '@core/session';
-import {useUsers} from '@core/workspace';
 import {countReportDays} from '@domain';
 import {ListGroup, ListRow} from '@shared/components';
 import {i18n} from '@shared/i18n';
 
 import {useKpiBreakdown} from '../hooks/useKpiBreakdown';
+import {useReportAgents} from '../hooks/useReportAgents';
 import {selectTopAdvice, useStaffing} from '../hooks/useStaffing';
 import {getCallCount, type BreakdownRow} from '../services/breakdown';
 import {formatAdvice} from '../services/formatAdvice';
@@ -59,7 +59,7 @@ function formatLeader(dimension: KpiDimension, rows: BreakdownRow[]): string {
 function ComparisonLink({dimension, filter}: {dimension: KpiDimension; filter: KpiFilter}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const userCount = useUsers().data?.length ?? Infinity;
+  const userCount = useReportAgents().data?.length ?? Infinity;
   const hasPreview =
     dimension === 'queue' || userCount * countReportDays(filter.range) <= MAX_PREVIEW_ROLLUP_COUNT;
   const {data: rows = []} = useKpiBreakdown(dimension, hasPreview ? filter : null);

@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 
 import {useHasRole} from '@core/session';
-import {useQueues, useUsers} from '@core/workspace';
+import {useQueues} from '@core/workspace';
 import {Avatar, Chip, ChipRow, FilterChip} from '@shared/components';
 import {formatDateRange} from '@shared/utils';
 
 import {useInsightsFilter} from '../hooks/useInsightsFilter';
+import {useReportAgents} from '../hooks/useReportAgents';
 
 export function FilterChips({onPressDates}: {onPressDates: () => void}) {
   const {t} = useTranslation();
   const isSupervisor = useHasRole('supervisor');
   const {data: queues = []} = useQueues();
-  const {data: users = []} = useUsers();
+  const {data: users = []} = useReportAgents();
   const {period, scope, updateFilter} = useInsightsFilter();
   const periodLabel =
     typeof period === 'string' ? t(`insights.filters.presets.${period}`) : formatDateRange(period);

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {useQueues, useUsers} from '@core/workspace';
+import {useQueues} from '@core/workspace';
 import {formatDateRange, joinDetails} from '@shared/utils';
 
 import {useLocalHour} from './useLocalHour';
+import {useReportAgents} from './useReportAgents';
 import type {KpiFilter} from '../services/kpiQueries';
 
 /** summary reads like "Today · Support · Maya Okafor". */
@@ -11,7 +12,7 @@ export function useFilterLabels({scope, range}: KpiFilter) {
   const {t} = useTranslation();
   const isToday = range.startDate === useLocalHour().date;
   const queueName = useQueues().data?.find(({id}) => id === scope.queueId)?.name;
-  const agentName = useUsers().data?.find(({id}) => id === scope.agentId)?.name;
+  const agentName = useReportAgents().data?.find(({id}) => id === scope.agentId)?.name;
   const rangeLabel = isToday ? t('formats.today') : formatDateRange(range);
   return {queueName, agentName, summary: joinDetails(rangeLabel, queueName, agentName)};
 }

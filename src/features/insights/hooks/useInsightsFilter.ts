@@ -2,10 +2,11 @@ import {z} from 'zod';
 
 import {useRememberedValue, type RememberedValue} from '@core/preferences';
 import {useHasRole, useSession} from '@core/session';
-import {useQueues, useUsers} from '@core/workspace';
+import {useQueues} from '@core/workspace';
 import {getPresetRange, REPORT_PRESETS, reportRangeSchema} from '@domain';
 
 import {useLocalHour} from './useLocalHour';
+import {useReportAgents} from './useReportAgents';
 
 const selectionSchema = z.object({
   period: z.union([z.enum(REPORT_PRESETS), reportRangeSchema]),
@@ -31,7 +32,7 @@ export function useInsightsFilter() {
   const isSupervisor = useHasRole('supervisor');
   const today = useLocalHour().date;
   const queues = useQueues();
-  const users = useUsers();
+  const users = useReportAgents();
   const [{period, queueId, agentId}, setSelection] = useRememberedValue(FILTER_SELECTION);
   return {
     period,

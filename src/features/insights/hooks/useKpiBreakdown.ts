@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 
 import {combineResults, useCollection, type QueryResult} from '@core/data';
-import {useQueues, useUsers} from '@core/workspace';
+import {useQueues} from '@core/workspace';
 
+import {useReportAgents} from './useReportAgents';
 import {buildBreakdown, type BreakdownRow} from '../services/breakdown';
 import {buildBreakdownQuery, type KpiDimension, type KpiFilter} from '../services/kpiQueries';
 
@@ -11,7 +12,7 @@ export function useKpiBreakdown(
   dimension: KpiDimension,
   filter: KpiFilter | null,
 ): QueryResult<BreakdownRow[]> {
-  const subjects = {queue: useQueues(), agent: useUsers()}[dimension];
+  const subjects = {queue: useQueues(), agent: useReportAgents()}[dimension];
   const days = useCollection('kpiRollups', filter && buildBreakdownQuery(dimension, filter));
   const rows = useMemo(
     () => days.data && subjects.data && buildBreakdown(dimension, days.data, subjects.data),
