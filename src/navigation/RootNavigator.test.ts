@@ -4,6 +4,8 @@ import {applyChange} from '@dev/testing/app';
 import {renderApp} from '@dev/testing/app/renderApp';
 import type {Membership} from '@domain';
 
+const USER_PATH = 'workspaces/northwind/users/maya';
+
 const memberships: Membership[] = [
   {workspaceId: 'contoso', workspaceName: 'Contoso', role: 'admin'},
   {workspaceId: 'northwind', workspaceName: 'Northwind', role: 'agent'},
@@ -55,6 +57,25 @@ it('tells a removed member at once', async () => {
   await applyChange(() => backend.failReads('users', 'permissionDenied'));
 
   expect(screen.getByRole('alert')).toHaveTextContent('You no longer have access to Northwind');
+});
+
+it('closes the workspace when the member document is deleted', async () => {
+  const {backend} = await renderApp({commands: {listMemberships: () => []}});
+
+  await applyChange(() => backend.database.deleteDocument(USER_PATH));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('You no longer have access to Northwind');
+});
+
+it('keeps the workspace open if the first snapshot lacks the member document', async () => {
+  const {backend, setOnline, restartApp} = await renderApp();
+  await setOnline(false);
+  await restartApp();
+  await applyChange(() => backend.database.deleteDocument(USER_PATH));
+
+  await setOnline(true);
+
+  expect(screen.getByRole('heading', {name: 'Northwind'})).toBeVisible();
 });
 
 it('erases local data when the session ends', async () => {

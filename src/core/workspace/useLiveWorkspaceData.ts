@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
 import {getDocumentPath, getWorkspacePath} from '@core/backend';
 import {combineResults, useListener, type QueryResult} from '@core/data';
@@ -15,6 +15,19 @@ import {
 
 function useDocumentAtPath<Data>(path: string) {
   return useListener<Data | null>({path, query: null});
+}
+
+/**
+ * Firestore reports an existing document as missing if an update to it commits before its first
+ * snapshot, as when a status is chosen right after a cold start. A member who was removed before
+ * that snapshot gets permissionDenied instead, so null counts only after user has loaded.
+ */
+function useIsUserDeleted(user: User | null | undefined): boolean {
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (user && !hasLoaded) {
+    setHasLoaded(true);
+  }
+  return hasLoaded && user === null;
 }
 
 /** Listens to the WorkspaceData, stores a copy, and closes the workspace if access is lost. */
@@ -36,7 +49,7 @@ export function useLiveWorkspaceData(
     () => (user && workspace && settings && plan ? {user, workspace, settings, plan} : undefined),
     [user, workspace, settings, plan],
   );
-  const hasLostAccess = user === null || result.error?.code === 'permissionDenied';
+  const hasLostAccess = useIsUserDeleted(user) || result.error?.code === 'permissionDenied';
 
   useEffect(() => {
     if (hasLostAccess) {
