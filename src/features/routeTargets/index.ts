@@ -7,5 +7,6 @@ export {
   TARGET_STYLES,
   type TargetDescription,
 } from './describeTarget';
+export {formatNumberList} from './formatNumberList';
 export {useIvrMenus, useTargetDirectory} from './hooks/useTargetDirectory';
 export {useDeleteTarget} from './hooks/useDeleteTarget';

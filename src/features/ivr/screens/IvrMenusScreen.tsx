@@ -5,15 +5,19 @@ import {combineResults} from '@core/data';
 import {usePhoneNumbers} from '@core/workspace';
 import {
   findIvrNode,
-  formatPhone,
   listNumbersByTarget,
+  MAX_IVR_MENU_COUNT,
   type IvrMenu,
   type PhoneNumber,
 } from '@domain';
-import {RoutingListScreen, TARGET_STYLES, useIvrMenus} from '@features/routeTargets';
+import {
+  formatNumberList,
+  RoutingListScreen,
+  TARGET_STYLES,
+  useIvrMenus,
+} from '@features/routeTargets';
 import {ListRow} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
-import {formatList} from '@shared/utils';
 
 import {PublicationBadge} from '../components/DraftStatus';
 import {NewMenuSheet} from '../components/NewMenuSheet';
@@ -22,14 +26,12 @@ function IvrMenuRow({menu, numbers}: {menu: IvrMenu; numbers: PhoneNumber[]}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const count = findIvrNode(menu.draft, menu.draft.rootNodeId)?.options.length ?? 0;
-  const phones = listNumbersByTarget(numbers, {type: 'ivr', id: menu.id}).map(({e164}) =>
-    formatPhone(e164),
-  );
+  const phonesText = formatNumberList(listNumbersByTarget(numbers, {type: 'ivr', id: menu.id}));
   return (
     <ListRow
       {...TARGET_STYLES.ivr}
       title={menu.name}
-      subtitle={`${t('ivr.optionCount', {count})}\n${formatList(phones, 1) || t('ivr.numbers.none')}`}
+      subtitle={`${t('ivr.optionCount', {count})}\n${phonesText || t('ivr.numbers.none')}`}
       trailing={<PublicationBadge isPublished={menu.publishedRevision === menu.revision} />}
       onPress={() => navigation.navigate('IvrEditor', {menuId: menu.id})}
     />
@@ -47,6 +49,7 @@ export function IvrMenusScreen() {
       getItems={({menus}) => menus}
       renderItem={(menu, {numbers}) => <IvrMenuRow menu={menu} numbers={numbers} />}
       empty={{illustration: 'menu', title: t('ivr.emptyTitle'), message: t('ivr.emptyMessage')}}
+      limit={{itemCount: MAX_IVR_MENU_COUNT, errorCode: 'ivrMenuLimitReached'}}
       createAction={{label: t('ivr.create'), onPress: sheet.open}}>
       {sheet.isOpen && (
         <NewMenuSheet isFirstMenu={query.data?.menus.length === 0} onClosed={sheet.close} />

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {combineResults, useCollection, type QueryResult} from '@core/data';
 import type {RouteLink} from '@core/registry';
 import {usePhoneNumbers, useQueues, useUsers, useWorkspace} from '@core/workspace';
-import {formatPhone, isInvitationPending, listVoiceNumbers} from '@domain';
+import {isInvitationPending, listVoiceNumbers} from '@domain';
+import {formatNumberList} from '@features/routeTargets';
 import {useNow} from '@shared/hooks';
 import {formatList, formatTimezone, joinDetails} from '@shared/utils';
 
@@ -45,10 +46,7 @@ export function useSetupProgress(): QueryResult<SetupProgress> {
     {name: 'workspace', summary: joinDetails(workspace.name, formatTimezone(workspace.timezone))},
     {
       name: 'number',
-      summary: formatList(
-        numbers.map(({e164}) => formatPhone(e164)),
-        1,
-      ),
+      summary: formatNumberList(numbers),
       link: {name: numbers.length > 0 ? 'Numbers' : 'BuyNumber'},
     },
     {

@@ -13,7 +13,7 @@ import {
 } from '@shared/components';
 import {useFormField} from '@shared/forms';
 import {useDisclosure} from '@shared/hooks';
-import {formatList, joinDetails} from '@shared/utils';
+import {formatList, formatSentenceList, joinDetails} from '@shared/utils';
 
 import {MemberSkillsSheet} from './MemberSkillsSheet';
 import type {QueueForm} from '../hooks/useQueueForm';
@@ -35,7 +35,9 @@ export function MemberSection({form, users}: {form: QueueForm; users: User[]}) {
     joinDetails(t(`common.roles.${role}`), formatList(skills));
 
   function renderMember(user: User) {
-    const missingSkills = formatList(requiredSkills.filter(skill => !hasSkills(user, [skill])));
+    const missingSkills = formatSentenceList(
+      requiredSkills.filter(skill => !hasSkills(user, [skill])),
+    );
     return (
       <ListRow
         key={user.id}

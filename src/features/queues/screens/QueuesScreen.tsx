@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {combineResults} from '@core/data';
 import type {RouteProps} from '@core/registry';
 import {useQueues, useUsers} from '@core/workspace';
-import {getStaffingProblem, type Queue, type User} from '@domain';
+import {getStaffingProblem, MAX_QUEUE_COUNT, type Queue, type User} from '@domain';
 import {RoutingListScreen, TARGET_STYLES} from '@features/routeTargets';
 import {ListRow, Text} from '@shared/components';
 import {formatDurationUnits, formatList, joinDetails} from '@shared/utils';
@@ -52,6 +52,7 @@ export function QueuesScreen({navigation}: RouteProps<'Queues'>) {
         title: t('queues.emptyTitle'),
         message: t('queues.emptyMessage'),
       }}
+      limit={{itemCount: MAX_QUEUE_COUNT, errorCode: 'queueLimitReached'}}
       createAction={{
         label: t('queues.create'),
         onPress: () => navigation.navigate('QueueEditor', {}),

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 
 import type {QueryResult} from '@core/data';
+import type {ErrorCode} from '@domain';
 import {
+  Banner,
   EmptyView,
   FloatingActionButton,
   GroupedList,
@@ -10,6 +12,7 @@ import {
   type ButtonAction,
   type IllustrationName,
 } from '@shared/components';
+import {getErrorMessage} from '@shared/i18n';
 
 interface RoutingListScreenProps<Data, Item> {
   title: string;
@@ -21,6 +24,8 @@ interface RoutingListScreenProps<Data, Item> {
   empty: {illustration: IllustrationName; title: string; message: string};
   /** The empty view's button, and a floating one once there are items. */
   createAction: ButtonAction;
+  /** Shown once it is reached, so that no one fills in a form that the server would refuse. */
+  limit?: {itemCount: number; errorCode: ErrorCode};
   children?: ReactNode;
 }
 
@@ -34,10 +39,18 @@ export function RoutingListScreen<Data, Item extends {id: string}>({
   skeleton,
   empty,
   createAction,
+  limit,
   children,
 }: RoutingListScreenProps<Data, Item>) {
   const items = query.data ? getItems(query.data) : [];
-  const action = {...createAction, icon: 'plus'} as const;
+  const isAtLimit = limit !== undefined && items.length >= limit.itemCount;
+  const action = {...createAction, icon: 'plus', isDisabled: isAtLimit} as const;
+  const limitBanner = isAtLimit && (
+    <Banner
+      tone="warning"
+      message={getErrorMessage({code: limit.errorCode, params: {limit: limit.itemCount}})}
+    />
+  );
   return (
     <Screen
       title={title}
@@ -50,7 +63,7 @@ export function RoutingListScreen<Data, Item extends {id: string}>({
         empty={<EmptyView {...empty} action={action} />}>
         {data => (
           <GroupedList
-            header={renderHeader?.(items)}
+            header={limitBanner || renderHeader?.(items)}
             items={items}
             getKey={({id}) => id}
             renderItem={item => renderItem(item, data)}

@@ -46,7 +46,7 @@ export function TargetPicker({label, hint, value, onChange, ...fieldProps}: Targ
         tone={description?.tone ?? 'warning'}
         title={label}
         subtitle={subtitle}
-        subtitleLineCount={4}
+        subtitleLineCount={value?.type === 'message' ? 3 : undefined}
         onPress={sheet.open}
       />
       {sheet.isOpen && (

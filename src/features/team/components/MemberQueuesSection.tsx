@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useOptimisticValue, useSendCommand} from '@core/data';
 import {hasSkills, type Queue, type User} from '@domain';
 import {ListGroup, ListRow, Section, SwitchRow, Text} from '@shared/components';
-import {formatList} from '@shared/utils';
+import {formatSentenceList} from '@shared/utils';
 
 function QueueSwitch({queue, user}: {queue: Queue; user: User}) {
   const {t} = useTranslation();
@@ -24,7 +24,7 @@ function QueueSwitch({queue, user}: {queue: Queue; user: User}) {
       subtitle={
         missingSkills.length > 0 && (
           <Text color={membership.value ? 'warning' : 'textSecondary'}>
-            {t('team.missingSkills', {skills: formatList(missingSkills)})}
+            {t('team.missingSkills', {skills: formatSentenceList(missingSkills)})}
           </Text>
         )
       }

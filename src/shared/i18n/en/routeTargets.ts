@@ -15,6 +15,7 @@ export const routeTargets = {
   userDetail: 'Direct call',
   voicemailDetail: 'Callers leave a message',
   fallback: {voicemail: 'then voicemail', message: 'then a message', named: 'then {{name}}'},
+  numberList: '{{phone}} and {{count, number}} more',
   quotation: '“{{text}}”',
   missing: 'No longer here',
   unpublished: 'Not published yet',
@@ -22,7 +23,7 @@ export const routeTargets = {
   required: {queue: 'Choose a queue.', ivr: 'Choose a menu.', user: 'Choose a person.'},
   empty: {
     queue: {title: 'No queues yet', message: 'Create one, or send callers somewhere else.'},
-    otherQueue: {title: 'No other queues yet', message: 'Send callers somewhere else for now.'},
+    otherQueue: {title: 'No other queues yet', message: 'Send callers somewhere else.'},
     ivr: {title: 'No published menus yet', message: 'Publish one, or send callers somewhere else.'},
     openMenus: 'Open phone menus',
   },
