@@ -18,9 +18,9 @@ export function useReleaseAction({id, e164, state}: PhoneNumber): ButtonAction {
     const isConfirmed =
       state === 'failed' ||
       (await requestConfirmation({
-        title: t('numbers.release.title', {phone: formatPhone(e164)}),
+        title: t(`numbers.release.${state}.title`, {phone: formatPhone(e164)}),
         message: t(`numbers.release.${state}.message`),
-        confirmLabel: t('numbers.release.confirm'),
+        confirmLabel: t(`numbers.release.${state}.confirm`),
         cancelLabel: t('numbers.release.keep'),
         isDestructive: true,
       }));

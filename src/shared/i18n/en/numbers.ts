@@ -55,16 +55,18 @@ export const numbers = {
     orderedAt: 'Ordered',
   },
   release: {
-    title: 'Release {{phone}}?',
-    confirm: 'Release',
     keep: 'Keep it',
     active: {
       action: 'Release number',
+      title: 'Release {{phone}}?',
+      confirm: 'Release',
       message: 'Calls and texts on this number stop at once, and you may not get it back.',
       done: 'Number released',
     },
     pending: {
       action: 'Cancel order',
+      title: 'Cancel this order?',
+      confirm: 'Cancel order',
       message: 'The number won’t be activated, and someone else can buy it.',
       done: 'Order canceled',
     },
