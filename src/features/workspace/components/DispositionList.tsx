@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import {DO_NOT_CALL_DISPOSITION_ID, type Disposition} from '@domain';
-import {Badge, ListGroup, ListRow, type ListRowProps} from '@shared/components';
+import {ListGroup, ListRow, type ListRowProps} from '@shared/components';
+import {joinDetails} from '@shared/utils';
 
 interface DispositionListProps {
   dispositions: Disposition[];
@@ -31,16 +32,11 @@ export function DispositionList({dispositions, onEdit}: DispositionListProps) {
           key={disposition.id}
           {...getIconProps(disposition)}
           title={disposition.label}
-          subtitle={
+          subtitle={joinDetails(
+            disposition.isConversion && t('workspace.dispositions.isConversion'),
             disposition.id === DO_NOT_CALL_DISPOSITION_ID &&
-            t('workspace.dispositions.doNotCallHint')
-          }
-          trailing={
-            disposition.isConversion && (
-              <Badge tone="success" label={t('workspace.dispositions.conversion')} />
-            )
-          }
-          hasChevron
+              t('workspace.dispositions.doNotCallHint'),
+          )}
           onPress={() => onEdit(disposition)}
         />
       ))}

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {ListGroup, Screen} from '@shared/components';
+import {Screen} from '@shared/components';
 
-import {DeleteWorkspaceRow} from '../components/DeleteWorkspaceRow';
+import {DeletionSection} from '../components/DeletionSection';
 import {GeneralSection} from '../components/GeneralSection';
 import {OutboundSection} from '../components/OutboundSection';
 import {RecordingSection} from '../components/RecordingSection';
@@ -14,9 +14,7 @@ export function WorkspaceSettingsScreen() {
       <GeneralSection />
       <RecordingSection />
       <OutboundSection />
-      <ListGroup>
-        <DeleteWorkspaceRow />
-      </ListGroup>
+      <DeletionSection />
     </Screen>
   );
 }

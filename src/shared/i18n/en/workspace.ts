@@ -34,7 +34,7 @@ export const workspace = {
   sendWindow: {
     title: 'Quiet hours',
     hint: 'In each recipient’s own time zone.',
-    summary: 'No campaigns from {{end}} to {{start}}',
+    summary: 'No campaigns {{end}}–{{start}}',
     off: 'Off',
     isEnabled: 'Hold campaigns overnight',
     startMinute: 'Start sending at',
@@ -54,12 +54,11 @@ export const workspace = {
     create: 'New outcome',
     edit: 'Edit outcome',
     label: 'Name',
-    conversion: 'Conversion',
     isConversion: 'Counts as a conversion',
     isConversionHint: 'In reports, from now on',
     isArchived: 'Archive',
     isArchivedHint: 'Stop offering it in wrap-up',
-    doNotCallHint: 'Also blocks calls to the number',
+    doNotCallHint: 'Blocks calls to the number',
   },
   leave: {
     action: 'Leave workspace',
@@ -69,6 +68,7 @@ export const workspace = {
     confirm: 'Leave',
   },
   delete: {
+    section: 'Closing down',
     action: 'Delete workspace',
     warning:
       'Your numbers are released, and all calls, recordings, voicemail, contacts and texts are erased. This can’t be undone.',

@@ -4,12 +4,12 @@ import {z} from 'zod';
 import {exitWorkspace} from '@core/session';
 import {useAppDispatch} from '@core/store';
 import {useUsers, useWorkspace} from '@core/workspace';
-import {Banner, ListRow, Sheet} from '@shared/components';
+import {Banner, ListGroup, ListRow, Section, Sheet} from '@shared/components';
 import {FormTextField, SubmitButton, useSchemaForm} from '@shared/forms';
 import {useDisclosure} from '@shared/hooks';
 import {getErrorMessage} from '@shared/i18n';
 
-export function DeleteWorkspaceRow() {
+export function DeletionSection() {
   const {t} = useTranslation();
   const {name} = useWorkspace();
   const hasOtherMembers = (useUsers().data?.length ?? 0) > 1;
@@ -27,15 +27,18 @@ export function DeleteWorkspaceRow() {
   });
 
   return (
-    <>
-      <ListRow
-        icon="delete-outline"
-        title={t('workspace.delete.action')}
-        subtitle={hasOtherMembers && getErrorMessage({code: 'workspaceHasMembers'})}
-        isDestructive
-        isDisabled={hasOtherMembers}
-        onPress={sheet.open}
-      />
+    <Section
+      title={t('workspace.delete.section')}
+      hint={hasOtherMembers ? getErrorMessage({code: 'workspaceHasMembers'}) : undefined}>
+      <ListGroup>
+        <ListRow
+          icon="delete-outline"
+          title={t('workspace.delete.action')}
+          isDestructive
+          isDisabled={hasOtherMembers}
+          onPress={sheet.open}
+        />
+      </ListGroup>
       <Sheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
@@ -50,6 +53,6 @@ export function DeleteWorkspaceRow() {
           label={t('workspace.delete.label', {name})}
         />
       </Sheet>
-    </>
+    </Section>
   );
 }
