@@ -1,8 +1,25 @@
 import {buildCall, buildCallback} from '@dev/builders/calls';
+import type {StackWorkspace} from '@dev/stack/StackWorkspace';
+import {DAY_MS, getLocalDate} from '@domain';
 
 import {expect, test} from '../support';
 import {addDaytimeContact} from '../support/addDaytimeContact';
+import {pressButton} from '../support/adminSteps';
 import {addSupportQueue} from '../support/agentSteps';
+
+/** Returns the agent who owns the callback. */
+async function addDueCallback(workspace: StackWorkspace) {
+  const {agent} = await addSupportQueue(workspace);
+  const owner = {ownerId: agent.id, ownerName: agent.name};
+  const callback = buildCallback({kind: 'scheduled', dueAt: Date.now(), ...owner});
+  await workspace.setDocument(
+    'calls',
+    callback.sourceCallId,
+    buildCall({participantIds: [agent.id], endedAt: 0}),
+  );
+  await workspace.setDocument('callbacks', callback.id, callback);
+  return agent;
+}
 
 test(
   'a caller who waits 30 s becomes a callback, which an agent returns',
@@ -41,16 +58,7 @@ test(
 );
 
 test('a due callback notifies its owner, who cancels it', async ({workspace, openPhone}) => {
-  const {agent} = await addSupportQueue(workspace);
-  const owner = {ownerId: agent.id, ownerName: agent.name};
-  const callback = buildCallback({kind: 'scheduled', dueAt: Date.now(), ...owner});
-  await workspace.setDocument(
-    'calls',
-    callback.sourceCallId,
-    buildCall({participantIds: [agent.id], endedAt: 0}),
-  );
-  await workspace.setDocument('callbacks', callback.id, callback);
-  const phone = await openPhone(agent);
+  const phone = await openPhone(await addDueCallback(workspace));
   const {page} = phone;
   const listNotifications = async () => (await phone.getDeviceState()).notifications;
   await expect.poll(listNotifications).toMatchObject([{title: 'Time to call Lena Weber'}]);
@@ -61,4 +69,22 @@ test('a due callback notifies its owner, who cancels it', async ({workspace, ope
 
   await expect(page.getByText('No callbacks to make')).toBeVisible();
   await expect.poll(listNotifications).toEqual([]);
+});
+
+test('an agent reschedules a callback in their own time zone', async ({workspace, openPhone}) => {
+  const timezoneId = 'Asia/Kolkata';
+  const {page} = await openPhone(await addDueCallback(workspace), {timezoneId});
+  const date = getLocalDate(Date.now() + 2 * DAY_MS, timezoneId);
+
+  await pressButton(page, /Lena Weber Support/);
+  await pressButton(page, /^Reschedule/);
+  await page.getByLabel('Pick a date').fill(date);
+  await pressButton(page, 'Done');
+  await page.getByLabel('Pick a time').fill('14:30');
+  await pressButton(page, 'Done');
+
+  await expect(page.getByRole('button', {name: /^Reschedule.*14:30/})).toBeVisible();
+  await expect
+    .poll(() => workspace.listDocuments('callbacks'))
+    .toMatchObject([{dueAt: Date.parse(`${date}T14:30+05:30`)}]);
 });
