@@ -1,13 +1,4 @@
-import {
-  collection,
-  doc,
-  documentId,
-  getDoc,
-  getDocs,
-  query,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import {collection, doc, getDoc, getDocs, query, updateDoc, where} from 'firebase/firestore';
 
 import {setUpRulesEnvironment, WORKSPACE_PATH} from './rulesEnvironment';
 
@@ -45,14 +36,6 @@ describe.each(['kpiRollups', 'kpiRecords'])('%s', name => {
     );
 
     expect(readers).toEqual(expectedReaders);
-  });
-
-  it('a query by the ids of existing and missing workspace figures is for supervisors', async () => {
-    const readers = await listAllowedCallers(client =>
-      getDocs(query(collection(client, path), where(documentId(), 'in', ['allAgents', 'missing']))),
-    );
-
-    expect(readers).toEqual(['supervisor', 'admin']);
   });
 
   it('is not writable by the agent whom it describes', async () => {

@@ -1,5 +1,3 @@
-import {posix} from 'node:path';
-
 import {cloneDeep, isEqual, mapValues} from 'es-toolkit';
 
 import {
@@ -80,11 +78,7 @@ export class InMemoryDatabase implements Database {
 
   readDocuments(path: string, query: UntypedQuery): DocumentFields[] {
     recordQueryIndex(path, query);
-    const entries = [...this.documents]
-      .filter(([documentPath]) => posix.dirname(documentPath) === path)
-      .filter(
-        ([documentPath]) => query.documentIds?.includes(posix.basename(documentPath)) ?? true,
-      );
+    const entries = [...this.documents].filter(([key]) => key.replace(/\/[^/]+$/, '') === path);
     return runQuery(
       entries.map(([, document]) => document),
       query,

@@ -30,8 +30,6 @@ export type UntypedFilter = readonly [path: string, operator: FilterOperator, va
 
 /** A serializable description of a Firestore query, so equal queries share one listener. */
 interface QueryDescriptor<Filter extends UntypedFilter> {
-  /** Restricts the query to these documents. Firestore accepts 1 to 30 ids. */
-  documentIds?: readonly string[];
   where?: readonly Filter[];
   orderBy?: readonly (readonly [path: Filter[0], direction: 'asc' | 'desc'])[];
   /** The last document's value for each orderBy field. End orderBy with id to break ties. */

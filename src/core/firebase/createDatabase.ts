@@ -3,7 +3,6 @@ import {
   collection,
   deleteDoc,
   doc,
-  documentId,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -38,7 +37,6 @@ const LISTEN_OPTIONS = {includeMetadataChanges: true};
 function buildQuery(firestore: Firestore, path: string, descriptor: UntypedQuery): Query {
   return query(
     collection(firestore, path),
-    ...(descriptor.documentIds ? [where(documentId(), 'in', descriptor.documentIds)] : []),
     ...(descriptor.where ?? []).map(filter => where(...filter)),
     ...(descriptor.orderBy ?? []).map(order => orderBy(...order)),
     ...(descriptor.startAfter ? [startAfter(...descriptor.startAfter)] : []),

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 
-import type {CollectionQuery} from '@core/backend';
 import {useCollection, type QueryResult} from '@core/data';
 import {sumKpiDays, type KpiCounters, type KpiDay, type KpiScope, type ReportRange} from '@domain';
 
+import {useDayRollups} from './useDayRollups';
 import {useLocalHour} from './useLocalHour';
-import {buildDayRollupQuery, buildRollupQuery, type KpiFilter} from '../services/kpiQueries';
+import {buildRollupQuery, type KpiFilter} from '../services/kpiQueries';
 
 export interface KpiReport extends KpiFilter {
   /** The stored shards, so a date may occur several times. */
@@ -14,11 +14,10 @@ export interface KpiReport extends KpiFilter {
 }
 
 /** The report keeps its identity until one of the roll-ups changes. */
-function useRollupReport(
+function useReportOfRollups(
   filter: KpiFilter,
-  query: CollectionQuery<'kpiRollups'>,
+  rollups: QueryResult<KpiDay[]>,
 ): QueryResult<KpiReport> {
-  const rollups = useCollection('kpiRollups', query);
   const {queueId, agentId} = filter.scope;
   const {startDate, endDate} = filter.range;
   const days = rollups.data;
@@ -37,7 +36,7 @@ function useRollupReport(
 
 /** Listens to the roll-ups of one scope. */
 export function useKpiReport(filter: KpiFilter): QueryResult<KpiReport> {
-  return useRollupReport(filter, buildRollupQuery(filter));
+  return useReportOfRollups(filter, useCollection('kpiRollups', buildRollupQuery(filter)));
 }
 
 export function useTodayRange(): ReportRange {
@@ -47,5 +46,5 @@ export function useTodayRange(): ReportRange {
 
 export function useTodayReport(scope: KpiScope): QueryResult<KpiReport> {
   const range = useTodayRange();
-  return useRollupReport({scope, range}, buildDayRollupQuery(scope, range.startDate));
+  return useReportOfRollups({scope, range}, useDayRollups(scope, range.startDate));
 }

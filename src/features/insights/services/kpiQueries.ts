@@ -1,11 +1,5 @@
 import type {CollectionQuery} from '@core/backend';
-import {
-  getKpiFilterKey,
-  listKpiRollupIds,
-  type KpiScope,
-  type KpiSelection,
-  type ReportRange,
-} from '@domain';
+import {getKpiFilterKey, type KpiScope, type KpiSelection, type ReportRange} from '@domain';
 
 export type KpiDimension = 'queue' | 'agent';
 
@@ -29,11 +23,6 @@ export function buildRollupQuery({scope, range}: KpiFilter): CollectionQuery<'kp
       ...buildDateFilters(range),
     ],
   };
-}
-
-/** Selects one day's shards by id, which needs no index. The rules allow it to supervisors only. */
-export function buildDayRollupQuery(scope: KpiScope, date: string): CollectionQuery<'kpiRollups'> {
-  return {documentIds: listKpiRollupIds({...scope, date})};
 }
 
 /** Selects the roll-ups of every queue, or every agent, within the other half of scope. */
