@@ -2,6 +2,8 @@ import {useAccessibleScreens, type AppFeature} from '@core/registry';
 import {useSession} from '@core/session';
 import {applyChange, renderAppHook} from '@dev/testing/app';
 
+import {useWorkspace} from './hooks';
+
 const adminFeature: AppFeature = {screens: {Numbers: {component: () => null, access: 'admin'}}};
 
 function useAccessibleRouteNames() {
@@ -29,4 +31,14 @@ it('adds admin screens on a promotion, once the claims are renewed', async () =>
   await applyChange(() => backend.updateDocument('users', 'maya', {role: 'admin'}));
 
   expect(result.current).toEqual(['Numbers']);
+});
+
+it("does not render a consumer of the workspace again when the user's status changes", async () => {
+  const useObservedWorkspace = jest.fn(useWorkspace);
+  const {backend} = await renderAppHook(useObservedWorkspace);
+  useObservedWorkspace.mockClear();
+
+  await applyChange(() => backend.updateDocument('users', 'maya', {status: 'away'}));
+
+  expect(useObservedWorkspace).not.toHaveBeenCalled();
 });

@@ -3,12 +3,24 @@ import {createContext, useMemo, type PropsWithChildren, type ReactNode} from 're
 import type {QueryResult} from '@core/data';
 import {SessionContext} from '@core/session';
 import {useAppSelector, type WorkspaceData} from '@core/store';
-import type {WorkspaceClaims} from '@domain';
+import type {User, WorkspaceClaims} from '@domain';
 
 import {useEffectiveRole} from './useEffectiveRole';
 import {useLiveWorkspaceData} from './useLiveWorkspaceData';
 
-export const WorkspaceDataContext = createContext<WorkspaceData | null>(null);
+/** The user changes with every call and status, so it has a context of its own. */
+export const CurrentUserContext = createContext<User | null>(null);
+export const WorkspaceContext = createContext<Omit<WorkspaceData, 'user'> | null>(null);
+
+function WorkspaceDataProvider({data, children}: PropsWithChildren<{data: WorkspaceData}>) {
+  const {user, workspace, settings, plan} = data;
+  const value = useMemo(() => ({workspace, settings, plan}), [workspace, settings, plan]);
+  return (
+    <WorkspaceContext value={value}>
+      <CurrentUserContext value={user}>{children}</CurrentUserContext>
+    </WorkspaceContext>
+  );
+}
 
 interface WorkspaceProviderProps extends PropsWithChildren {
   userId: string;
@@ -34,7 +46,7 @@ export function WorkspaceProvider({
   }
   return (
     <SessionContext value={session}>
-      <WorkspaceDataContext value={data}>{children}</WorkspaceDataContext>
+      <WorkspaceDataProvider data={data}>{children}</WorkspaceDataProvider>
     </SessionContext>
   );
 }

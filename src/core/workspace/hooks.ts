@@ -1,7 +1,6 @@
-import {useContext} from 'react';
+import {useContext, type Context} from 'react';
 
 import {useCollection, type QueryResult} from '@core/data';
-import type {WorkspaceData} from '@core/store';
 import type {
   PaidFeature,
   PhoneNumber,
@@ -12,31 +11,31 @@ import type {
   WorkspaceSettings,
 } from '@domain';
 
-import {WorkspaceDataContext} from './WorkspaceProvider';
+import {CurrentUserContext, WorkspaceContext} from './WorkspaceProvider';
 
-function useWorkspaceData(): WorkspaceData {
-  const data = useContext(WorkspaceDataContext);
-  if (!data) {
+function useProvidedValue<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (!value) {
     throw new Error('Workspace hooks require a WorkspaceProvider ancestor');
   }
-  return data;
+  return value;
 }
 
 /** After a cold start, the presence fields read as offline until the server has answered. */
 export function useCurrentUser(): User {
-  return useWorkspaceData().user;
+  return useProvidedValue(CurrentUserContext);
 }
 
 export function useWorkspace(): Workspace {
-  return useWorkspaceData().workspace;
+  return useProvidedValue(WorkspaceContext).workspace;
 }
 
 export function useWorkspaceSettings(): WorkspaceSettings {
-  return useWorkspaceData().settings;
+  return useProvidedValue(WorkspaceContext).settings;
 }
 
 export function usePlan(): Plan {
-  return useWorkspaceData().plan;
+  return useProvidedValue(WorkspaceContext).plan;
 }
 
 /** Decides only what to show. The server enforces the plan. */
