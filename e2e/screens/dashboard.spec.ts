@@ -7,8 +7,9 @@ import {Random} from '@dev/seed/Random';
 import type {StackWorkspace} from '@dev/stack/StackWorkspace';
 import {HOUR_MS, MINUTE_MS, SECOND_MS, type User} from '@domain';
 
-import {captureScreen, ensureSeedData, expect, test} from '../support';
+import {captureLoadStates, captureScreen, ensureSeedData, expect, test} from '../support';
 import {scrollToHeading, storeKpiDocuments} from '../support/kpiSteps';
+import {openRoute} from '../support/openRoute';
 import {getNoonTimezone} from '../support/timezones';
 
 const LONG_NAME = 'Maximiliane von Hohenzollern-Sigmaringen';
@@ -129,4 +130,40 @@ test('empty dashboard', async ({workspace, openPhone}) => {
   const {page} = await openPhone(await workspace.addMember({role: 'supervisor'}));
   await expect(page.getByText('No queues yet')).toBeVisible();
   await captureScreen(page, 'dashboard/empty');
+});
+
+test('load states', async ({workspace, openPhone}) => {
+  const phone = await openPhone(await addBusyMorning(workspace));
+  await captureLoadStates(phone, [
+    {name: 'dashboard/home', documents: ['kpiRollups']},
+    {
+      name: 'dashboard/abandoned',
+      queries: ['kpiRecords'],
+      openScreen: ({page}) => page.getByRole('button', {name: /^Abandoned/}).click(),
+    },
+  ]);
+});
+
+test('load states of drill-downs', async ({workspace, openPhone}) => {
+  const phone = await openPhone(await addBusyMorning(workspace));
+  const {workspaceId} = workspace;
+  await captureLoadStates(phone, [
+    {
+      name: 'dashboard/queue',
+      documents: ['kpiRollups'],
+      openScreen: () =>
+        openRoute(phone, workspaceId, {name: 'QueueDetail', params: {queueId: 'billing'}}),
+    },
+    {
+      name: 'dashboard/agent',
+      documents: ['kpiRollups'],
+      openScreen: () =>
+        openRoute(phone, workspaceId, {name: 'AgentDetail', params: {userId: 'hale'}}),
+    },
+    {
+      name: 'dashboard/team-status',
+      queries: ['users'],
+      openScreen: () => openRoute(phone, workspaceId, {name: 'TeamStatus', params: {}}),
+    },
+  ]);
 });

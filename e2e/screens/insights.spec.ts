@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 
-import {captureScreen, ensureSeedData, expect, test} from '../support';
+import {captureLoadStates, captureScreen, ensureSeedData, expect, test} from '../support';
 import {scrollToHeading} from '../support/kpiSteps';
+import {openRoute} from '../support/openRoute';
 
 const SUPERVISOR = {email: 'sofia@northwind.example'};
 
@@ -91,4 +92,23 @@ test('without data', async ({workspace, openPhone}) => {
   await phone.setAirplaneMode(true);
   await expect(page.getByRole('heading', {name: 'Can’t reach Dialtide'})).toBeVisible();
   await captureScreen(page, 'insights/offline');
+});
+
+test('load states', async ({workspace, openPhone}) => {
+  const phone = await openPhone(await workspace.addMember({role: 'supervisor'}));
+  const {workspaceId} = workspace;
+  await captureLoadStates(phone, [
+    {name: 'insights/report', queries: ['kpiRollups'], openScreen: () => phone.openTab('Insights')},
+    {
+      name: 'insights/staffing',
+      queries: ['kpiRollups'],
+      openScreen: () => openRoute(phone, workspaceId, {name: 'Staffing'}),
+    },
+    {
+      name: 'insights/agents',
+      queries: ['kpiRollups'],
+      openScreen: () =>
+        openRoute(phone, workspaceId, {name: 'KpiComparison', params: {dimension: 'agent'}}),
+    },
+  ]);
 });

@@ -9,7 +9,7 @@ import {StaffingScreen} from './screens/StaffingScreen';
 import type {KpiDimension} from './services/kpiQueries';
 
 export {TodayBreakdown} from './components/TodayBreakdown';
-export {TodayKpiCards} from './components/TodayKpiCards';
+export {TodayKpiCards, TodayKpiCardsSkeleton} from './components/TodayKpiCards';
 export {useKpiBreakdown} from './hooks/useKpiBreakdown';
 export {useTodayReport, useTodayRange, type KpiReport} from './hooks/useKpiReport';
 export {useOpenKpiCalls} from './hooks/useOpenKpiCalls';

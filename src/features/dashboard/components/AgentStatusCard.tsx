@@ -12,6 +12,7 @@ import {
   Card,
   Column,
   Row,
+  RowTitle,
   SegmentedControl,
   StatusDot,
   Text,
@@ -35,7 +36,7 @@ export function AgentStatusCard({user}: {user: User}) {
       <Row>
         <Avatar name={user.name} size={56} />
         <Column flex={1} gap="xxs">
-          <Text variant="header">{user.name}</Text>
+          <RowTitle variant="header">{user.name}</RowTitle>
           <Caption>{joinDetails(t(`common.roles.${user.role}`), formatList(user.skills))}</Caption>
           <Row gap="xs">
             <StatusDot tone={STATUS_TONES[getStatusGroup(user)]} />

@@ -1,7 +1,16 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Caption, Column, Icon, ProgressBar, Row, Text, Touchable} from '@shared/components';
+import {
+  Caption,
+  Column,
+  Icon,
+  ProgressBar,
+  Row,
+  RowTitle,
+  Text,
+  Touchable,
+} from '@shared/components';
 import {spacing, type Tone} from '@shared/theme';
 
 interface BarRowProps {
@@ -38,9 +47,9 @@ export function BarRow({
       {leading}
       <Column flex={1} gap="xs">
         <Row gap="sm">
-          <Text variant="title" style={styles.title}>
-            {title}
-          </Text>
+          <Column flex={1}>
+            <RowTitle>{title}</RowTitle>
+          </Column>
           <Text variant="title" isTabular style={styles.value}>
             {value}
           </Text>
@@ -70,7 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  title: {flex: 1},
   value: {flexShrink: 0},
   valueDetail: {flexShrink: 0, minWidth: 36},
   bar: {paddingVertical: spacing.xxs},

@@ -1,4 +1,5 @@
 import {chunk, compact} from 'es-toolkit';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
@@ -6,6 +7,7 @@ import {computeKpis, type KpiCounters} from '@domain';
 import {Caption, Card, Column, Icon, Row, Text} from '@shared/components';
 import {NO_DATA} from '@shared/utils';
 
+import {FigureSkeleton} from './FigureSkeleton';
 import {
   formatMetric,
   getMetricChange,
@@ -43,6 +45,24 @@ function ChangeLabel({change}: {change: MetricChange | null}) {
   );
 }
 
+function MetricRows({renderCard}: {renderCard: (metric: MetricName) => ReactNode}) {
+  const {width, fontScale} = useWindowDimensions();
+  const columnCount = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
+  return (
+    <Column gap="sm">
+      {chunk(METRIC_NAMES, columnCount).map((metrics, rowIndex) => (
+        <Row key={rowIndex} gap="sm" align="stretch">
+          {metrics.map(renderCard)}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function MetricGridSkeleton() {
+  return <MetricRows renderCard={metric => <FigureSkeleton key={metric} />} />;
+}
+
 export function MetricGrid({
   counters,
   previousCounters,
@@ -50,8 +70,6 @@ export function MetricGrid({
   onSelect,
 }: MetricGridProps) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
-  const columnCount = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
   const kpis = computeKpis(counters);
   const previousKpis = computeKpis(previousCounters);
 
@@ -80,15 +98,7 @@ export function MetricGrid({
     );
   }
 
-  return (
-    <Column gap="sm">
-      {chunk(METRIC_NAMES, columnCount).map((metrics, rowIndex) => (
-        <Row key={rowIndex} gap="sm" align="stretch">
-          {metrics.map(renderCard)}
-        </Row>
-      ))}
-    </Column>
-  );
+  return <MetricRows renderCard={renderCard} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import type {TranslationKey} from '@shared/i18n';
 import {spacing, type Tone} from '@shared/theme';
 import {formatCount, isFiniteNumber} from '@shared/utils';
 
+import {FigureSkeleton} from './FigureSkeleton';
 import {Sparkline} from './Sparkline';
 import type {KpiReport} from '../hooks/useKpiReport';
 import {useOpenKpiCalls} from '../hooks/useOpenKpiCalls';
@@ -80,6 +81,15 @@ export function TodayKpiCards({report}: {report: KpiReport}) {
       {definitions.map(definition => (
         <TodayKpiCard key={definition.category} report={report} definition={definition} />
       ))}
+    </Row>
+  ));
+}
+
+export function TodayKpiCardsSkeleton() {
+  return [0, 1].map(rowIndex => (
+    <Row key={rowIndex}>
+      <FigureSkeleton />
+      <FigureSkeleton />
     </Row>
   ));
 }

@@ -4,19 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {combineResults} from '@core/data';
 import {useHasRole} from '@core/session';
 import {getPreviousRange, WORKSPACE_KPI_SCOPE} from '@domain';
-import {
-  CardSkeleton,
-  EmptyView,
-  NoResultsView,
-  QueryView,
-  Screen,
-  StatsSkeleton,
-} from '@shared/components';
+import {EmptyView, NoResultsView, QueryView, Screen} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
 
+import {ChartSkeleton} from '../components/ChartSkeleton';
 import {ExportButton} from '../components/ExportButton';
 import {FilterChips} from '../components/FilterChips';
 import {InsightsReport} from '../components/InsightsReport';
+import {MetricGridSkeleton} from '../components/MetricGrid';
 import {PeriodSheet} from '../components/PeriodSheet';
 import {useInsightsFilter} from '../hooks/useInsightsFilter';
 import {useKpiReport} from '../hooks/useKpiReport';
@@ -24,9 +19,8 @@ import type {MetricName} from '../services/metrics';
 
 const skeleton = (
   <>
-    <StatsSkeleton />
-    <StatsSkeleton />
-    <CardSkeleton height={260} />
+    <MetricGridSkeleton />
+    <ChartSkeleton />
   </>
 );
 

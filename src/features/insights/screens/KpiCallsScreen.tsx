@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {usePagedCollection} from '@core/data';
@@ -8,15 +7,7 @@ import {useWorkspace, useWorkspaceSettings} from '@core/workspace';
 import type {KpiRecord} from '@domain';
 import {CallingBlockBanner, useStartCall} from '@features/call';
 import {getDispositionLabel} from '@features/history';
-import {
-  EmptyView,
-  groupByDay,
-  GroupedList,
-  ListSkeleton,
-  QueryView,
-  Screen,
-} from '@shared/components';
-import {useNow} from '@shared/hooks';
+import {EmptyView, ListSkeleton, PagedDayList, Screen} from '@shared/components';
 
 import {KpiRecordRow} from '../components/KpiRecordRow';
 import {useFilterLabels} from '../hooks/useFilterLabels';
@@ -31,13 +22,7 @@ export function KpiCallsScreen({route, navigation}: RouteProps<'KpiCalls'>) {
   const isSupervisor = useHasRole('supervisor');
   const {callingBlock} = useStartCall();
   const {summary} = useFilterLabels(filter);
-  const now = useNow();
   const records = usePagedCollection('kpiRecords', buildRecordQuery(filter, selection));
-  const sections = useMemo(
-    () => groupByDay(records.data ?? [], ({countedAt}) => countedAt, timezone, now),
-    [now, records.data, timezone],
-  );
-  const isSingleDay = filter.range.startDate === filter.range.endDate;
   const category = 'category' in selection ? selection.category : null;
   const title =
     'category' in selection
@@ -60,8 +45,12 @@ export function KpiCallsScreen({route, navigation}: RouteProps<'KpiCalls'>) {
 
   return (
     <Screen title={title} subtitle={summary} layout="fixed">
-      <QueryView
+      <PagedDayList
         query={records}
+        getTime={({countedAt}) => countedAt}
+        timezone={timezone}
+        header={hasCallBack && callingBlock && <CallingBlockBanner />}
+        renderItem={renderRecord}
         skeleton={<ListSkeleton leading="avatar" />}
         empty={
           <EmptyView
@@ -69,18 +58,8 @@ export function KpiCallsScreen({route, navigation}: RouteProps<'KpiCalls'>) {
             title={t('insights.calls.emptyTitle')}
             message={t('insights.calls.emptyMessage')}
           />
-        }>
-        {items => (
-          <GroupedList
-            sections={isSingleDay ? [{items}] : sections}
-            header={hasCallBack && callingBlock && <CallingBlockBanner />}
-            getKey={({id}) => id}
-            renderItem={renderRecord}
-            onEndReached={records.loadMore}
-            isLoadingMore={records.isLoadingMore}
-          />
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }

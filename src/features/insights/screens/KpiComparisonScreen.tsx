@@ -11,6 +11,7 @@ import {
   EmptyView,
   GroupedList,
   IconTile,
+  ListSkeleton,
   QueryView,
   Screen,
 } from '@shared/components';
@@ -131,6 +132,7 @@ export function KpiComparisonScreen({route, navigation}: RouteProps<'KpiComparis
       }>
       <QueryView
         query={breakdown}
+        skeleton={<ListSkeleton leading={dimension === 'agent' ? 'avatar' : 'tile'} />}
         isEmpty={rows => !rows.some(hasCalls)}
         empty={
           <EmptyView

@@ -2,12 +2,21 @@ import {uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CardSkeleton, Chip, ChipRow, EmptyView, QueryView, Screen} from '@shared/components';
+import {Chip, ChipRow, EmptyView, ListSkeleton, QueryView, Screen} from '@shared/components';
 import {formatDateRange} from '@shared/utils';
 
+import {ChartSkeleton} from '../components/ChartSkeleton';
 import {QueueStaffing} from '../components/QueueStaffing';
 import {useInsightsFilter} from '../hooks/useInsightsFilter';
 import {selectTopAdvice, useStaffing} from '../hooks/useStaffing';
+
+const skeleton = (
+  <>
+    <ListSkeleton rowCount={1} />
+    <ChartSkeleton />
+    <ListSkeleton rowCount={3} leading="none" />
+  </>
+);
 
 export function StaffingScreen() {
   const {t} = useTranslation();
@@ -40,7 +49,7 @@ export function StaffingScreen() {
       }>
       <QueryView
         query={{...staffing, data: selectedQueue}}
-        skeleton={<CardSkeleton height={220} />}
+        skeleton={skeleton}
         empty={
           <EmptyView
             illustration="team"
