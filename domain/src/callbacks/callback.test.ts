@@ -45,5 +45,17 @@ it('sorts callbacks by dueAt, or by requestedAt without one', () => {
     buildCallback({id: 'queued', requestedAt: 2}),
   ];
 
-  expect(sortCallbacks(callbacks).map(({id}) => id)).toEqual(['queued', 'scheduled']);
+  expect(sortCallbacks(callbacks, 0).map(({id}) => id)).toEqual(['queued', 'scheduled']);
+});
+
+it.each([
+  {kind: 'queue', expected: ['earlier', 'later']},
+  {kind: 'scheduled', expected: ['later', 'earlier']},
+] as const)('sorts as $expected once the earlier $kind callback is due', ({kind, expected}) => {
+  const callbacks = [
+    buildCallback({id: 'later', requestedAt: 2}),
+    buildCallback({id: 'earlier', kind, requestedAt: 1, dueAt: 3}),
+  ];
+
+  expect(sortCallbacks(callbacks, 3).map(({id}) => id)).toEqual(expected);
 });

@@ -101,6 +101,11 @@ export function isCallbackDue({dueAt}: Callback, now: EpochMs): boolean {
   return dueAt === null || dueAt <= now;
 }
 
-export function sortCallbacks(callbacks: Callback[]): Callback[] {
-  return sortBy(callbacks, [({dueAt, requestedAt}) => dueAt ?? requestedAt]);
+/** Orders by dueAt, except that a queue callback that is due has the position of its queue entry. */
+export function sortCallbacks(callbacks: Callback[], now: EpochMs): Callback[] {
+  const getSortTime = (callback: Callback) =>
+    callback.kind === 'queue' && isCallbackDue(callback, now)
+      ? callback.requestedAt
+      : callback.dueAt;
+  return sortBy(callbacks, [getSortTime]);
 }

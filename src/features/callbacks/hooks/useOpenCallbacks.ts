@@ -9,7 +9,11 @@ const DUE_CHECK_INTERVAL_MS = 15 * SECOND_MS;
 /** The workspace's pending and claimed callbacks, in calling order. */
 export function useOpenCallbacks(): QueryResult<Callback[]> {
   const result = useCollection('callbacks', {where: [['state', 'in', OPEN_CALLBACK_STATES]]});
-  return useMemo(() => ({...result, data: result.data && sortCallbacks(result.data)}), [result]);
+  const now = useCallbackNow();
+  return useMemo(
+    () => ({...result, data: result.data && sortCallbacks(result.data, now)}),
+    [result, now],
+  );
 }
 
 /** The time against which every view compares dueAt, so that they all change together. */
