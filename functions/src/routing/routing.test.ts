@@ -187,3 +187,37 @@ it('tells each waiting caller their position over hold music', async () => {
     {isHeld: true, promptText: 'You are number 2 in line. Please hold.'},
   ]);
 });
+
+describe('a declined call that moves to another target', () => {
+  it('skips the agent who declined its transfer for 30 s in the queue', async () => {
+    const {driver, runCommand, advanceClock, maya} = await createQueueTestContext();
+    const callId = await driver.connectCall(maya);
+    const tom = await driver.addAgent({id: 'tom', queueIds: ['support']});
+    await runCommand(maya, 'transferCall', {callId, target: {type: 'user', id: 'tom'}});
+
+    await driver.declineCall(tom, callId);
+    expect(await driver.getRingingAgentId(callId)).toBeNull();
+
+    await advanceClock(30 * SECOND_MS);
+    expect(await driver.getRingingAgentId(callId)).toBe('tom');
+  });
+
+  it.each([
+    {overflowTarget: {type: 'queue', id: 'billing'}, phaseName: 'queued'},
+    {overflowTarget: {type: 'user', id: 'maya'}, phaseName: 'voicemail'},
+  ] as const)(
+    'does not ring that agent through an overflow to a $overflowTarget.type',
+    async ({overflowTarget, phaseName}) => {
+      const {driver, workspace, advanceClock, maya} = await createQueueTestContext({
+        queue: {maxWaitSeconds: 10, callbackEnabled: false, overflowTarget},
+      });
+      await workspace.addQueue({id: 'billing', memberIds: ['maya']});
+      const callId = await driver.receiveCall();
+      await advanceClock(10 * SECOND_MS);
+
+      await driver.declineCall(maya, callId);
+
+      expect(await driver.getCall(callId)).toMatchObject({offer: null, phase: {name: phaseName}});
+    },
+  );
+});

@@ -5,11 +5,10 @@ import {startConversation} from './conversation';
 import {requeueCaller} from './routeToTarget';
 import {startVoicemail} from './termination';
 import {appendLogEntry, type Draft} from './transition';
-import {closeOffer, closeVisit, openOffer} from './visits';
+import {closeOffer, closeVisit, listRecentDeclines, openOffer} from './visits';
 import {CommandError} from '../../api/CommandError';
 import {isAgentEligible} from '../../routing/matchCallsToAgents';
 import {getQueueEntry} from '../../routing/queueEntry';
-import {DECLINE_COOLDOWN_MS} from '../calls.config';
 import {getAgentLeg} from '../callSelectors';
 import type {RingResult} from '../callVisit';
 
@@ -44,15 +43,13 @@ export function withdrawOffer(draft: Draft, result: Exclude<RingResult, 'answere
   if (!offer) {
     return;
   }
-  const {agentId, agentName} = offer;
+  const {agentName} = offer;
   closeOffer(draft, result);
   if (result !== 'cancelled') {
     appendLogEntry(draft, {type: result === 'declined' ? 'declined' : 'ringTimedOut', agentName});
   }
   if (phase.name === 'queued') {
-    if (result === 'declined') {
-      phase.declines.push({agentId, expiresAt: draft.now + DECLINE_COOLDOWN_MS});
-    }
+    phase.declines = listRecentDeclines(draft);
     return;
   }
   closeVisit(draft, 'overflow');

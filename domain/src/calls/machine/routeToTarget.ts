@@ -4,7 +4,7 @@ import {getLookup} from './callConfig';
 import {playPrompt} from './playback';
 import {endCallAfterMessage, startVoicemail} from './termination';
 import {appendLogEntry, type Draft} from './transition';
-import {openOffer, openVisit} from './visits';
+import {listRecentDeclines, openOffer, openVisit} from './visits';
 import {DAY_MS, SECOND_MS} from '../../common';
 import type {IvrVersion} from '../../ivr/ivrMenu';
 import {startIvr, type IvrAction} from '../../ivr/stepIvr';
@@ -41,7 +41,7 @@ function enterQueue(
     orderedAt: origin === 'requeue' ? now - REQUEUE_ORDER_OFFSET_MS : now,
     priority: queue.priority,
     requiredSkills: uniq(compact([...queue.requiredSkills, skill])),
-    declines: [],
+    declines: listRecentDeclines(draft),
     announceAt: now + FIRST_ANNOUNCEMENT_DELAY_MS,
     callbackOfferAt: offersCallback ? maxWaitAt : null,
     offeredCallbackId: null,
@@ -53,8 +53,11 @@ function enterQueue(
 
 function ringUser(draft: Draft, userId: string, origin: VisitOrigin): void {
   const agent = getLookup(draft.config, 'idleAgents', userId);
+  // A colleague's transfer names the user deliberately, so it rings them despite a decline.
+  const hasDeclined =
+    origin !== 'transfer' && listRecentDeclines(draft).some(({agentId}) => agentId === userId);
   draft.call.directUserId = userId;
-  if (!agent) {
+  if (!agent || hasDeclined) {
     return startVoicemail(draft);
   }
   openVisit(draft, {kind: 'user', origin, userId});

@@ -4,7 +4,7 @@ import {getCallbackId} from '../../callbacks/callback';
 import {DEFAULT_QUEUE_SETTINGS} from '../../queues/queue';
 import type {User} from '../../team/user';
 import type {QueuedPhase} from '../callPhase';
-import {RING_TIMEOUT_MS} from '../calls.config';
+import {DECLINE_COOLDOWN_MS, RING_TIMEOUT_MS} from '../calls.config';
 import type {CallOutcome, CallVisit, RingResult} from '../callVisit';
 
 export function openVisit(
@@ -78,4 +78,13 @@ export function closeVisit(draft: Draft, outcome: CallOutcome): void {
   if (outcome !== 'answered' && phase.name === 'queued' && phase.offeredCallbackId !== null) {
     requestCallback(draft, phase, false);
   }
+}
+
+/** Returns the declines of every visit whose DECLINE_COOLDOWN_MS has not elapsed. */
+export function listRecentDeclines({call, now}: Draft): QueuedPhase['declines'] {
+  return call.visits
+    .flatMap(({rings}) => rings)
+    .filter(({result}) => result === 'declined')
+    .map(({agentId, endedAt}) => ({agentId, expiresAt: endedAt + DECLINE_COOLDOWN_MS}))
+    .filter(({expiresAt}) => expiresAt > now);
 }
