@@ -4,7 +4,6 @@ import {writeDocuments} from '@dev/seed/writeDocuments';
 import {createDialerTestContext} from '@dev/testing/createDialerTestContext';
 import {DEFAULT_DIALER_SETTINGS, MAX_LEAD_LIST_SIZE, type Contact} from '@domain';
 
-import {loadLeadListContactIds} from './loadLeadListContactIds';
 import {getWorkspaceRef} from '../server';
 
 const LIST = {leadListId: 'leads'};
@@ -17,7 +16,8 @@ describe('a lead list', () => {
 
     await runCommand(alex, 'saveLeadList', {leadListId: 'mixed', fields});
 
-    expect(await loadLeadListContactIds(workspace, 'mixed')).toEqual(['lena', 'lead-1', 'lead-0']);
+    const leadList = await workspace.getDocument('leadLists', 'mixed');
+    expect(leadList?.contactIds).toEqual(['lena', 'lead-1', 'lead-0']);
   });
 
   it('is refused if no contact matches', async () => {
