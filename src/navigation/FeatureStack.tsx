@@ -8,6 +8,7 @@ import {useNavigationTheme} from '@shared/theme';
 import type {AppRoutes} from './routes';
 import {renderScreenLayout} from './ScreenBoundary';
 import {TabNavigator} from './TabNavigator';
+import {targetGoBackAtSource} from './targetGoBackAtSource';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
 
@@ -27,7 +28,10 @@ export function FeatureStack({access, children}: PropsWithChildren<{access: Scre
 
   return (
     <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        screenLayout={renderScreenLayout}
+        UNSTABLE_router={targetGoBackAtSource}>
         {hasTabs && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {screens.map(({name, component, presentation = 'card'}) => (
           <Stack.Screen
