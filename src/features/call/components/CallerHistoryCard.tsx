@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
 import {useSession} from '@core/session';
+import {useWorkspace} from '@core/workspace';
 import type {Call, LastCallSummary} from '@domain';
 import {Icon, ListGroup, ListRow} from '@shared/components';
 import {useNow} from '@shared/hooks';
-import {formatDayAndTime, formatDurationUnits, getDeviceTimezone, joinDetails} from '@shared/utils';
+import {formatDayAndTime, formatDurationUnits, joinDetails} from '@shared/utils';
 
 import {formatMenuPath} from '../formatMenuPath';
 
@@ -12,7 +13,7 @@ function PreviousCallRow({previousCall}: {previousCall: LastCallSummary}) {
   const {t} = useTranslation();
   const {userId} = useSession();
   const {at, agentId, agentName, queueName, durationSeconds} = previousCall;
-  const time = formatDayAndTime(at, getDeviceTimezone(), useNow());
+  const time = formatDayAndTime(at, useWorkspace().timezone, useNow());
   return (
     <ListRow
       leading={<Icon name="history" color="textSecondary" />}

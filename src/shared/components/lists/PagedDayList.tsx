@@ -1,9 +1,13 @@
+import {useTranslation} from 'react-i18next';
+
 import type {EpochMs} from '@domain';
 import {useNow} from '@shared/hooks';
+import {formatTimeOfDay, formatTimezone, getDeviceTimezone} from '@shared/utils';
 
 import {GroupedList, type GroupedListProps} from './GroupedList';
 import {groupByDay} from './listSections';
 import {QueryView, type QueryState, type QueryViewProps} from '../feedback/QueryView';
+import {Caption} from '../primitives/Text';
 
 interface PagedDayListProps<Item>
   extends
@@ -22,14 +26,33 @@ export function PagedDayList<Item extends {id: string}>({
   timezone,
   skeleton,
   empty,
-  ...listProps
+  header,
+  renderItem,
 }: PagedDayListProps<Item>) {
+  const {t} = useTranslation();
   const now = useNow();
+  const isDeviceTime = formatTimeOfDay(now, timezone) === formatTimeOfDay(now, getDeviceTimezone());
+  const timezoneNotice = (
+    <Caption align="center">
+      {t('common.timezoneNotice', {timezone: formatTimezone(timezone)})}
+    </Caption>
+  );
+
   return (
     <QueryView query={query} skeleton={skeleton} empty={empty}>
       {items => (
         <GroupedList
-          {...listProps}
+          header={
+            isDeviceTime ? (
+              header
+            ) : (
+              <>
+                {header}
+                {timezoneNotice}
+              </>
+            )
+          }
+          renderItem={renderItem}
           sections={groupByDay(items, getTime, timezone, now)}
           getKey={({id}) => id}
           onEndReached={query.loadMore}

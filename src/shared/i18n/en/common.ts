@@ -29,6 +29,7 @@ export const common = {
   seeAll: 'See all',
   send: 'Send',
   share: 'Share',
+  timezoneNotice: 'Times are in {{timezone}}.',
   unreadTab: '{{label}}, {{count}} unread',
   withheldNumber: 'Withheld number',
   roles: {agent: 'Agent', supervisor: 'Supervisor', admin: 'Admin'},
@@ -53,7 +54,7 @@ export const common = {
   states: {
     errorTitle: 'This didn’t load',
     unreachableTitle: 'Can’t reach Dialtide',
-    unreachableMessage: 'This will load once you’re reconnected.',
+    unreachableMessage: 'This will load as soon as the connection is back.',
     refusedTitle: 'You don’t have access',
     notFoundTitle: 'No longer here',
     noResultsTitle: 'No matches',
