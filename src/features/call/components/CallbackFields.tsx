@@ -31,7 +31,14 @@ function useCustomerTime(call: Call, callbackTime: string | null): string | unde
   });
 }
 
-export function CallbackFields({call, control}: {call: Call; control: WrapUpControl}) {
+interface CallbackFieldsProps {
+  call: Call;
+  control: WrapUpControl;
+  /** Called when the time field appears or changes size. */
+  onTimeFieldLayout: () => void;
+}
+
+export function CallbackFields({call, control, onTimeFieldLayout}: CallbackFieldsProps) {
   const {t} = useTranslation();
   const now = useNow();
   const field = useFormField(control, 'callbackTime');
@@ -51,7 +58,7 @@ export function CallbackFields({call, control}: {call: Call; control: WrapUpCont
         onChange={toggleCallback}
       />
       {field.value !== null && (
-        <Column padding="lg">
+        <Column padding="lg" onLayout={onTimeFieldLayout}>
           <DateTimeField
             {...field}
             mode="datetime"

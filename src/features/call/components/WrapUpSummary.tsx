@@ -25,12 +25,14 @@ function CountdownRing({deadline}: {deadline: EpochMs}) {
 export function WrapUpSummary({call, handling}: {call: Call; handling: CallHandling | undefined}) {
   const {t} = useTranslation();
   const direction = t(`call.directions.${call.direction}`);
+  // After a transfer, call.queueName is the target queue.
+  const queueName = call.visits.find(visit => visit.handling === handling)?.queueName;
   return (
     <Card>
       <CardHeader
         leading={<Avatar name={call.contactName} />}
         title={getCustomerName(call)}
-        subtitle={joinDetails(direction, call.queueName, formatDuration(handling?.talkSeconds))}
+        subtitle={joinDetails(direction, queueName, formatDuration(handling?.talkSeconds))}
         trailing={
           handling?.wrapUpDeadline ? <CountdownRing deadline={handling.wrapUpDeadline} /> : null
         }

@@ -33,6 +33,29 @@ it('counts down to the deadline', async () => {
   expect(screen.getByText('1:34')).toBeVisible();
 });
 
+it('says that the caller was requeued after the audio dropped', async () => {
+  const {visits} = buildWrapUpCall();
+
+  await renderAppWithCall(
+    'wrapUp',
+    buildWrapUpCall({visits: [...visits, buildCallVisit({origin: 'requeue'})]}),
+  );
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Your audio dropped/);
+});
+
+it('names the queue in which the agent answered a call that they transferred', async () => {
+  const {visits} = buildWrapUpCall();
+  const transferVisit = buildCallVisit({origin: 'transfer', queueName: 'Billing'});
+
+  await renderAppWithCall(
+    'wrapUp',
+    buildWrapUpCall({queueName: 'Billing', visits: [...visits, transferVisit]}),
+  );
+
+  expect(screen.getByText(/^Inbound · Support/)).toBeVisible();
+});
+
 it('requires a disposition', async () => {
   const {user, backend} = await renderAppWithCall('wrapUp', buildWrapUpCall());
 

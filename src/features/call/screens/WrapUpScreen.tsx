@@ -1,7 +1,9 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 
 import {useCurrentUser} from '@core/workspace';
-import {getAgentHandling, MAX_NOTE_LENGTH, type Call, type User} from '@domain';
+import {getAgentHandling, MAX_NOTE_LENGTH, type Call, type CallHandling, type User} from '@domain';
 import {Banner, Card, Screen} from '@shared/components';
 import {FormTextField, SubmitButton} from '@shared/forms';
 
@@ -20,10 +22,18 @@ function getSubmitLabelKey(call: Call, user: User) {
   return user.requestedStatus === 'available' ? 'call.wrapUp.saveForNextCall' : 'common.save';
 }
 
+/** True if the agent's audio stayed lost, so that the server returned the caller to the queue. */
+function wasCallerRequeued({visits}: Call, handling: CallHandling | undefined): boolean {
+  return visits.some(
+    ({origin}, index) => origin === 'requeue' && visits[index - 1]?.handling === handling,
+  );
+}
+
 export function WrapUpScreen({call}: {call: Call}) {
   const {t} = useTranslation();
   const user = useCurrentUser();
   const {control, ...form} = useWrapUpForm(call);
+  const scrollRef = useRef<ScrollView>(null);
   const handling = getAgentHandling(call, user.id);
   const hasTimedOut = !handling?.wrapUpDeadline;
 
@@ -34,6 +44,7 @@ export function WrapUpScreen({call}: {call: Call}) {
       title={t('call.wrapUp.title')}
       backButton={hasTimedOut ? 'close' : 'minimize'}
       onBack={hasTimedOut ? form.skipWrapUp : undefined}
+      scrollRef={scrollRef}
       footer={footer}>
       {hasTimedOut && (
         <Banner
@@ -41,6 +52,14 @@ export function WrapUpScreen({call}: {call: Call}) {
           icon="timer-sand-complete"
           title={t('call.wrapUp.timedOut.title')}
           message={t('call.wrapUp.timedOut.message')}
+        />
+      )}
+      {wasCallerRequeued(call, handling) && (
+        <Banner
+          tone="warning"
+          icon="access-point-network-off"
+          title={t('call.wrapUp.requeued.title')}
+          message={t('call.wrapUp.requeued.message')}
         />
       )}
       <WrapUpSummary call={call} handling={handling} />
@@ -55,7 +74,13 @@ export function WrapUpScreen({call}: {call: Call}) {
           characterLimit={MAX_NOTE_LENGTH}
         />
       </Card>
-      {form.canScheduleCallback && <CallbackFields call={call} control={control} />}
+      {form.canScheduleCallback && (
+        <CallbackFields
+          call={call}
+          control={control}
+          onTimeFieldLayout={() => scrollRef.current?.scrollToEnd()}
+        />
+      )}
     </Screen>
   );
 }

@@ -77,6 +77,10 @@ export const call = {
     saveForNextLead: 'Save and go to next lead',
     saved: 'Wrap-up saved',
     savedWithCallback: 'Wrap-up saved and callback scheduled',
+    requeued: {
+      title: 'Your audio dropped',
+      message: 'The caller went back to the front of the queue.',
+    },
     timedOut: {
       title: 'Wrap-up time is over',
       message: 'Calls can ring again. You can still save the outcome and note.',
