@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {getContactName, type Contact} from '@domain';
 import {useLocalTimeText} from '@features/contacts';
@@ -14,13 +15,12 @@ function ContactLink({phone, contact}: {phone: string; contact: Contact | null})
 
   return contact ? (
     <LinkButton
-      align="center"
+      isSingleLine
       label={getContactName(contact) ?? t('dialpad.viewContact')}
       onPress={() => navigation.navigate('ContactDetail', {contactId: contact.id})}
     />
   ) : (
     <LinkButton
-      align="center"
       label={t('contacts.add')}
       onPress={() => navigation.navigate('ContactEditor', {phone})}
     />
@@ -49,9 +49,15 @@ export function DestinationCaption({destination, isRejected}: DestinationCaption
     );
   }
   return (
-    <Row gap="xs" justify="center" isWrapping>
+    <Row gap="xs" justify="center">
       {hasContactLink && <ContactLink phone={phone} contact={contact} />}
-      <Text color="textSecondary">{hasContactLink && location ? `· ${location}` : location}</Text>
+      <Text color="textSecondary" style={hasContactLink && styles.location}>
+        {hasContactLink && location ? `· ${location}` : location}
+      </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  location: {flexShrink: 0, maxWidth: '55%'},
+});

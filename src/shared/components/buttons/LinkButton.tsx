@@ -12,6 +12,8 @@ interface LinkButtonProps extends ButtonAction {
   tone?: Tone;
   size?: 'large' | 'small';
   align?: 'flex-start' | 'center' | 'flex-end';
+  /** Truncates label to the width that its row leaves. */
+  isSingleLine?: boolean;
 }
 
 export function LinkButton({
@@ -20,6 +22,7 @@ export function LinkButton({
   tone = 'primary',
   size = 'large',
   align,
+  isSingleLine,
   isLoading = false,
   isDisabled = false,
   ...props
@@ -33,10 +36,10 @@ export function LinkButton({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       hitSlop={getHitSlop(typography[variant].lineHeight)}
-      style={[styles.link, {alignSelf: align}]}>
+      style={[styles.link, isSingleLine && styles.singleLine, {alignSelf: align}]}>
       {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} numberOfLines={isSingleLine ? 1 : undefined}>
         {label}
       </Text>
     </Touchable>
@@ -45,4 +48,5 @@ export function LinkButton({
 
 const styles = StyleSheet.create({
   link: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%'},
+  singleLine: {flexShrink: 1},
 });

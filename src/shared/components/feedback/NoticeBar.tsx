@@ -37,7 +37,12 @@ export function NoticeBar({icon, message, tone = 'neutral', detail, onPress}: No
       aria-live={onPress ? 'off' : 'polite'}
       style={[styles.bar, onPress && styles.pressable, {backgroundColor}]}>
       <Icon name={icon} size={18} color="onFill" />
-      <Text variant="caption" weight="medium" {...TEXT_PROPS} style={styles.message}>
+      <Text
+        variant="caption"
+        weight="medium"
+        numberOfLines={onPress && 2}
+        {...TEXT_PROPS}
+        style={styles.message}>
         {message}
       </Text>
       {detail ? (
