@@ -68,6 +68,7 @@ export * from './pickers/PickerTrigger';
 export * from './pickers/Select';
 export * from './pickers/TimezonePicker';
 export * from './player/PlayerControls';
+export * from './player/PlayerSkeleton';
 export * from './primitives/Divider';
 export * from './primitives/Flex';
 export * from './primitives/Icon';

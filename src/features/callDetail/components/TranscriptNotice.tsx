@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner, Card, CardSkeleton, EmptyView, ErrorView} from '@shared/components';
+import {Banner, Card, EmptyView, ErrorView} from '@shared/components';
 
+import {TranscriptSkeleton} from './CallReviewSkeleton';
 import type {CallTranscript} from '../hooks/useCallTranscript';
 
 /** Says why the transcript's lines are missing or incomplete. */
@@ -15,7 +16,7 @@ export function TranscriptNotice({
     return query.data?.isTruncated && <Banner message={t('callDetail.transcript.truncated')} />;
   }
   if (query.isLoading) {
-    return <CardSkeleton />;
+    return <TranscriptSkeleton />;
   }
   const state = pendingStage ?? 'absent';
   return (

@@ -2,12 +2,11 @@ import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@core/registry';
 import {useMirroredCall} from '@features/history';
-import {CardSkeleton, QueryView, Screen} from '@shared/components';
+import {QueryView, Screen} from '@shared/components';
 
 import {CallHeaderActions} from '../components/CallHeaderActions';
 import {CallReview} from '../components/CallReview';
-
-const SKELETON_HEIGHTS = [160, 140, 260];
+import {CallReviewSkeleton} from '../components/CallReviewSkeleton';
 
 export function CallDetailScreen({route}: RouteProps<'CallDetail'>) {
   const {t} = useTranslation();
@@ -18,11 +17,7 @@ export function CallDetailScreen({route}: RouteProps<'CallDetail'>) {
       title={t('callDetail.title')}
       layout="fixed"
       actions={query.data && <CallHeaderActions call={query.data} />}>
-      <QueryView
-        query={query}
-        skeleton={SKELETON_HEIGHTS.map(height => (
-          <CardSkeleton key={height} height={height} />
-        ))}>
+      <QueryView query={query} skeleton={<CallReviewSkeleton />}>
         {call => <CallReview key={call.id} call={call} startMs={startMs} />}
       </QueryView>
     </Screen>

@@ -11,7 +11,7 @@ import {
   type Callback,
 } from '@domain';
 import {CallingBlockBanner, ViewContactButton, useStartCall} from '@features/call';
-import {Avatar, Banner, Button, CardSkeleton, QueryView, Sheet, Timeline} from '@shared/components';
+import {Avatar, Banner, Button, ListSkeleton, QueryView, Sheet, Timeline} from '@shared/components';
 import {getErrorMessage} from '@shared/i18n';
 import {formatDurationUnits} from '@shared/utils';
 
@@ -99,7 +99,7 @@ export function CallbackSheet({callbackId, onClose}: CallbackSheetProps) {
       onClose={onClose}
       title={t('callbacks.sheetTitle')}
       {...loadedProps}>
-      <QueryView query={query} skeleton={<CardSkeleton />} isCompact>
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} leading="avatar" />} isCompact>
         {data => <CallbackDetails callback={data} onClose={onClose} />}
       </QueryView>
     </Sheet>

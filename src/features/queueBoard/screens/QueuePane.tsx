@@ -14,6 +14,7 @@ import {
   ListSkeleton,
   OptionSheet,
   QueryView,
+  Section,
   type ListSection,
 } from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
@@ -49,6 +50,15 @@ function NoCallersRow() {
       subtitle={t('queueBoard.noCallers.message')}
     />
   );
+}
+
+function QueueBoardSkeleton() {
+  const {t} = useTranslation();
+  return [t('queueBoard.waiting'), t('callbacks.title')].map(title => (
+    <Section key={title} title={title}>
+      <ListSkeleton rowCount={2} leading="avatar" />
+    </Section>
+  ));
 }
 
 export function QueuePane() {
@@ -98,7 +108,7 @@ export function QueuePane() {
     <>
       <QueryView
         query={board}
-        skeleton={<ListSkeleton leading="avatar" />}
+        skeleton={<QueueBoardSkeleton />}
         isEmpty={() => queues.length + entries.length + callbacks.length === 0}
         empty={<NoQueuesView />}>
         {() => (

@@ -17,9 +17,9 @@ import {
   Button,
   ButtonRow,
   Card,
-  CardSkeleton,
   ErrorBanner,
   PlayerControls,
+  PlayerSkeleton,
   QueryView,
   Sheet,
   Text,
@@ -136,7 +136,7 @@ export function VoicemailSheet({voicemailId, onClose}: VoicemailSheetProps) {
       onClose={onClose}
       title={t('voicemail.title')}
       {...loadedProps}>
-      <QueryView query={query} skeleton={<CardSkeleton />} isCompact>
+      <QueryView query={query} skeleton={<PlayerSkeleton />} isCompact>
         {data => <VoicemailDetails voicemail={data} />}
       </QueryView>
     </Sheet>

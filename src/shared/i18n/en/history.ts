@@ -44,6 +44,6 @@ export const history = {
   },
   noSavedMatches: {
     title: 'No saved calls match',
-    message: 'There may be more after you reconnect.',
+    message: 'Reconnect to search all calls.',
   },
 } as const;
