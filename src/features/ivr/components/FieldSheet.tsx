@@ -14,8 +14,8 @@ import {FormTargetFields} from '@features/routeTargets';
 import {LinkButton, useConfirm} from '@shared/components';
 import {FormSheet, FormTextField} from '@shared/forms';
 
-import {suggestPrompt} from '../describeNode';
 import type {EditedField} from '../EditorModel';
+import {suggestPrompt} from '../suggestPrompt';
 import {IvrOptionSheet, type NodeSheetProps} from './IvrOptionSheet';
 
 const promptFormSchema = ivrNodeSchema.pick({name: true, prompt: true});
