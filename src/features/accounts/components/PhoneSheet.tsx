@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useSendCommand} from '@core/data';
@@ -15,6 +16,7 @@ export function PhoneSheet({isOpen, onClose, onAdded}: PhoneSheetProps) {
   const {t} = useTranslation();
   const toast = useToast();
   const sendCommand = useSendCommand();
+  const [isPhoneDirty, setIsPhoneDirty] = useState(false);
   const {request, requestCode, clearRequest} = useCodeRequest(phone =>
     sendCommand('startPhoneVerification', {phone}),
   );
@@ -36,7 +38,7 @@ export function PhoneSheet({isOpen, onClose, onAdded}: PhoneSheetProps) {
           : t('accounts.phone.subtitle')
       }
       leading={<IconTile icon="message-text-outline" tone="success" />}
-      hasUnsavedChanges={request !== null}
+      hasUnsavedChanges={isPhoneDirty || request !== null}
       onClose={onClose}
       onClosed={isOpen ? undefined : clearRequest}>
       {request ? (
@@ -50,7 +52,12 @@ export function PhoneSheet({isOpen, onClose, onAdded}: PhoneSheetProps) {
           <LinkButton label={t('auth.code.phone.change')} align="center" onPress={clearRequest} />
         </Column>
       ) : (
-        <AddressForm type="phone" submitLabel={t('auth.code.send')} onSubmit={requestCode} />
+        <AddressForm
+          type="phone"
+          submitLabel={t('auth.code.send')}
+          onSubmit={requestCode}
+          onDirtyChange={setIsPhoneDirty}
+        />
       )}
     </Sheet>
   );

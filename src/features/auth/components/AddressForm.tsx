@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
@@ -20,6 +21,7 @@ interface AddressFormProps {
   error?: unknown;
   /** Receives a lowercase email address or an E.164 number. */
   onSubmit: (address: string) => Promise<void>;
+  onDirtyChange?: (isDirty: boolean) => void;
 }
 
 export function AddressForm({
@@ -28,6 +30,7 @@ export function AddressForm({
   submitLabel,
   error,
   onSubmit,
+  onDirtyChange,
 }: AddressFormProps) {
   const {t} = useTranslation();
   const form = useSchemaForm({
@@ -35,6 +38,12 @@ export function AddressForm({
     defaultValues: {address: defaultAddress},
     onSubmit: ({address}) => onSubmit(address),
   });
+  const {isDirty} = form.formState;
+
+  useEffect(() => {
+    onDirtyChange?.(isDirty);
+  }, [isDirty, onDirtyChange]);
+
   return (
     <Column gap="lg">
       <FormTextField

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Membership} from '@domain';
-import {Badge, IconTile, ListRow, Spinner} from '@shared/components';
-import {getInitials} from '@shared/utils';
+import {Icon, IconTile, ListRow, Spinner} from '@shared/components';
+import {getInitials, joinDetails} from '@shared/utils';
 
 interface MembershipRowProps {
   membership: Membership;
@@ -18,14 +18,8 @@ export function MembershipRow({membership, isCurrent, isOpening, onPress}: Membe
     <ListRow
       leading={<IconTile text={getInitials(workspaceName)} />}
       title={workspaceName}
-      subtitle={t(`common.roles.${role}`)}
-      trailing={
-        isCurrent ? (
-          <Badge tone="success" icon="check" label={t('auth.workspaces.current')} />
-        ) : (
-          isOpening && <Spinner />
-        )
-      }
+      subtitle={joinDetails(t(`common.roles.${role}`), isCurrent && t('auth.workspaces.current'))}
+      trailing={isCurrent ? <Icon name="check-circle" color="primary" /> : isOpening && <Spinner />}
       onPress={isCurrent ? undefined : onPress}
     />
   );
