@@ -33,6 +33,14 @@ describe('the microphone test', () => {
     expect(screen.getByText(/We didn’t hear anything/)).toBeOnTheScreen();
   });
 
+  it('does not report silence when it is stopped early', async () => {
+    const {user} = await startMicrophoneTest();
+
+    await user.press(screen.getByRole('button', {name: 'Stop test'}));
+
+    expect(screen.getByText('Check that callers will hear you')).toBeOnTheScreen();
+  });
+
   it('releases the microphone when a call rings', async () => {
     const {backend, services} = await startMicrophoneTest();
     expect(services.microphoneMeter.isMetering).toBe(true);

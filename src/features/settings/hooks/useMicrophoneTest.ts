@@ -29,7 +29,10 @@ export function useMicrophoneTest() {
     if (!isRunning) {
       return;
     }
-    const timeoutId = setTimeout(() => setIsRequested(false), TEST_DURATION_MS);
+    const timeoutId = setTimeout(() => {
+      setIsRequested(false);
+      setResult(previous => (previous === 'idle' ? 'silent' : previous));
+    }, TEST_DURATION_MS);
     const metering = microphoneMeter
       .startMetering(measuredLevel => {
         setLevel(measuredLevel);
@@ -51,7 +54,7 @@ export function useMicrophoneTest() {
   const start = useAsyncAction(async () => {
     await requireMicrophone(permissions);
     setLevel(0);
-    setResult('silent');
+    setResult('idle');
     setIsRequested(true);
   });
 
@@ -59,7 +62,7 @@ export function useMicrophoneTest() {
     if (isInCall) {
       return 'inCall';
     }
-    return isRunning && result === 'silent' ? 'listening' : result;
+    return isRunning && result === 'idle' ? 'listening' : result;
   }
 
   return {
