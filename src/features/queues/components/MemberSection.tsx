@@ -18,14 +18,12 @@ import {formatList, formatSentenceList, joinDetails} from '@shared/utils';
 import {MemberSkillsSheet} from './MemberSkillsSheet';
 import type {QueueForm} from '../hooks/useQueueForm';
 
-const INITIAL_ROW_COUNT = 5;
-const PAGE_ROW_COUNT = 25;
+const INITIAL_ROW_COUNT = 6;
 
 export function MemberSection({form, users}: {form: QueueForm; users: User[]}) {
   const {t} = useTranslation();
   const picker = useDisclosure();
   const [editedUser, setEditedUser] = useState<User | null>(null);
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const {value: memberIds, onChange, error} = useFormField(form.control, 'memberIds');
   const requiredSkills = form.watch('requiredSkills');
   const members = users.filter(({id}) => memberIds.includes(id));
@@ -69,20 +67,13 @@ export function MemberSection({form, users}: {form: QueueForm; users: User[]}) {
           message={t(`queues.staffing.${problem}.message`)}
         />
       )}
-      <ListGroup>
+      <ListGroup initialRowCount={INITIAL_ROW_COUNT}>
         <ListRow
           icon="account-multiple-plus-outline"
           title={t('queues.editor.chooseMembers')}
           onPress={picker.open}
         />
-        {members.slice(0, rowCount).map(renderMember)}
-        {members.length > rowCount && (
-          <ListRow
-            title={<Text color="primary">{t('queues.editor.showMore')}</Text>}
-            hasChevron={false}
-            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-          />
-        )}
+        {members.map(renderMember)}
       </ListGroup>
       <MultiOptionSheet
         isOpen={picker.isOpen}

@@ -6,6 +6,8 @@ import {hasSkills, type Queue, type User} from '@domain';
 import {ListGroup, ListRow, Section, SwitchRow, Text} from '@shared/components';
 import {formatSentenceList} from '@shared/utils';
 
+const INITIAL_ROW_COUNT = 10;
+
 function QueueSwitch({queue, user}: {queue: Queue; user: User}) {
   const {t} = useTranslation();
   const sendCommand = useSendCommand();
@@ -37,7 +39,7 @@ export function MemberQueuesSection({user, queues}: {user: User; queues: Queue[]
   const navigation = useNavigation();
   return (
     <Section title={t('team.queues')}>
-      <ListGroup>
+      <ListGroup initialRowCount={INITIAL_ROW_COUNT}>
         {queues.map(queue => (
           <QueueSwitch key={queue.id} queue={queue} user={user} />
         ))}

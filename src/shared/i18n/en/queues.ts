@@ -23,7 +23,6 @@ export const queues = {
     members: 'Members',
     membersHint: 'Tap a member to change their skills.',
     chooseMembers: 'Choose members',
-    showMore: 'Show more members',
     missingSkills: 'Won’t ring without {{missingSkills}}',
     numbers: 'Take calls from',
     waiting: 'While callers wait',
