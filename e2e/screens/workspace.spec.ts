@@ -1,3 +1,5 @@
+import {range} from 'es-toolkit';
+
 import {createStackWorkspace} from '@dev/stack/StackWorkspace';
 import {TRIAL_PLAN} from '@domain';
 
@@ -32,6 +34,9 @@ test('team and plan', async ({workspace, openPhone, runCommand}) => {
   await openSettingsRow(phone, 'Team');
   await expect(page.getByText('4 of 5')).toBeVisible();
   await captureScreen(page, 'team/list');
+  await pressButton(page, /^sam@acme/);
+  await captureScreen(page, 'team/invitation');
+  await submitSheet(page, 'Close');
   await pressButton(page, new RegExp(LONG_NAME));
   await captureScreen(page, 'team/member');
   await pressButton(page, 'Back');
@@ -51,6 +56,20 @@ test('team and plan', async ({workspace, openPhone, runCommand}) => {
   await captureScreen(page, 'plan/confirm');
 });
 
+test('team over its seat limit', async ({workspace, openPhone}) => {
+  await Promise.all(range(8).map(index => workspace.addUser({id: `agent${index}`})));
+  const phone = await openPhone(await addAdmin(workspace));
+  const {page} = phone;
+  await openSettingsRow(phone, 'Team');
+  await page.getByPlaceholder('Search by name, email or skill').fill('Zoe');
+  await captureScreen(page, 'team/no-results');
+
+  await pressButton(page, 'Clear filters');
+  await pressButton(page, /^Seats/);
+  await expect(page.getByText(/^You have more seats/)).toBeVisible();
+  await captureScreen(page, 'plan/over-limit');
+});
+
 test('workspace settings', async ({workspace, openPhone, runCommand}) => {
   test.slow();
   const admin = await addAdmin(workspace);
@@ -62,6 +81,7 @@ test('workspace settings', async ({workspace, openPhone, runCommand}) => {
   await captureScreen(page, 'team/empty');
   await pressButton(page, 'Back');
   await pressButton(page, 'Outcomes');
+  await captureScreen(page, 'workspace/outcomes');
   await pressButton(page, /^Sale/);
   await captureScreen(page, 'workspace/outcome');
   await submitSheet(page, 'Save');
@@ -72,6 +92,9 @@ test('workspace settings', async ({workspace, openPhone, runCommand}) => {
   await pressButton(page, /^Quiet hours/);
   await captureScreen(page, 'workspace/quiet-hours');
   await submitSheet(page, 'Save');
+  await pressButton(page, /^Help text/);
+  await captureScreen(page, 'workspace/help-text');
+  await submitSheet(page, 'Close');
   await pressButton(page, 'Delete workspace');
   await page.getByLabel('Type “Northwind” to confirm').fill('Northwind');
   await captureScreen(page, 'workspace/delete');
