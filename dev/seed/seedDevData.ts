@@ -10,18 +10,24 @@ import {seedAccounts} from './steps/seedAccounts';
 import {seedCallHistory} from './steps/seedCallHistory';
 import {seedContacts} from './steps/seedContacts';
 import {seedDialer} from './steps/seedDialer';
-import {seedInboundExtras} from './steps/seedInboundExtras';
+import {seedDraftMenu} from './steps/seedDraftMenu';
 import {seedInboundRouting} from './steps/seedInboundRouting';
 import {seedIntegrations} from './steps/seedIntegrations';
 import {seedInvitations} from './steps/seedInvitations';
 import {seedMessaging} from './steps/seedMessaging';
+import {seedOfflineTimes} from './steps/seedOfflineTimes';
+import {seedSaleModel} from './steps/seedSaleModel';
 import {seedSupervision} from './steps/seedSupervision';
 import {seedWorkspace} from './steps/seedWorkspace';
 import {NORTHWIND_WORKSPACE_ID} from './testLogins';
 import {WorkspaceFixture} from '../builders/WorkspaceFixture';
 
 const RANDOM_SEED = 20_270_112;
-const DEFAULT_HISTORY_DAY_COUNT = 35;
+/**
+ * Covers the default range of Insights and the period that it is compared with. A longer history
+ * slows live calls: on each write, the emulator scans the collection once per query listener.
+ */
+const DEFAULT_HISTORY_DAY_COUNT = 14;
 const WORKSPACE_AGE_MS = 90 * DAY_MS;
 
 /** Each step may use what the steps before it have added to the context. */
@@ -33,12 +39,14 @@ const SEED_STEPS: SeedStep[] = [
   seedCallHistory,
   seedSupervision,
   markOldVoicemailsHandled,
-  resetEmptyWorkspace,
+  seedOfflineTimes,
   seedIntegrations,
-  seedInboundExtras,
+  seedDraftMenu,
   seedMessaging,
+  seedSaleModel,
   seedDialer,
   seedInvitations,
+  resetEmptyWorkspace,
 ];
 
 export interface SeedOptions {

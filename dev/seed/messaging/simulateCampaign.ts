@@ -1,4 +1,5 @@
 import {pick, zip} from 'es-toolkit';
+import {DateTime} from 'luxon';
 
 import {
   applyCampaignRunResult,
@@ -6,11 +7,13 @@ import {
   claimMessage,
   createCampaignMessage,
   createSendWindowCheck,
+  DAY_MS,
   HOUR_MS,
   MINUTE_MS,
   type AudienceContact,
   type Campaign,
   type DeliveryReceipt,
+  type EpochMs,
   type Message,
 } from '@domain';
 import {iterateAudience} from '@functions/campaigns/iterateAudience';
@@ -27,6 +30,8 @@ import type {SeedContext} from '../SeedContext';
 
 export const CAMPAIGN_OWNER_ID = 'alex';
 
+const CAMPAIGN_START_HOUR = 10;
+
 const RECEIPTS: WeightedItems<Omit<DeliveryReceipt, 'commandId'>> = [
   [{state: 'delivered', failureReason: null}, 95],
   [{state: 'sent', failureReason: null}, 2.5],
@@ -34,13 +39,20 @@ const RECEIPTS: WeightedItems<Omit<DeliveryReceipt, 'commandId'>> = [
   [{state: 'failed', failureReason: 'invalidNumber'}, 1],
 ];
 
+/** A campaign that is a day or more away starts at CAMPAIGN_START_HOUR, whatever the time now. */
+function getStartTime(now: EpochMs, startOffsetMs: number): EpochMs {
+  const time = DateTime.fromMillis(now + startOffsetMs, {zone: NORTHWIND_TIMEZONE});
+  return Math.abs(startOffsetMs) < DAY_MS
+    ? time.startOf('minute').toMillis()
+    : time.startOf('day').set({hour: CAMPAIGN_START_HOUR}).toMillis();
+}
+
 /** Returns the campaign as scheduled, with its current audience. */
 export async function planCampaign(context: SeedContext, profile: CampaignProfile) {
-  const startAt = context.now + profile.startOffsetMs;
-  const roundingMs = Math.abs(profile.startOffsetMs) > HOUR_MS ? HOUR_MS : 5 * MINUTE_MS;
+  const startAt = getStartTime(context.now, profile.startOffsetMs);
   const campaign = buildCampaign({
     ...pick(profile, ['id', 'name', 'body', 'audienceFilter']),
-    ...buildCampaignTime(startAt - (startAt % roundingMs), NORTHWIND_TIMEZONE),
+    ...buildCampaignTime(startAt, NORTHWIND_TIMEZONE),
     ownerId: CAMPAIGN_OWNER_ID,
     updatedAt: Math.min(startAt, context.now) - HOUR_MS,
     senderNumberId: MAIN_NUMBER.id,

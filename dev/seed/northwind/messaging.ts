@@ -1,8 +1,8 @@
-import {DAY_MS, EMPTY_AUDIENCE_FILTER, HOUR_MS, MINUTE_MS, type CampaignContent} from '@domain';
+import {DAY_MS, EMPTY_AUDIENCE_FILTER, MINUTE_MS, type CampaignContent} from '@domain';
 
 export interface CampaignProfile extends Pick<CampaignContent, 'name' | 'body' | 'audienceFilter'> {
   id: string;
-  /** The start time, relative to the time of seeding. */
+  /** The approximate start time, relative to the time of seeding. */
   startOffsetMs: number;
   /** Each is sent by a different recipient. */
   replies: string[];
@@ -31,7 +31,7 @@ export const RENEWAL_CAMPAIGN: CampaignProfile = {
   name: 'Renewal reminder',
   body: 'Hi {first_name}, your Northwind plan renews at the end of the month. Reply STOP to opt out.',
   audienceFilter: {...EMPTY_AUDIENCE_FILTER, tags: ['renewal']},
-  startOffsetMs: -30 * HOUR_MS,
+  startOffsetMs: -DAY_MS,
   replies: [
     'Could you send the invoice to our finance team?',
     'Please stop texting me, email is fine',
@@ -81,17 +81,17 @@ export const MESSAGE_THREADS: Record<
 > = {
   ana: [
     {minutesAgo: 55, body: 'Can I move to the annual plan before it renews?'},
-    {minutesAgo: 31, body: 'Of course. Can I call you in half an hour?', authorId: 'maya'},
+    {minutesAgo: 31, body: 'Of course. Can I call you a little later?', authorId: 'maya'},
     {minutesAgo: 4, body: 'Yes, that works.'},
   ],
   lena: [
     {minutesAgo: 190, body: 'Hi Lena, I have emailed you the annual quote.', authorId: 'tom'},
     {minutesAgo: 48, body: 'Got it, thank you.'},
-    {minutesAgo: 47, body: 'Our board meets on Tuesday. I will confirm after that.'},
+    {minutesAgo: 47, body: 'Our board meets next week. I will confirm after that.'},
   ],
   daniel: [
     {minutesAgo: 130, body: 'Has my replacement shipped yet?'},
-    {minutesAgo: 124, body: 'It left this morning and arrives on Thursday.', authorId: 'maya'},
+    {minutesAgo: 124, body: 'It has, and it arrives in two working days.', authorId: 'maya'},
   ],
   omar: [
     {minutesAgo: 1600, body: 'Hi Omar, how is the trial going?', authorId: 'tom'},

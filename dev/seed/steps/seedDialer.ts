@@ -1,52 +1,22 @@
-import {range} from 'es-toolkit';
-
 import {
   DAY_MS,
   DEFAULT_DIALER_SETTINGS,
   getDialResult,
   getHandlings,
-  getLeadFeatures,
   isLeadOpen,
   recordLeadAttempt,
   type Call,
   type DialerLead,
   type DialerSettings,
-  type LeadFeature,
-  type SaleSample,
 } from '@domain';
 import {createDialerSession} from '@functions/dialer/createDialerSession';
 import {addLeadWrites, getSessionRef, queryLeads} from '@functions/dialer/dialerDocuments';
 import {runDialer} from '@functions/dialer/run/runDialer';
-import {retrainSaleModel} from '@functions/dialer/saleModel/storedModel';
 
 import {buildLeadList} from '../../builders/dialer';
 import type {SeedContext} from '../SeedContext';
-import {writeDocuments} from '../writeDocuments';
 
 const SESSION_AGE_MS = 7 * DAY_MS;
-const SAMPLES_PER_AGENT = 150;
-const BASE_SALE_PROBABILITY = 0.15;
-const SPECIALTY_SALE_PROBABILITY = 0.6;
-
-const AGENT_SPECIALTIES: Record<string, LeadFeature> = {
-  maya: 'tag:webinar',
-  tom: 'tag:trial',
-  alex: 'country:US',
-  emma: 'country:DE',
-};
-
-/** Returns samples that precede the call history, from which the model learns the specialties. */
-function generateSamples({contacts, random, createdAt}: SeedContext): SaleSample[] {
-  return Object.entries(AGENT_SPECIALTIES).flatMap(([agentId, specialty]) =>
-    range(SAMPLES_PER_AGENT).map(index => {
-      const features = getLeadFeatures(random.sampleItem(contacts));
-      const isConversion = random.sampleBoolean(
-        features.includes(specialty) ? SPECIALTY_SALE_PROBABILITY : BASE_SALE_PROBABILITY,
-      );
-      return {id: `${agentId}-${index}`, agentId, features, isConversion, at: createdAt};
-    }),
-  );
-}
 
 async function addLeadList(context: SeedContext, tag: string, name: string): Promise<void> {
   const contactIds = context.contacts.filter(({tags}) => tags.includes(tag)).map(({id}) => id);
@@ -102,10 +72,8 @@ export async function seedDialer(context: SeedContext): Promise<void> {
     addLeadList(context, 'lead', 'New leads'),
     addLeadList(context, 'renewal', 'Renewals due'),
     addLeadList(context, 'vip', 'Key accounts'),
-    writeDocuments(context, 'saleSamples', generateSamples(context)),
   ]);
   await Promise.all([
-    retrainSaleModel(context),
     createDialerSession(context, {
       sessionId: 'lead',
       leadListId: 'lead',

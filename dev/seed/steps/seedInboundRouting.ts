@@ -1,3 +1,5 @@
+import type {EpochMs, PhoneNumber} from '@domain';
+
 import {buildIvrMenu, buildIvrVersion} from '../../builders/calls';
 import {MAIN_IVR_ID, MAIN_IVR_TREE} from '../northwind/ivr';
 import {NORTHWIND_NUMBERS} from '../northwind/numbers';
@@ -5,9 +7,14 @@ import {NORTHWIND_QUEUES} from '../northwind/queues';
 import type {SeedContext} from '../SeedContext';
 import {writeDocuments} from '../writeDocuments';
 
+function addNextNewYear(number: PhoneNumber, now: EpochMs): PhoneNumber {
+  const holidays = [{date: `${new Date(now).getUTCFullYear() + 1}-01-01`, name: 'New Year’s Day'}];
+  return {...number, businessHours: number.businessHours && {...number.businessHours, holidays}};
+}
+
 /** Writes the queues, the published IVR menu and the numbers. */
 export async function seedInboundRouting(context: SeedContext): Promise<void> {
-  const {carrier, createdAt, fixture} = context;
+  const {carrier, createdAt, fixture, now} = context;
 
   context.queues = NORTHWIND_QUEUES.map(queue => ({...queue, createdAt}));
   await writeDocuments(context, 'queues', context.queues);
@@ -23,7 +30,7 @@ export async function seedInboundRouting(context: SeedContext): Promise<void> {
 
   context.numbers = await Promise.all(
     NORTHWIND_NUMBERS.map((number, index) =>
-      fixture.addNumber({...number, createdAt: createdAt + index}),
+      fixture.addNumber({...addNextNewYear(number, now), createdAt: createdAt + index}),
     ),
   );
   await carrier.addOwnedNumbers(context.numbers.map(({e164}) => e164));

@@ -25,7 +25,7 @@ const TICKET_SUBJECTS = [
 
 function generateActivity({random, now}: SeedContext, contact: Contact): CrmActivity {
   const seatCount = 5 * random.sampleInteger(1, 12);
-  const featured = contact.id === 'lena' ? buildCrmRecord() : null;
+  const featuredRecord = contact.id === 'lena' ? buildCrmRecord() : null;
   return {
     deals: [
       {
@@ -33,15 +33,15 @@ function generateActivity({random, now}: SeedContext, contact: Contact): CrmActi
         stage: random.sampleItem(STAGES),
         amount: seatCount * SEAT_PRICE,
         currency: 'EUR',
-        ...featured?.deals[0],
+        ...featuredRecord?.deals[0],
         closeDate: getLocalDate(now + random.sampleInteger(5, 40) * DAY_MS, 'UTC'),
       },
     ],
     notes: [
       {
-        text: featured?.notes[0]?.text ?? random.sampleItem(NOTES),
+        text: featuredRecord?.notes[0]?.text ?? random.sampleItem(NOTES),
         authorName: 'Tom',
-        createdAt: now - (featured ? 1 : random.sampleInteger(1, 20)) * DAY_MS,
+        createdAt: now - (featuredRecord ? 1 : random.sampleInteger(1, 20)) * DAY_MS,
       },
     ],
     tickets: [

@@ -21,8 +21,6 @@ import {NORTHWIND_KEYWORD_RULES} from '../northwind/keywordRules';
 import type {SeedContext} from '../SeedContext';
 import {writeDocuments} from '../writeDocuments';
 
-/** Older calls keep their recording but get no transcript, which keeps seeding fast. */
-const ANALYZED_CALL_COUNT = 250;
 const CALLS_PER_BATCH = 50;
 const OPEN_ALERT_COUNT = 3;
 const SUPERVISOR = {userId: 'sofia', name: 'Sofia Marchetti'};
@@ -75,7 +73,7 @@ function createComments({now}: SeedContext, alerts: Alert[]): ReviewComment[] {
 }
 
 export async function seedSupervision(context: SeedContext): Promise<void> {
-  const calls = context.calls.filter(({hasRecording}) => hasRecording).slice(-ANALYZED_CALL_COUNT);
+  const calls = context.calls.filter(({hasRecording}) => hasRecording);
   const reviews = await Promise.all(calls.map(call => reviewCall(context, call)));
   const alerts = reviews.flatMap(review => review.alerts);
 

@@ -24,7 +24,6 @@ export async function seedWorkspace(context: SeedContext): Promise<void> {
       ...member,
       workspaceId,
       createdAt,
-      statusSince: context.now,
       queueIds: NORTHWIND_QUEUES.filter(queue => queue.memberIds.includes(member.id)).map(
         queue => queue.id,
       ),
