@@ -1,13 +1,8 @@
-import {
-  assertBelowLimit,
-  CommandError,
-  listHeldNumbers,
-  type AvailableNumber,
-  type PhoneNumber,
-} from '@domain';
+import {assertBelowLimit, CommandError, type AvailableNumber, type PhoneNumber} from '@domain';
 
 import {changeRoutingConfig} from '../routingConfig';
 import {
+  countDocuments,
   getCollection,
   getNumberRouteRef,
   loadDocuments,
@@ -28,12 +23,12 @@ function reserveNumber(context: WorkspaceContext, offer: AvailableNumber): Promi
   const routeRef = getNumberRouteRef(context.firestore, offer.e164);
 
   return changeRoutingConfig(context, async batch => {
-    const [numbers, plan, routeSnapshot] = await Promise.all([
-      loadDocuments(collection),
+    const [[previous], heldCount, plan, routeSnapshot] = await Promise.all([
+      loadDocuments(collection.where('e164', '==', offer.e164)),
+      countDocuments(collection.where('state', '!=', 'failed')),
       loadPlan(context),
       routeRef.get(),
     ]);
-    const previous = numbers.find(({e164}) => e164 === offer.e164);
     if (previous && previous.state !== 'failed') {
       return previous;
     }
@@ -41,11 +36,7 @@ function reserveNumber(context: WorkspaceContext, offer: AvailableNumber): Promi
     if (route && route.workspaceId !== workspaceId) {
       throw new CommandError('numberUnavailable', `${offer.e164} is not available`);
     }
-    assertBelowLimit(
-      'numberLimitReached',
-      listHeldNumbers(numbers).length,
-      plan.limits.numberCount,
-    );
+    assertBelowLimit('numberLimitReached', heldCount, plan.limits.numberCount);
 
     // A repeated order replaces the failed one and keeps its configuration.
     const number: PhoneNumber = {

@@ -32,14 +32,16 @@ async function addQueueWrites(
   scope: WorkspaceScope,
   batch: WriteBatch,
   queue: Queue,
-  previousMemberIds: string[],
+  previous: Queue | undefined,
 ): Promise<void> {
-  const problem = getQueueProblem(queue, await loadDocuments(getCollection(scope, 'queues')));
+  const hasNewName = queue.name !== previous?.name;
+  const queues = hasNewName ? await loadDocuments(getCollection(scope, 'queues')) : [];
+  const problem = getQueueProblem(queue, queues);
   if (problem) {
     throw new CommandError(problem, `Queue ${queue.id} with name ${queue.name} cannot be saved`);
   }
   await assertTargetExists(scope, queue.overflowTarget);
-  const memberIds = {previous: previousMemberIds, next: queue.memberIds};
+  const memberIds = {previous: previous?.memberIds ?? [], next: queue.memberIds};
   await addQueueMemberWrites(scope, batch, queue.id, memberIds);
   batch.set(getQueueRef(scope, queue.id), queue);
 }
@@ -75,7 +77,7 @@ export const createQueue: CommandHandler<'createQueue'> = (context, input) =>
     }
     const createdAt = previous?.createdAt ?? context.clock.now();
     const queue = {...settings, memberIds: uniq(settings.memberIds), id, createdAt};
-    await addQueueWrites(context, batch, queue, previous?.memberIds ?? []);
+    await addQueueWrites(context, batch, queue, previous);
 
     const numbers = await loadDocumentsById(context, 'numbers', numberIds);
     for (const number of numbers.filter(({assignedTo}) => assignedTo === null)) {
@@ -90,7 +92,7 @@ export const updateQueue: CommandHandler<'updateQueue'> = async (context, input)
   await changeRoutingConfig(context, async batch => {
     const queue = await loadDocument(getQueueRef(context, queueId));
     const memberIds = difference(union(queue.memberIds, addedMemberIds), removedMemberIds);
-    await addQueueWrites(context, batch, {...queue, ...changes, memberIds}, queue.memberIds);
+    await addQueueWrites(context, batch, {...queue, ...changes, memberIds}, queue);
   });
   await routeWaitingCalls(context);
 };

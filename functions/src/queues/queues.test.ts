@@ -42,6 +42,15 @@ it.each<[Partial<QueueSettings>, string]>([
   });
 });
 
+it("refuses a rename to another queue's name", async () => {
+  const {runAdminCommand, workspace} = await createAdminTestContext();
+  await Promise.all([workspace.addQueue(), workspace.addQueue({id: 'sales', name: 'Sales'})]);
+
+  await expect(
+    runAdminCommand('updateQueue', {queueId: 'sales', changes: {name: 'support'}}),
+  ).rejects.toMatchObject({code: 'queueNameTaken'});
+});
+
 it('applies both of two concurrent edits', async () => {
   const {runAdminCommand, workspace} = await createAdminTestContext();
   await workspace.addQueue();
