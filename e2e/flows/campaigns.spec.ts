@@ -4,6 +4,7 @@ import {buildCampaignDraft, buildCampaignTime} from '@dev/builders/campaigns';
 import {HOUR_MS, MINUTE_MS} from '@domain';
 
 import {expect, test} from '../support';
+import {pressButton, submitSheet} from '../support/adminSteps';
 import {
   addCustomer,
   ALL_DAY_SEND_WINDOW,
@@ -117,4 +118,42 @@ test('a campaign goes from Scheduled to Done and reports each recipient', async 
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Failed,Phone unreachable',
   );
+});
+
+test('an admin sends a test, schedules the campaign and cancels it', async ({
+  workspace,
+  openPhone,
+  carrier,
+  fastForwardTimer,
+}) => {
+  const admin = await workspace.addMember({role: 'admin'});
+  await workspace.addNumber();
+  const ana = await addCustomer(workspace, 'Ana Ruiz');
+  const testPhone = await workspace.reserveCustomerNumber();
+  const phone = await openPhone(admin);
+  const {page} = phone;
+  await openCampaigns(phone);
+  await pressButton(page, 'New campaign');
+  await page.getByRole('textbox', {name: 'Name'}).fill('Flash sale');
+  await page.getByRole('textbox', {name: 'Message'}).pressSequentially('Hi');
+  await pressButton(page, 'First name');
+
+  await pressButton(page, 'Send me a test');
+  await page.getByLabel('Your mobile number').fill(testPhone);
+  await submitSheet(page, 'Send test');
+  expect(await carrier.listMessages({phone: testPhone})).toMatchObject([{body: 'Hi Ana'}]);
+
+  await pressButton(page, /London time/);
+  await pressButton(page, 'Tomorrow, 10:00');
+  await submitSheet(page, 'Continue');
+  await pressButton(page, 'Schedule for 1 person');
+  await pressButton(page, /^Flash sale.*Scheduled/);
+  await pressButton(page, 'Cancel send');
+  await pressButton(page, 'Cancel campaign');
+  await expect
+    .poll(() => workspace.listDocuments('campaigns'))
+    .toMatchObject([{state: 'cancelled'}]);
+
+  await fastForwardTimer('runCampaign');
+  expect(await carrier.listMessages({phone: ana.phone})).toEqual([]);
 });

@@ -1,8 +1,13 @@
+import {mergeTests} from '@playwright/test';
+
+import {buildLeadList} from '@dev/builders/dialer';
 import type {CarrierControlClient} from '@dev/carrier/CarrierControlClient';
 
 import {AUDIBLE_DBFS, expect, type Phone} from '../support';
 import {pressButton, submitSheet} from '../support/adminSteps';
 import {addSupportQueue, answerCall} from '../support/agentSteps';
+import {pickCsvFile} from '../support/contacts';
+import {test as crmTest} from '../support/crmFixture';
 import {
   addLeads,
   completeCall,
@@ -10,7 +15,9 @@ import {
   resolveDial,
   startDialing,
 } from '../support/dialerSteps';
-import {test} from '../support/dialerTest';
+import {test as dialerTest} from '../support/dialerTest';
+
+const test = mergeTests(dialerTest, crmTest);
 
 const LEAD_TONE_HZ = 1300;
 const AGENT_TONE_HZ = 1900;
@@ -40,6 +47,7 @@ async function callPreviewLead({page}: Phone): Promise<void> {
 test('two agents preview a new lead list to its end', async ({
   workspace,
   admin,
+  crm,
   openPhone,
   carrier,
 }) => {
@@ -48,6 +56,8 @@ test('two agents preview a new lead list to its end', async ({
   for (const phone of leadPhones) {
     await carrier.setNumberBehavior(phone, {dialOutcome: 'answer', ringDurationMs: 100});
   }
+  await crm.replaceCustomer({firstName: 'Sofia', lastName: 'Marino', phone: leadPhones[0]});
+  await crm.connectHubSpot();
   const [alex, maya] = await Promise.all([
     openPhone(admin),
     workspace.addMember({name: 'Maya Okafor'}).then(openPhone),
@@ -66,6 +76,7 @@ test('two agents preview a new lead list to its end', async ({
 
   await pressButton(alex.page, 'Start dialing');
   await expectHeading(alex, 'Sofia Marino');
+  await expect(alex.page.getByText('Annual plan, 40 seats')).toBeVisible();
   await startDialing(maya);
   await expectHeading(maya, 'Omar Farouk');
   await callPreviewLead(maya);
@@ -78,6 +89,31 @@ test('two agents preview a new lead list to its end', async ({
   await expect(maya.page.getByText('Your team spoke to 2 of 3')).toBeVisible();
   await pressButton(alex.page, /Leads and attempts/);
   await expect(alex.page.getByRole('button', {name: /Omar Farouk 1 try · Sale/})).toBeVisible();
+});
+
+test('an admin renames a lead list and imports a file into it', async ({
+  workspace,
+  admin,
+  openPhone,
+}) => {
+  const {id} = await workspace.addContact();
+  await workspace.setDocument('leadLists', 'leads', buildLeadList({contactIds: [id]}));
+  const phone = await openPhone(admin);
+  const {page} = phone;
+  await openDialer(phone);
+  await pressButton(page, /^January leads/);
+  await pressButton(page, 'More');
+  await pressButton(page, 'Edit');
+
+  await page.getByLabel('Name').fill('Trade fair');
+  await pressButton(page, /^Import a file/);
+  await pickCsvFile(page, 'Name,Phone\nAna Ruiz,+1 212 555 0147');
+  await pressButton(page, 'Import 1 row');
+  await pressButton(page, 'Add to lead list');
+  await pressButton(page, 'Save');
+
+  await expectHeading(phone, 'Trade fair');
+  await expect(page.getByRole('button', {name: /^(Lena Weber|Ana Ruiz)/})).toHaveCount(2);
 });
 
 test('the auto dialer runs a list to its end with two agents', async ({

@@ -2,7 +2,8 @@ import {buildIntegration} from '@dev/builders/integrations';
 import {buildConsentRedirectUrl, FAKE_OAUTH_CLIENT} from '@dev/crm/zendeskRoutes';
 import {CURRENT_DOCUMENT_ID} from '@domain';
 
-import {captureScreen, expect} from '../support';
+import {captureLoadStates, captureScreen, expect} from '../support';
+import {openSettingsRow} from '../support/adminSteps';
 import {addSupportQueue, answerCall, chooseStatus} from '../support/agentSteps';
 import {test} from '../support/crmFixture';
 
@@ -83,7 +84,7 @@ test('card with a record', async ({crm, workspace, openPhone, carrier}) => {
   await captureScreen(page, 'integrations/card-sheet');
 });
 
-test('card without a record', async ({crm, workspace, openPhone, carrier, runCommand}) => {
+test('card without a record', async ({crm, admin, workspace, openPhone, carrier, runCommand}) => {
   const {agent, businessPhone} = await addSupportQueue(workspace);
   await crm.updateAccount({contacts: []});
   await crm.connectHubSpot();
@@ -104,15 +105,24 @@ test('card without a record', async ({crm, workspace, openPhone, carrier, runCom
   await expect(page.getByText('No match in HubSpot')).toBeVisible();
   await captureScreen(page, 'integrations/card-no-match');
 
-  const longName = {firstName: 'Maximiliane-Alexandra', lastName: 'von Hohenberg-Lind'};
-  await crm.updateAccount({contacts: [{...crm.customer, ...longName}]});
+  await crm.replaceCustomer({firstName: 'Maximiliane-Alexandra', lastName: 'von Hohenberg-Lind'});
   const values = {subdomain: crm.accountKey, ...FAKE_OAUTH_CLIENT};
-  const {authorizationUrl} = await runCommand(crm.admin, 'startIntegrationSignIn', {
+  const {authorizationUrl} = await runCommand(admin, 'startIntegrationSignIn', {
     system: 'zendesk',
     values,
   });
   const redirectUrl = buildConsentRedirectUrl(new URL(authorizationUrl).searchParams.get('url')!);
-  await runCommand(crm.admin, 'finishIntegrationSignIn', {system: 'zendesk', redirectUrl});
+  await runCommand(admin, 'finishIntegrationSignIn', {system: 'zendesk', redirectUrl});
   await expect(page.getByText('Invoice shows the old address')).toBeVisible();
   await captureScreen(page, 'integrations/card-ticket-long-name');
+});
+
+test('load states', async ({admin, openPhone}) => {
+  await captureLoadStates(await openPhone(admin), [
+    {
+      name: 'integrations/catalog',
+      queries: ['integrations'],
+      openScreen: phone => openSettingsRow(phone, 'Integrations'),
+    },
+  ]);
 });

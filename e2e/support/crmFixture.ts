@@ -6,27 +6,27 @@ import {buildCrmRecord} from '@dev/builders/integrations';
 import type {FakeCrmAccount, FakeCrmContact} from '@dev/crm/fakeCrmAccount';
 import {FakeCrmClient} from '@dev/crm/FakeCrmClient';
 import {FAKE_OAUTH_CLIENT} from '@dev/crm/zendeskRoutes';
-import {DAY_MS, getLocalDate, type User} from '@domain';
+import {DAY_MS, getLocalDate} from '@domain';
 
-import {test as baseTest} from './fixtures';
+import {test as baseTest} from './adminTest';
 
 interface CrmFixture {
-  admin: User;
   /** Both the HubSpot access token and the Zendesk subdomain. */
   accountKey: string;
   customer: FakeCrmContact & {phone: string};
   updateAccount(change?: Partial<FakeCrmAccount>): Promise<FakeCrmAccount>;
   connectHubSpot(): Promise<void>;
+  /** Gives Lena Weber's deals and notes to another person. */
+  replaceCustomer(fields: Partial<FakeCrmContact>): Promise<FakeCrmAccount>;
   /** Opens the Integrations screen on a new phone of the admin. */
   openCatalog(): Promise<Page>;
   fillZendeskForm(page: Page): Promise<void>;
 }
 
-/** Adds an admin and the test's own fake CRM account, which knows Lena Weber. */
+/** Adds the test's own fake CRM account, which knows Lena Weber. */
 export const test = baseTest.extend<{crm: CrmFixture}>({
-  async crm({config, workspace, runCommand, openPhone}, provide) {
+  async crm({config, admin, runCommand, openPhone}, provide) {
     const client = new FakeCrmClient(config.urls.crm);
-    const admin = await workspace.addMember({name: 'Alex Morgan', role: 'admin'});
     const accountKey = `northwind-${randomUUID().slice(0, 6)}`;
     const {company, email, deals, notes} = buildCrmRecord();
     const yesterday = Date.now() - DAY_MS;
@@ -44,10 +44,11 @@ export const test = baseTest.extend<{crm: CrmFixture}>({
     await client.updateAccount(accountKey, {contacts: [customer]});
 
     await provide({
-      admin,
       accountKey,
       customer,
       updateAccount: change => client.updateAccount(accountKey, change),
+      replaceCustomer: fields =>
+        client.updateAccount(accountKey, {contacts: [{...customer, ...fields}]}),
       connectHubSpot: () =>
         runCommand(admin, 'connectIntegration', {
           system: 'hubspot',

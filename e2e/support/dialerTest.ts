@@ -1,16 +1,13 @@
-import {DEFAULT_DIALER_SETTINGS, type DialerSettings, type User} from '@domain';
+import {DEFAULT_DIALER_SETTINGS, type DialerSettings} from '@domain';
 
-import {addAdmin} from './adminSteps';
-import {test as baseTest} from './fixtures';
+import {test as baseTest} from './adminTest';
 
 interface DialerFixtures {
-  admin: User;
   /** Creates the session "january" on a list of the contacts with the tag "lead". */
   createSession(settings: Partial<DialerSettings>, name?: string): Promise<void>;
 }
 
 export const test = baseTest.extend<DialerFixtures>({
-  admin: async ({workspace}, provide) => provide(await addAdmin(workspace)),
   createSession: ({admin, runCommand}, provide) =>
     provide(async (settings, name = 'January leads') => {
       const fields = {name, tags: ['lead'], contactIds: []};
