@@ -1,7 +1,15 @@
 import {buildCampaign, buildCampaignTime} from '@dev/builders/campaigns';
 import {HOUR_MS} from '@domain';
 
-import {captureScreen, ensureSeedData, expect, test} from '../support';
+import {
+  captureLoadStates,
+  captureScreen,
+  ensureSeedData,
+  expect,
+  test,
+  type Phone,
+} from '../support';
+import {pressButton} from '../support/adminSteps';
 import {openCampaigns} from '../support/messagingSteps';
 
 const ADMIN_LOGIN = {email: 'alex@northwind.example'};
@@ -13,6 +21,12 @@ test('seeded results', async ({config, openPhone}) => {
   await openCampaigns(phone);
   await expect(page.getByText('Holiday hours')).toBeVisible();
   await captureScreen(page, 'campaigns/list');
+
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill('xyz');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await captureScreen(page, 'campaigns/no-results');
+  await pressButton(page, 'Close search');
 
   await page.getByRole('button', {name: 'Product update'}).click();
   await expect(page.getByText('Left out')).toBeVisible();
@@ -35,6 +49,10 @@ test('seeded editor', async ({config, openPhone}) => {
   await expect(page.getByText('Tag: webinar')).toBeVisible();
   await captureScreen(page, 'campaigns/scheduled');
 
+  await pressButton(page, 'Cancel send');
+  await captureScreen(page, 'campaigns/cancel-dialog');
+  await pressButton(page, 'Keep it');
+
   await page.getByRole('button', {name: 'Edit', exact: true}).click();
   await expect(page.getByText('will get it')).toBeVisible();
   await captureScreen(page, 'campaigns/editor');
@@ -45,6 +63,9 @@ test('seeded editor', async ({config, openPhone}) => {
 
   await page.getByRole('button', {name: 'Edit audience'}).click();
   await captureScreen(page, 'campaigns/audience-sheet');
+  await pressButton(page, /^Last contacted/);
+  await captureScreen(page, 'campaigns/last-contacted-sheet');
+  await page.getByRole('radio', {name: 'Any'}).click();
   await page.getByRole('button', {name: 'Continue'}).click();
   // A closing sheet restores the focus, which resets the scroll position.
   await expect(page.getByRole('button', {name: 'Continue'})).toBeHidden();
@@ -79,6 +100,10 @@ test('first campaign', async ({workspace, openPhone}) => {
   await page.getByRole('button', {name: 'Schedule', exact: true}).click();
   await expect(page.getByText('Draft saved')).toBeVisible();
   await captureScreen(page, 'campaigns/editor-errors');
+  await page
+    .getByRole('heading', {name: 'Message', exact: true})
+    .evaluate(element => element.scrollIntoView());
+  await captureScreen(page, 'campaigns/editor-unknown-tag');
 
   await phone.setAirplaneMode(true);
   await page.getByRole('textbox', {name: 'Name'}).fill('Late opening');
@@ -135,4 +160,42 @@ test('large campaign', async ({workspace, openPhone}) => {
   await page.getByRole('button', {name: 'Pause'}).click();
   await expect(page.getByRole('button', {name: 'Resume'})).toBeVisible();
   await captureScreen(page, 'campaigns/results-paused');
+});
+
+test('load states', async ({workspace, openPhone}) => {
+  test.slow();
+  await workspace.addNumber();
+  const campaign = buildCampaign({
+    ...buildCampaignTime(Date.now()),
+    state: 'paused',
+    nextRunAt: null,
+    counts: {targeted: 110, queued: 110},
+  });
+  await workspace.setDocument('campaigns', campaign.id, campaign);
+
+  async function openResults(phone: Phone) {
+    await openCampaigns(phone);
+    await pressButton(phone.page, /^January renewal/);
+  }
+
+  await captureLoadStates(await openPhone(await workspace.addMember({role: 'admin'})), [
+    {name: 'campaigns/list', queries: ['campaigns'], openScreen: openCampaigns},
+    {name: 'campaigns/results', documents: ['campaigns'], openScreen: openResults},
+    {
+      name: 'campaigns/recipients',
+      queries: ['messages'],
+      async openScreen(phone) {
+        await openResults(phone);
+        await phone.page.getByRole('tab', {name: 'Recipients'}).click();
+      },
+    },
+    {
+      name: 'campaigns/editor',
+      queries: ['numbers'],
+      async openScreen(phone) {
+        await openCampaigns(phone);
+        await pressButton(phone.page, 'New campaign');
+      },
+    },
+  ]);
 });

@@ -1,6 +1,6 @@
 import {ensureSeedData} from '@dev/stack/ensureSeedData';
 
-import {captureScreen, expect, test} from '../support';
+import {captureLoadStates, captureScreen, expect, test} from '../support';
 import {getButton, openContacts} from '../support/contacts';
 
 test('seeded contacts', async ({config, openPhone}) => {
@@ -62,4 +62,16 @@ test('contact states', async ({workspace, openPhone}) => {
   await page.getByRole('textbox', {name: 'Email'}).fill('max@');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'contacts/editor-errors');
+});
+
+test('load states', async ({workspace, openPhone}) => {
+  await workspace.addContact();
+  await captureLoadStates(await openPhone(await workspace.addMember()), [
+    {name: 'contacts/list', queries: ['contacts'], openScreen: openContacts},
+    {
+      name: 'contacts/detail',
+      documents: ['contacts'],
+      openScreen: async phone => getButton(await openContacts(phone), /^Lena Weber/).click(),
+    },
+  ]);
 });

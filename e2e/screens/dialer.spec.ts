@@ -1,5 +1,8 @@
-import {captureScreen, expect} from '../support';
+import {mergeTests} from '@playwright/test';
+
+import {captureLoadStates, captureScreen, expect, type Phone} from '../support';
 import {chooseRadio, pressButton, submitSheet} from '../support/adminSteps';
+import {test as crmTest} from '../support/crmFixture';
 import {
   addLeads,
   completeCall,
@@ -7,8 +10,10 @@ import {
   resolveDial,
   startDialing,
 } from '../support/dialerSteps';
-import {test} from '../support/dialerTest';
+import {test as dialerTest} from '../support/dialerTest';
 import {findTimezone} from '../support/timezones';
+
+const test = mergeTests(dialerTest, crmTest);
 
 const LONG_LIST_NAME = 'Spring trade fair follow-ups, Benelux 27';
 const LEAD_NAMES = [
@@ -17,6 +22,10 @@ const LEAD_NAMES = [
   'Omar Farouk',
   'Priya Shah',
 ] as const;
+
+function scrollToCounters({page}: Phone): Promise<void> {
+  return page.getByText('Dialed').evaluate(element => element.scrollIntoView({block: 'end'}));
+}
 
 test.beforeEach(({workspace, admin}) =>
   workspace.setDocument('saleModels', 'current', {
@@ -49,6 +58,7 @@ test('lead lists and set-up', async ({workspace, admin, openPhone}) => {
   for (const name of LEAD_NAMES) {
     await page.getByRole('checkbox', {name}).click();
   }
+  await captureScreen(page, 'dialer/contact-picker');
   await submitSheet(page);
   await pressButton(page, 'Create list');
   await pressButton(page, 'Set up a dialer session');
@@ -70,7 +80,7 @@ test('lead lists and set-up', async ({workspace, admin, openPhone}) => {
   await captureScreen(page, 'dialer/locked');
 });
 
-test('preview mode', async ({workspace, admin, createSession, openPhone, carrier}) => {
+test('preview mode', async ({workspace, admin, crm, createSession, openPhone, carrier}) => {
   await workspace.addNumber();
   const contact = {tags: ['lead', 'retail'], company: 'Marino Retail'};
   const [sofia] = await addLeads(workspace, [...LEAD_NAMES], contact);
@@ -81,6 +91,16 @@ test('preview mode', async ({workspace, admin, createSession, openPhone, carrier
   await startDialing(phone);
   await expect(page.getByText('Marino Retail')).toBeVisible();
   await captureScreen(page, 'dialer/preview');
+
+  await crm.replaceCustomer({
+    firstName: 'Sofia',
+    lastName: 'Marino',
+    company: 'Marino Retail',
+    phone: sofia,
+  });
+  await crm.connectHubSpot();
+  await expect(page.getByText('€18,400')).toBeVisible();
+  await captureScreen(page, 'dialer/preview-crm');
 
   await pressButton(page, 'Call');
   await resolveDial(carrier, sofia, 'busy');
@@ -97,6 +117,7 @@ test('preview mode', async ({workspace, admin, createSession, openPhone, carrier
   await pressButton(page, 'Dialing January leads');
   await phone.setAirplaneMode(true);
   await expect(page.getByRole('button', {name: 'Skip'})).toBeDisabled();
+  await scrollToCounters(phone);
   await captureScreen(page, 'dialer/preview-offline');
 });
 
@@ -121,5 +142,43 @@ test('auto mode', async ({workspace, admin, createSession, openPhone, carrier}) 
   await pressButton(page, 'End session');
   await page.getByRole('button', {name: 'End session'}).last().click();
   await expect(page.getByText('This session has finished')).toBeVisible();
+  await scrollToCounters(phone);
+  await captureScreen(page, 'dialer/finishing');
+
+  await pressButton(page, 'Stop now');
+  await expect(page.getByText('Finishing up…')).toBeHidden();
   await captureScreen(page, 'dialer/finished');
+});
+
+test('load states', async ({workspace, admin, createSession, openPhone}) => {
+  test.slow();
+  await workspace.addNumber();
+  await addLeads(workspace, ['Sofia Marino']);
+  await createSession({});
+
+  async function openFromDialer(phone: Phone, ...buttonNames: (string | RegExp)[]) {
+    await openDialer(phone);
+    for (const name of buttonNames) {
+      await pressButton(phone.page, name);
+    }
+  }
+
+  await captureLoadStates(await openPhone(admin), [
+    {name: 'dialer/sessions', queries: ['dialerSessions'], openScreen: openDialer},
+    {
+      name: 'dialer/session',
+      documents: ['dialerSessions'],
+      openScreen: phone => openFromDialer(phone, /connected/),
+    },
+    {
+      name: 'dialer/leads',
+      queries: ['dialerLeads'],
+      openScreen: phone => openFromDialer(phone, /connected/, /^Leads and attempts/),
+    },
+    {
+      name: 'dialer/list',
+      documents: ['leadLists'],
+      openScreen: phone => openFromDialer(phone, /1 contact/),
+    },
+  ]);
 });

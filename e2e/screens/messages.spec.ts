@@ -1,4 +1,12 @@
-import {captureScreen, ensureSeedData, expect, test} from '../support';
+import {
+  captureLoadStates,
+  captureScreen,
+  ensureSeedData,
+  expect,
+  test,
+  type Phone,
+} from '../support';
+import {pressButton} from '../support/adminSteps';
 import {addCustomer, submitText} from '../support/messagingSteps';
 
 const LONG_NAME = 'Maximiliane Featherstonehaugh-Cholmondel';
@@ -12,6 +20,10 @@ test('seeded inbox', async ({config, openPhone}) => {
   await captureScreen(page, 'messages/inbox');
 
   await page.getByRole('button', {name: 'Search', exact: true}).click();
+  await page.getByRole('searchbox').fill('xyz');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await captureScreen(page, 'messages/inbox-no-results');
+
   await page.getByRole('searchbox').fill('daniel');
   await expect(page.getByRole('button', {name: 'Daniel Kim'})).toBeVisible();
   await captureScreen(page, 'messages/inbox-search');
@@ -38,6 +50,9 @@ test('new thread', async ({workspace, openPhone, carrier}) => {
   await captureScreen(page, 'messages/inbox-empty');
 
   await page.getByRole('button', {name: 'New message'}).click();
+  await expect(page.getByRole('button', {name: LONG_NAME})).toBeVisible();
+  await captureScreen(page, 'messages/contact-picker');
+
   await page.getByRole('button', {name: LONG_NAME}).click();
   await expect(page.getByText('Start the conversation')).toBeVisible();
   await captureScreen(page, 'messages/thread-empty');
@@ -80,4 +95,32 @@ test('opt-out', async ({workspace, openPhone, carrier}) => {
   await page.getByRole('button', {name: 'Stop texts'}).click();
   await expect(page.getByText('Opted out of texts')).toBeVisible();
   await captureScreen(page, 'messages/thread-opted-out');
+});
+
+test('load states', async ({workspace, openPhone}) => {
+  test.slow();
+  await workspace.addNumber();
+  await addCustomer(workspace, 'Ana Ruiz');
+
+  async function openPicker(phone: Phone) {
+    await phone.openTab('Messages');
+    await pressButton(phone.page, 'New message');
+  }
+
+  await captureLoadStates(await openPhone(await workspace.addMember()), [
+    {
+      name: 'messages/inbox',
+      queries: ['messageThreads'],
+      openScreen: phone => phone.openTab('Messages'),
+    },
+    {name: 'messages/contact-picker', queries: ['contacts'], openScreen: openPicker},
+    {
+      name: 'messages/thread',
+      queries: ['messages'],
+      async openScreen(phone) {
+        await openPicker(phone);
+        await pressButton(phone.page, /^Ana Ruiz/);
+      },
+    },
+  ]);
 });

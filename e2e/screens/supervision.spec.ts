@@ -3,7 +3,7 @@ import {storeKeywordRules} from '@dev/builders/storeKeywordRules';
 import {NORTHWIND_KEYWORD_RULES} from '@dev/seed/northwind/keywordRules';
 import {MINUTE_MS} from '@domain';
 
-import {captureScreen, expect, test} from '../support';
+import {captureLoadStates, captureScreen, expect, test} from '../support';
 import {addAdmin, openSettingsRow, pressButton, submitSheet} from '../support/adminSteps';
 import {addSupervisor, openCallsSegment, startTranscribedCall} from '../support/supervisorSteps';
 
@@ -34,6 +34,11 @@ test('keyword rules', async ({workspace, openPhone}) => {
   await workspace.updateDocument('plan', 'current', {features: []});
   await expect(page.getByText('Unlock keywords')).toBeVisible();
   await captureScreen(page, 'keywords/locked');
+
+  await pressButton(page, 'Back');
+  await openCallsSegment(phone, 'Live');
+  await expect(page.getByText('Unlock live monitoring')).toBeVisible();
+  await captureScreen(page, 'monitor/locked');
 });
 
 test('live monitor', async ({workspace, openPhone, carrier}) => {
@@ -85,4 +90,26 @@ test('live monitor', async ({workspace, openPhone, carrier}) => {
   await carrier.hangUp(customerLegId);
   await expect(page.getByText('This call has ended')).toBeVisible();
   await captureScreen(page, 'monitor/sheet-ended');
+});
+
+test('load states', async ({workspace, openPhone}) => {
+  await captureLoadStates(await openPhone(await addAdmin(workspace)), [
+    {
+      name: 'keywords/list',
+      queries: ['keywordRules'],
+      openScreen: phone => openSettingsRow(phone, 'Keywords'),
+    },
+  ]);
+  await captureLoadStates(await openPhone(await addSupervisor(workspace)), [
+    {
+      name: 'monitor/list',
+      queries: ['calls'],
+      openScreen: phone => openCallsSegment(phone, 'Live'),
+    },
+    {
+      name: 'alerts/open',
+      queries: ['alerts'],
+      openScreen: ({page}) => pressButton(page, /^Keyword alerts/),
+    },
+  ]);
 });
