@@ -8,7 +8,6 @@ import {CallingBlockBanner} from '@features/call';
 import {CrmCard} from '@features/integrations';
 import {
   Button,
-  CardSkeleton,
   EmptyView,
   IconButton,
   ListGroup,
@@ -21,6 +20,7 @@ import {
 import {ContactActivity} from '../components/ContactActivity';
 import {ContactInfoGroup} from '../components/ContactInfoGroup';
 import {ContactSummaryCard} from '../components/ContactSummaryCard';
+import {ContactSummarySkeleton} from '../components/ContactSummarySkeleton';
 import {RestrictionSwitch} from '../components/RestrictionSwitch';
 import {useDeleteContact} from '../hooks/useDeleteContact';
 
@@ -47,7 +47,7 @@ export function ContactDetailScreen({route, navigation}: RouteProps<'ContactDeta
         query={contactResult}
         skeleton={
           <>
-            <CardSkeleton height={220} />
+            <ContactSummarySkeleton />
             <ListSkeleton rowCount={3} />
           </>
         }

@@ -10,7 +10,7 @@ import {
   type DialerSession,
   type DialerStatus,
 } from '@domain';
-import {CardSkeleton, QueryView, Screen, StatsSkeleton} from '@shared/components';
+import {ListSkeleton, QueryView, Screen, StatsSkeleton} from '@shared/components';
 import {useIsSmallScreen} from '@shared/hooks';
 
 import {DialerGate} from '../components/DialerGate';
@@ -65,7 +65,8 @@ export function DialerSessionScreen({route}: RouteProps<'DialerSession'>) {
   const skeleton = (
     <>
       <StatsSkeleton />
-      <CardSkeleton height={200} />
+      <ListSkeleton rowCount={1} />
+      <ListSkeleton rowCount={1} />
     </>
   );
 

@@ -19,7 +19,7 @@ export function DealLine({deal, lineCount}: LineProps & {deal: CrmDeal}) {
     <Row>
       <Column flex={1} gap="xxs">
         <Text numberOfLines={lineCount}>{deal.title}</Text>
-        <Caption numberOfLines={lineCount}>{formatDealDetails(deal, today)}</Caption>
+        <Caption>{formatDealDetails(deal, today)}</Caption>
       </Column>
       <Text weight="semibold" isTabular>
         {formatDealAmount(deal)}

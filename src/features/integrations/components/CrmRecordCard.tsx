@@ -41,11 +41,15 @@ export function CrmRecordCard({system, phone, record, variant, contactName}: Crm
     !deal && !ticket && email,
   ]);
   // With single lines, the card fits above the call controls of a small phone.
-  const lineCount = useIsSmallScreen() ? 1 : 2;
+  const lineCount = useIsSmallScreen() && variant !== 'inset' ? 1 : 2;
 
   return (
     <>
-      <Card variant={variant} gap="sm" onPress={sheet.open}>
+      <Card
+        variant={variant}
+        padding={variant === 'inset' ? 'md' : 'lg'}
+        gap="sm"
+        onPress={sheet.open}>
         <Row gap="xs">
           <Column flex={1} gap="xxs">
             <Text variant="title" numberOfLines={lineCount}>
