@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {noop} from 'es-toolkit';
 
 import {TEST_TIME} from '@dev/builders/workspace';
 import {advanceTime, applyChange, renderScreen, type RenderScreenOptions} from '@dev/testing/app';
@@ -33,6 +34,21 @@ describe('status', () => {
 
     expect(backend.getDocument('users', 'maya')?.requestedStatus).toBe('available');
     expect(backend.getDocument('heartbeats', 'maya')?.deviceId).toBe('device-1');
+  });
+
+  it('leaves the calls on an active device before the heartbeat has loaded', async () => {
+    const {user, backend} = await renderAvailableAgent('tablet', {
+      prepare: ({backend: {database}}) => {
+        const subscribeToDocument = database.subscribeToDocument.bind(database);
+        database.subscribeToDocument = (path, observer) =>
+          path.includes('/heartbeats/') ? noop : subscribeToDocument(path, observer);
+      },
+    });
+
+    await user.press(screen.getByRole('radio', {name: 'Away'}));
+
+    expect(backend.getDocument('users', 'maya')?.requestedStatus).toBe('away');
+    expect(backend.getDocument('heartbeats', 'maya')?.deviceId).toBe('tablet');
   });
 
   it('stays offline when the microphone is refused', async () => {

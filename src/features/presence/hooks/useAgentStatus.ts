@@ -1,4 +1,4 @@
-import {useAsyncAction, useDatabase} from '@core/data';
+import {useAsyncAction, useDatabase, useDocument} from '@core/data';
 import {requireMicrophone} from '@core/permissionStatus';
 import {useServices} from '@core/services';
 import {useCurrentUser} from '@core/workspace';
@@ -9,17 +9,29 @@ import {useCallDevice} from './useCallDevice';
 
 /** The signed-in user's own status. */
 export function useAgentStatus() {
-  const {permissions} = useServices();
+  const {device, permissions} = useServices();
   const database = useDatabase();
   const user = useCurrentUser();
-  const {otherDeviceName, writeHeartbeat} = useCallDevice();
+  const heartbeatQuery = useDocument('heartbeats', user.id);
+  const {writeHeartbeat} = useCallDevice();
+
+  /** Right after a cold start the listeners have no data, so this waits for the server's. */
+  async function checkOtherDeviceActive(): Promise<boolean> {
+    const [heartbeat, member] = heartbeatQuery.isLoading
+      ? await Promise.all([
+          database.getDocument('heartbeats', user.id),
+          database.getDocument('users', user.id),
+        ])
+      : [heartbeatQuery.data, user];
+    return Boolean(heartbeat && heartbeat.deviceId !== device.id) && member?.status !== 'offline';
+  }
 
   const {execute: changeStatus} = useAsyncAction(async (requestedStatus: AgentStatus) => {
     if (requestedStatus === 'available') {
       await requireMicrophone(permissions);
       await permissions.requestPermission('notifications');
     }
-    const isOtherDeviceActive = otherDeviceName !== null && user.status !== 'offline';
+    const isOtherDeviceActive = await checkOtherDeviceActive();
     // Firestore commits these in order, so the server sees the heartbeat before the status.
     await Promise.all([
       requestedStatus !== 'offline' && !isOtherDeviceActive && writeHeartbeat(),
