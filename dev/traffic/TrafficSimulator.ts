@@ -29,8 +29,7 @@ interface TrafficRun {
 const ENDED_CALL_ERROR_CODES = ['notFound', 'offerExpired', 'callNotActive'];
 
 function isEndedCallError(error: unknown): boolean {
-  const {code, details} = error as {code?: string; details?: {code?: string}};
-  return ENDED_CALL_ERROR_CODES.includes(details?.code ?? code ?? '');
+  return ENDED_CALL_ERROR_CODES.includes((error as {code?: string}).code ?? '');
 }
 
 /** Runs Northwind's simulated agents and customers, for at most MAX_RUN_DURATION_MS per start. */

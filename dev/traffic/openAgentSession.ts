@@ -1,21 +1,13 @@
 import {randomUUID} from 'node:crypto';
 
-import {deleteApp, initializeApp} from 'firebase/app';
-import {connectAuthEmulator, getAuth, signInWithCustomToken} from 'firebase/auth';
-import {
-  connectFirestoreEmulator,
-  doc,
-  getDoc,
-  getFirestore,
-  onSnapshot,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-} from 'firebase/firestore';
-import {connectFunctionsEmulator, getFunctions, httpsCallable} from 'firebase/functions';
+import {deleteApp} from 'firebase/app';
+import {connectAuthEmulator, inMemoryPersistence} from 'firebase/auth';
+import {connectFirestoreEmulator} from 'firebase/firestore';
+import {connectFunctionsEmulator} from 'firebase/functions';
 
+import {getDocumentPath, SERVER_TIMESTAMP} from '@core/backend';
+import {createFirebaseBackend, createFirebaseClients} from '@core/firebase';
 import {
-  getCommandFunctionName,
   getWrapUpId,
   HEARTBEAT_INTERVAL_MS,
   type AgentStatus,
@@ -24,8 +16,6 @@ import {
   type CommandInput,
   type CommandName,
   type CommandOutput,
-  type CommandRequest,
-  type CommandResponse,
   type User,
   type WrapUp,
 } from '@domain';
@@ -36,68 +26,64 @@ import {NORTHWIND_WORKSPACE_ID} from '../seed/testLogins';
 
 const DEVICE = {deviceId: 'simulated-device', deviceName: 'Simulated phone'};
 
-function createFirebaseClient({host, ports, urls}: DevConfig) {
-  const app = initializeApp(DEV_FIREBASE_OPTIONS, randomUUID());
-  const auth = getAuth(app);
-  const firestore = getFirestore(app);
-  const functions = getFunctions(app);
-  connectAuthEmulator(auth, urls.auth, {disableWarnings: true});
-  connectFirestoreEmulator(firestore, host, ports.firestore);
-  connectFunctionsEmulator(functions, host, ports.functions);
-  return {app, auth, firestore, functions};
+/** Each agent has a Firebase app of its own, since an app holds one signed-in user. */
+function createAgentClients({host, ports, urls}: DevConfig) {
+  const clients = createFirebaseClients({
+    options: DEV_FIREBASE_OPTIONS,
+    persistence: inMemoryPersistence,
+    appName: randomUUID(),
+  });
+  connectAuthEmulator(clients.auth, urls.auth, {disableWarnings: true});
+  connectFirestoreEmulator(clients.firestore, host, ports.firestore);
+  connectFunctionsEmulator(clients.functions, host, ports.functions);
+  return clients;
 }
 
-/** Signs in through the client SDK and sends heartbeats, so rules and triggers apply as on a phone. */
+/** Signs in through the app's Backend and sends heartbeats, so rules and triggers apply. */
 export async function openAgentSession(context: TrafficContext, userId: string) {
-  const {app, auth, firestore, functions} = createFirebaseClient(context.config);
+  const clients = createAgentClients(context.config);
+  const {auth, database, sendCommand} = createFirebaseBackend(clients);
   const workspaceId = NORTHWIND_WORKSPACE_ID;
-  const getReference = (name: CollectionName, id: string) =>
-    doc(firestore, 'workspaces', workspaceId, name, id);
+  const getPath = (name: CollectionName, id: string) => getDocumentPath(workspaceId, name, id);
   const sendHeartbeat = () =>
-    setDoc(getReference('heartbeats', userId), {...DEVICE, at: serverTimestamp()});
+    database.setDocument(getPath('heartbeats', userId), {...DEVICE, at: SERVER_TIMESTAMP});
 
-  await signInWithCustomToken(auth, await context.dependencies.auth.createCustomToken(userId));
+  await auth.signInWithCustomToken(await context.dependencies.auth.createCustomToken(userId));
   await sendHeartbeat();
   const heartbeatTimer = setInterval(
     () => sendHeartbeat().catch(context.reportError),
     HEARTBEAT_INTERVAL_MS,
   );
-  let member: User | undefined;
-  const unsubscribe = onSnapshot(
-    getReference('users', userId),
-    snapshot => (member = snapshot.data() as User | undefined),
-    context.reportError,
-  );
+  let member: User | null = null;
+  const unsubscribe = database.subscribeToDocument(getPath('users', userId), {
+    onSnapshot: ({data}) => (member = data as User | null),
+    onError: context.reportError,
+  });
 
   return {
     getRingingCallId: () => (member?.activity === 'ringing' ? member.activeCallId : null),
 
     loadCall: async (callId: string) =>
-      (await getDoc(getReference('calls', callId))).data() as Call,
+      (await database.getDocument(getPath('calls', callId))) as Call | null,
 
     requestStatus: (requestedStatus: AgentStatus) =>
-      updateDoc(getReference('users', userId), {requestedStatus}),
+      database.updateDocument(getPath('users', userId), {requestedStatus}),
 
     saveWrapUp: (wrapUp: Pick<WrapUp, 'callId' | 'disposition' | 'note'>) =>
-      setDoc(getReference('wrapUps', getWrapUpId(wrapUp.callId, userId)), {
+      database.setDocument(getPath('wrapUps', getWrapUpId(wrapUp.callId, userId)), {
         ...wrapUp,
         agentId: userId,
         callbackAt: null,
-        savedAt: serverTimestamp(),
+        savedAt: SERVER_TIMESTAMP,
       }),
 
-    async runCommand<Name extends CommandName>(name: Name, input: CommandInput<Name>) {
-      const callFunction = httpsCallable<CommandRequest, CommandResponse<CommandOutput<Name>>>(
-        functions,
-        getCommandFunctionName(name),
-      );
-      return (await callFunction({name, workspaceId, input})).data.output;
-    },
+    runCommand: async <Name extends CommandName>(name: Name, input: CommandInput<Name>) =>
+      (await sendCommand({name, workspaceId, input})).output as CommandOutput<Name>,
 
     async close() {
       clearInterval(heartbeatTimer);
       unsubscribe();
-      await deleteApp(app);
+      await deleteApp(clients.app);
     },
   };
 }
