@@ -1,18 +1,20 @@
 import {browserLocalPersistence} from 'firebase/auth';
 import {AppRegistry} from 'react-native';
 
-import type {AuthClient, Backend} from '@core/backend';
+import type {Account, AuthClient, Backend} from '@core/backend';
 import {createEmulatorBackend} from '@dev/createEmulatorBackend';
 import {getDevConfigForPage} from '@dev/devConfig';
 
 import {createBrowserServices} from './services';
+import type {PreviewAccountMessage} from './services/previewProtocol';
 import {STALLED_READS_PARAMETER, type StalledReads} from './stalledReadsProtocol';
 import {stallReads} from './stallReads';
+import {trackQueryListeners} from './trackQueryListeners';
 import {App} from '../../src/App';
 
 const APP_KEY = 'Dialtide';
 
-/** The dev console and end-to-end tests pass a test login as the email and password parameters. */
+/** End-to-end tests pass a test login as the email and password parameters. */
 async function signInFromUrl(auth: AuthClient): Promise<void> {
   const url = new URL(window.location.href);
   const email = url.searchParams.get('email');
@@ -25,14 +27,30 @@ async function signInFromUrl(auth: AuthClient): Promise<void> {
   }
 }
 
+function publishAccount(account: Account | null): void {
+  const message: PreviewAccountMessage = {type: 'previewAccount', email: account?.email ?? null};
+  window.parent.postMessage(message, '*');
+}
+
 function createPreviewBackend({location}: Window): Backend {
   const backend = createEmulatorBackend(getDevConfigForPage(location), browserLocalPersistence);
   const stalledReads = new URLSearchParams(location.search).get(STALLED_READS_PARAMETER);
   return stalledReads ? stallReads(backend, JSON.parse(stalledReads) as StalledReads) : backend;
 }
 
-const services = createBrowserServices();
-const backend = createPreviewBackend(window);
+const services = createBrowserServices({
+  async restartApp() {
+    await endQueryListeners();
+    window.location.reload();
+  },
+  async switchAccount(email, password) {
+    await endQueryListeners();
+    await backend.auth.signOut();
+    await backend.auth.signInWithPassword(email, password);
+  },
+});
+const {backend, endQueryListeners} = trackQueryListeners(createPreviewBackend(window));
+backend.auth.subscribeToAccount(publishAccount);
 
 AppRegistry.registerComponent(APP_KEY, () => App);
 

@@ -12,10 +12,9 @@ import {listInboxItems} from './server/listInboxItems';
 import {listLiveCalls} from './server/listLiveCalls';
 import {listOwnedNumbers} from './server/listOwnedNumbers';
 import {resetEmptyWorkspace} from '../seed/steps/resetEmptyWorkspace';
-import type {RunningService} from '../stack/DevService';
+import type {RunningService, StackContext} from '../stack/DevService';
 import {getStackDirectory, PROJECT_ROOT} from '../stack/paths';
 import {startHttpServer} from '../stack/startHttpServer';
-import type {TrafficOptions} from '../traffic/TrafficContext';
 import {TrafficSimulator} from '../traffic/TrafficSimulator';
 
 function createApiRouter(api: ConsoleApi): express.Router {
@@ -33,13 +32,13 @@ function createApiRouter(api: ConsoleApi): express.Router {
 }
 
 /** The console has no authentication, so it listens on the loopback interface only. */
-export async function startConsole(options: TrafficOptions): Promise<RunningService> {
-  const {config, dependencies, carrier} = options;
-  const traffic = new TrafficSimulator(options);
+export async function startConsole(context: StackContext): Promise<RunningService> {
+  const {config, dependencies, carrier} = context;
+  const traffic = new TrafficSimulator(context);
   const api: ConsoleApi = {
     listOwnedNumbers: () => listOwnedNumbers(dependencies.firestore),
     listLiveCalls: () => listLiveCalls(dependencies.firestore, carrier),
-    listInboxItems: () => listInboxItems(options),
+    listInboxItems: () => listInboxItems(context),
     listAuthLinks: () => listAuthLinks(config),
     getTrafficStatus: async () => traffic.getStatus(),
     setTrafficEnabled: async isEnabled => (isEnabled ? traffic.start() : traffic.stop()),

@@ -54,6 +54,8 @@ export const startLivePreview: DevService = async ({config: {ports, urls}}) => {
   const proxy = await startHttpServer(
     (request, response) => {
       const {url, method, headers} = request;
+      // Asks the browser for a separate process, so that one phone cannot block the other.
+      response.setHeader('Origin-Agent-Cluster', '?1');
       const metroRequest = createRequest(`${urls.preview}${url}`, {method, headers}, result =>
         result.pipe(response.writeHead(result.statusCode!, result.headers)),
       );

@@ -13,6 +13,7 @@ test('one person plays the customer and the agent in the dev console', async ({p
 
   await phone.getByLabel('Sign in as').selectOption('tom@northwind.example');
   await app.getByRole('radio', {name: 'Available'}).click();
+  await expect(phone.getByLabel('Sign in as')).toHaveValue('tom@northwind.example');
 
   await customer.getByLabel('Number to call').selectOption('+442079460100');
   await customer.getByRole('button', {name: 'Call'}).click();

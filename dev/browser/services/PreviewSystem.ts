@@ -14,6 +14,11 @@ import {
   type SystemRequest,
 } from './previewProtocol';
 
+export interface AppControl {
+  restartApp(): void;
+  switchAccount(email: string, password: string): void;
+}
+
 /** The simulated operating system: the services that the dev console and Playwright control. */
 export class PreviewSystem implements PreviewControl {
   readonly changes = new Emitter();
@@ -26,7 +31,7 @@ export class PreviewSystem implements PreviewControl {
   readonly voice = new VoiceClient(iceServers => createBrowserAudioPeer(iceServers, this.isOnline));
   private readonly systemRequests: SystemRequest[] = [];
 
-  constructor() {
+  constructor(private readonly app: AppControl) {
     this.loadSettings();
 
     const emitChange = () => this.changes.emit();
@@ -62,7 +67,9 @@ export class PreviewSystem implements PreviewControl {
       case 'publishState':
         return this.changes.emit();
       case 'restart':
-        return window.location.reload();
+        return this.app.restartApp();
+      case 'signIn':
+        return this.app.switchAccount(command.email, command.password);
       case 'setAirplaneMode':
         return this.isOnline.setValue(!command.isEnabled);
       case 'setPermission':

@@ -10,12 +10,12 @@ import {createBrowserCache} from './createBrowserCache';
 import {createBrowserDevice} from './createBrowserDevice';
 import {createBrowserFiles} from './createBrowserFiles';
 import {exposePreviewControl} from './exposePreviewControl';
-import {PreviewSystem} from './PreviewSystem';
+import {PreviewSystem, type AppControl} from './PreviewSystem';
 import {browserComponents} from '../components';
 
 /** Call once per page, before creating the Firebase clients: it intercepts their requests. */
-export function createBrowserServices(): Services {
-  const system = new PreviewSystem();
+export function createBrowserServices(app: AppControl): Services {
+  const system = new PreviewSystem(app);
   const {callAudio, isOnline, notifications, permissions, recordRequest, voice} = system;
   installAirplaneMode(isOnline);
   exposePreviewControl(system);

@@ -38,6 +38,7 @@ export interface SystemRequest {
 export type PreviewCommand =
   | {type: 'publishState'}
   | {type: 'restart'}
+  | {type: 'signIn'; email: string; password: string}
   | {type: 'setAirplaneMode'; isEnabled: boolean}
   | {type: 'setPermission'; name: PermissionName; status: PermissionState}
   | {type: 'pressNotification'; id: string}
@@ -54,6 +55,12 @@ export interface PreviewCommandMessage {
 export interface PreviewStateMessage {
   type: 'previewState';
   state: PreviewState;
+}
+
+/** Posted by the preview to the embedding page on load, sign-in and sign-out. */
+export interface PreviewAccountMessage {
+  type: 'previewAccount';
+  email: string | null;
 }
 
 export interface PreviewControl {

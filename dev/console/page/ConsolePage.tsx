@@ -20,14 +20,17 @@ export function ConsolePage() {
       <aside className="sidebar stack">
         <header className="brand row">
           <img src="/assets/logo.svg" alt="" />
-          <h1>
-            Dialtide <span>console</span>
-          </h1>
+          <div>
+            <h1>
+              Dialtide <span>console</span>
+            </h1>
+            <p className="caption">Sign in as Maya, choose Available, then call Support.</p>
+          </div>
         </header>
         <CustomerPanel calls={calls} />
         <LiveCallsPanel calls={calls} />
-        <MailPanel />
         <TrafficPanel />
+        <MailPanel />
         <EmptyWorkspacePanel />
         <LoginsPanel />
       </aside>

@@ -4,12 +4,12 @@ import {formatPhone} from '@domain';
 
 import {DEV_SIGN_IN_SENDER} from '../../functions/devSignInConfig';
 import {FakeMailer, type SentMail} from '../../mail/FakeMailer';
-import type {TrafficOptions} from '../../traffic/TrafficContext';
+import type {StackContext} from '../../stack/DevService';
 
 const MAX_ITEM_COUNT = 10;
 
 /** Returns the latest mail and SMS sign-in codes, newest first. */
-export async function listInboxItems({dependencies, carrier}: TrafficOptions): Promise<SentMail[]> {
+export async function listInboxItems({dependencies, carrier}: StackContext): Promise<SentMail[]> {
   const [mails, messages] = await Promise.all([
     new FakeMailer(dependencies.firestore).listMail(),
     carrier.listMessages({phone: DEV_SIGN_IN_SENDER, limit: MAX_ITEM_COUNT}),

@@ -12,7 +12,7 @@ export function DialOutcomeButtons({legId}: {legId: string}) {
         variant="danger"
         icon="phone-hangup"
         onClick={() => carrier.resolveDial(legId, 'busy')}>
-        Refuse
+        Decline
       </Button>
       <Button onClick={() => carrier.resolveDial(legId, 'machine')}>Voicemail</Button>
     </div>

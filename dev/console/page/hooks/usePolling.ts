@@ -1,4 +1,4 @@
-import {delay} from 'es-toolkit';
+import {delay, isEqual} from 'es-toolkit';
 import {useEffect, useState} from 'react';
 
 /**
@@ -13,7 +13,11 @@ export function usePolling<Value>(
 
   useEffect(() => {
     const controller = new AbortController();
-    const storeValue = (result: Value) => controller.signal.aborted || setValue(result);
+    function storeValue(result: Value): void {
+      if (!controller.signal.aborted) {
+        setValue(previous => (isEqual(previous, result) ? previous : result));
+      }
+    }
     async function pollValue(): Promise<void> {
       while (!controller.signal.aborted) {
         await loadValue().then(storeValue, window.reportError);

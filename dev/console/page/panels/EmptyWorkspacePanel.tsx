@@ -5,7 +5,7 @@ import {Button} from '../components/Button';
 import {Panel} from '../components/Panel';
 
 const CAPTIONS = {
-  idle: 'Harbor Books starts with no numbers, queues or calls.',
+  idle: 'Harbor Books, for trying a first run.',
   confirming: 'Delete everything in Harbor Books and release its numbers?',
   resetting: 'Resetting Harbor Books…',
   done: 'Harbor Books is empty again.',

@@ -23,7 +23,7 @@ export function LiveCallsPanel({calls}: {calls: LiveCall[]}) {
   const call = calls.find(({id}) => id === selectedCallId) ?? selectDefaultCall(calls);
 
   if (!call) {
-    const caption = 'During a call, see who hears whom and speak as anyone on it.';
+    const caption = 'See who hears whom, and speak as anyone.';
     return <Panel title="Live calls" icon="ear-hearing" caption={caption} />;
   }
   const {legId, recordingState} = call.customer.leg;

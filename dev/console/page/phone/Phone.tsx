@@ -1,4 +1,4 @@
-import {TEST_LOGINS} from '@dev/seed/testLogins';
+import {TEST_LOGINS, TEST_PASSWORD} from '@dev/seed/testLogins';
 
 import {DeviceControls} from './DeviceControls';
 import {StatusBar} from './StatusBar';
@@ -14,18 +14,21 @@ const FRAME_PERMISSIONS = [
 ].join('; ');
 
 export function Phone({name, previewUrl}: {name: string; previewUrl: string}) {
-  const {frameRef, state, sendCommand, signIn} = usePreview(previewUrl);
+  const {frameRef, state, accountEmail, sendCommand} = usePreview(previewUrl);
+  const currentLogin = TEST_LOGINS.find(({email}) => email === accountEmail);
   return (
     <section className="phone stack compact" aria-label={name}>
       <div className="phone-toolbar row">
         <select
           className="grow"
           aria-label="Sign in as"
-          value=""
-          disabled={state?.isAirplaneMode}
-          onChange={event => signIn(event.target.value)}>
+          value={currentLogin?.email ?? ''}
+          disabled={!state || state.isAirplaneMode}
+          onChange={event =>
+            sendCommand({type: 'signIn', email: event.target.value, password: TEST_PASSWORD})
+          }>
           <option value="" hidden>
-            {name}: sign in as…
+            Sign in as…
           </option>
           {TEST_LOGINS.map(login => (
             <option key={login.id} value={login.email}>
@@ -36,7 +39,7 @@ export function Phone({name, previewUrl}: {name: string; previewUrl: string}) {
         {state && <DeviceControls state={state} sendCommand={sendCommand} />}
       </div>
       <div className="phone-frame">
-        {state && <StatusBar state={state} sendCommand={sendCommand} />}
+        {state && <StatusBar phoneName={name} state={state} sendCommand={sendCommand} />}
         <iframe ref={frameRef} title={name} src={previewUrl} allow={FRAME_PERMISSIONS} />
       </div>
     </section>

@@ -6,7 +6,11 @@ import {NotificationDrawer} from './NotificationDrawer';
 import type {PreviewControlProps} from './usePreview';
 import {Icon} from '../components/Icon';
 
-export function StatusBar({state, sendCommand}: PreviewControlProps) {
+interface StatusBarProps extends PreviewControlProps {
+  phoneName: string;
+}
+
+export function StatusBar({phoneName, state, sendCommand}: StatusBarProps) {
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const notificationCount = state.notifications.length + (state.incomingCall ? 1 : 0);
 
@@ -26,6 +30,7 @@ export function StatusBar({state, sendCommand}: PreviewControlProps) {
         {notificationCount > 0 && <span className="count">{notificationCount}</span>}
         <Icon name={isDrawerOpen ? 'chevron-up' : 'chevron-down'} />
         <span className="grow" />
+        <span aria-hidden>{phoneName}</span>
         <Icon name={state.isAirplaneMode ? 'airplane' : 'wifi'} />
       </button>
       {isDrawerOpen && <NotificationDrawer state={state} sendCommand={sendDrawerCommand} />}

@@ -1,22 +1,30 @@
 import {useEffect, useRef, useState} from 'react';
 
 import type {
+  PreviewAccountMessage,
   PreviewCommand,
   PreviewCommandMessage,
   PreviewState,
   PreviewStateMessage,
 } from '@dev/browser/services/previewProtocol';
-import {TEST_PASSWORD} from '@dev/seed/testLogins';
+
+type PreviewMessage = PreviewStateMessage | PreviewAccountMessage;
 
 /** Controls the app preview that frameRef's iframe loads from previewUrl. */
 export function usePreview(previewUrl: string) {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [state, setState] = useState<PreviewState | null>(null);
+  const [accountEmail, setAccountEmail] = useState<string | null>(null);
 
   useEffect(() => {
-    function receiveMessage({source, data}: MessageEvent<PreviewStateMessage>): void {
-      if (source === frameRef.current?.contentWindow && data.type === 'previewState') {
+    function receiveMessage({source, data}: MessageEvent<PreviewMessage>): void {
+      if (source !== frameRef.current?.contentWindow) {
+        return;
+      }
+      if (data.type === 'previewState') {
         setState(data.state);
+      } else if (data.type === 'previewAccount') {
+        setAccountEmail(data.email);
       }
     }
     window.addEventListener('message', receiveMessage);
@@ -28,12 +36,7 @@ export function usePreview(previewUrl: string) {
     frameRef.current?.contentWindow?.postMessage(message, previewUrl);
   }
 
-  function signIn(email: string): void {
-    const query = new URLSearchParams({email, password: TEST_PASSWORD});
-    frameRef.current?.contentWindow?.location.replace(`${previewUrl}/?${query}`);
-  }
-
-  return {frameRef, state, sendCommand, signIn};
+  return {frameRef, state, accountEmail, sendCommand};
 }
 
 export interface PreviewControlProps {
