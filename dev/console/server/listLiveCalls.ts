@@ -60,7 +60,7 @@ export async function listLiveCalls(
       const call = await loadCall(firestore, leg);
       const customerPhone = leg.kind === 'incoming' ? leg.from : leg.to;
       const name =
-        call?.contactName ?? (customerPhone ? formatPhone(customerPhone) : 'Number withheld');
+        call?.contactName ?? (customerPhone ? formatPhone(customerPhone) : 'Withheld number');
       return {
         id: leg.legId,
         customerPhone,

@@ -24,7 +24,7 @@ export function CustomerPicker({phoneText, isInvalid, onChange}: CustomerPickerP
             </option>
           ))}
           <option value={isPreset ? formatPhone(UNKNOWN_PHONE) : phoneText}>Someone else</option>
-          <option value="">Number withheld</option>
+          <option value="">Withheld number</option>
         </select>
       </label>
       <label className="field">
