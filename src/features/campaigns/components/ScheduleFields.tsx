@@ -46,6 +46,7 @@ export function ScheduleFields({control, onChange}: ScheduleFieldsProps) {
         {...localTime}
         mode="datetime"
         label={t('campaigns.schedule.start')}
+        timezone={timezone.value}
         minDate={getLocalTime(0, 'date')}
         onChange={changeLocalTime}
       />

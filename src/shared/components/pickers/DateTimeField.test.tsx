@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {fakeNativeComponents} from '@dev/testing/app/fakes/fakeNativeComponents';
 import {renderWithUi} from '@dev/testing/renderWithUi';
 
 import {DateTimeField} from './DateTimeField';
@@ -28,4 +29,22 @@ it('keeps the value when the time step is cancelled', () => {
   fireEvent(screen.getByTestId('time-picker'), 'cancel');
 
   expect(onChange).not.toHaveBeenCalled();
+});
+
+it('opens an empty field at the current time in its time zone', () => {
+  jest.useFakeTimers({now: new Date('2027-01-12T09:00Z')});
+  renderWithUi(
+    <DateTimeField
+      mode="datetime"
+      label="Send at"
+      timezone="Asia/Kathmandu"
+      value={null}
+      onChange={jest.fn()}
+    />,
+  );
+
+  fireEvent.press(screen.getByRole('button', {name: /^Send at/}));
+
+  const picker = screen.UNSAFE_getByType(fakeNativeComponents.DateTimePicker);
+  expect(picker.props.value).toEqual(new Date('2027-01-12T14:45Z'));
 });

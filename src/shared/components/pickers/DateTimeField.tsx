@@ -29,6 +29,8 @@ export interface DateTimeFieldProps extends PickerProps {
   minDate?: string;
   /** yyyy-MM-dd */
   maxDate?: string;
+  /** An empty field opens at the current time in this zone. Defaults to the device's. */
+  timezone?: string;
 }
 
 interface PickerStep {
@@ -47,6 +49,7 @@ export function DateTimeField({
   onChange,
   minDate,
   maxDate,
+  timezone,
   ...triggerProps
 }: DateTimeFieldProps) {
   const {t} = useTranslation();
@@ -65,7 +68,7 @@ export function DateTimeField({
   }
 
   function openPicker() {
-    const initialValue = value || getWallClock(getNow(), getDeviceTimezone(), mode);
+    const initialValue = value || getWallClock(getNow(), timezone ?? getDeviceTimezone(), mode);
     setStep({mode: mode === 'time' ? 'time' : 'date', value: createPickerDate(initialValue)});
   }
 
