@@ -26,7 +26,12 @@ export function useOutboxDelivery(): void {
   const nextMessageId = useOutbox().find(({error}) => !error)?.messageId;
 
   useEffect(() => {
-    dispatch(syncOutbox()).catch(showError);
+    // A sign-out unmounts this hook and drops the table, which fails a load that is in progress.
+    let isMounted = true;
+    dispatch(syncOutbox()).catch(error => isMounted && showError(error));
+    return () => {
+      isMounted = false;
+    };
   }, [dispatch, showError]);
 
   useEffect(() => {
