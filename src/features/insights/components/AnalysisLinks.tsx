@@ -3,7 +3,8 @@ import {maxBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 import {useHasRole} from '@core/session';
-import {countReportDays} from '@domain';
+import {useQueues} from '@core/workspace';
+import {countReportDays, type ReportRange} from '@domain';
 import {ListGroup, ListRow} from '@shared/components';
 import {i18n} from '@shared/i18n';
 
@@ -14,7 +15,7 @@ import {getCallCount, type BreakdownRow} from '../services/breakdown';
 import {formatAdvice} from '../services/formatAdvice';
 import type {KpiDimension, KpiFilter} from '../services/kpiQueries';
 
-/** Naming the leading agent reads one roll-up per agent and day, so it is skipped above this. */
+/** A preview reads the roll-ups of each agent or queue and day, so it is skipped above this. */
 const MAX_PREVIEW_ROLLUP_COUNT = 600;
 
 const DIMENSION_TILES = {
@@ -22,10 +23,15 @@ const DIMENSION_TILES = {
   queue: {icon: 'headset', tone: 'primary'},
 } as const;
 
+function useHasPreview(dimension: KpiDimension, range: ReportRange): boolean {
+  const subjects = {queue: useQueues(), agent: useReportAgents()}[dimension];
+  return (subjects.data?.length ?? Infinity) * countReportDays(range) <= MAX_PREVIEW_ROLLUP_COUNT;
+}
+
 function StaffingLink({filter: {scope, range}}: {filter: KpiFilter}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data = []} = useStaffing(range);
+  const {data = []} = useStaffing(useHasPreview('queue', range) ? range : null);
   const estimates = data.filter(({queue}) => scope.queueId === null || queue.id === scope.queueId);
   const topAdvice = selectTopAdvice(estimates);
   const advice = topAdvice && formatAdvice(topAdvice);
@@ -59,9 +65,7 @@ function formatLeader(dimension: KpiDimension, rows: BreakdownRow[]): string {
 function ComparisonLink({dimension, filter}: {dimension: KpiDimension; filter: KpiFilter}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const userCount = useReportAgents().data?.length ?? Infinity;
-  const hasPreview =
-    dimension === 'queue' || userCount * countReportDays(filter.range) <= MAX_PREVIEW_ROLLUP_COUNT;
+  const hasPreview = useHasPreview(dimension, filter.range);
   const {data: rows = []} = useKpiBreakdown(dimension, hasPreview ? filter : null);
   return (
     <ListRow

@@ -29,11 +29,11 @@ export function selectTopAdvice(
   );
 }
 
-/** Estimates every hour of every queue that had calls in range. */
-export function useStaffing(range: ReportRange): QueryResult<QueueStaffingEstimate[]> {
+/** Estimates every hour of every queue that had calls in range. A null range skips it. */
+export function useStaffing(range: ReportRange | null): QueryResult<QueueStaffingEstimate[]> {
   const now = useLocalHour();
   const queues = useQueues().data;
-  const breakdown = useKpiBreakdown('queue', {scope: WORKSPACE_KPI_SCOPE, range});
+  const breakdown = useKpiBreakdown('queue', range && {scope: WORKSPACE_KPI_SCOPE, range});
   const estimates = useMemo(
     () =>
       breakdown.data?.flatMap(row => {

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
 
 import {buildCall} from '@dev/builders/calls';
 import {
@@ -189,4 +190,21 @@ it('offers other dates when the period has no calls', async () => {
   await renderInsights([]);
 
   expect(screen.getByRole('button', {name: 'Change dates'})).toBeVisible();
+});
+
+describe('the link to the queue comparison', () => {
+  it('names the busiest queue', async () => {
+    await renderInsights(TEN_VISITS);
+
+    expect(await screen.findByText('Support is busiest with 10 calls')).toBeVisible();
+  });
+
+  it('names none in a workspace with 100 queues', async () => {
+    const queues = [buildQueue(), ...range(99).map(index => buildQueue({id: `queue-${index}`}))];
+
+    await renderInsights(TEN_VISITS, {documents: {queues}});
+    await advanceTime(SECOND_MS);
+
+    expect(screen.getByText('Compare your queues')).toBeVisible();
+  });
 });
