@@ -10,6 +10,9 @@ import {createFirebaseBackend, createFirebaseClients} from '@core/firebase';
 import {DEV_FIREBASE_OPTIONS, type DevConfig} from './devConfig';
 import {pollMissingDocuments} from './pollMissingDocuments';
 
+// The Lite client only polls. The main client already logs each lost connection.
+lite.setLogLevel('silent');
+
 /** The Lite client has no cache. */
 async function readUncachedDocument(firestore: lite.Firestore, path: string) {
   const fields = (await lite.getDoc(lite.doc(firestore, path))).data();
