@@ -13,10 +13,10 @@ export const OFFERED_OUTCOMES = [
 ] as const satisfies (CallOutcome | 'missed')[];
 
 /** Inbound calls that neither entered a queue nor rang a user. "unqueued" is the remainder. */
-export const UNOFFERED_OUTCOMES = ['menuHangup', 'afterHours', 'unqueued'] as const;
+type UnofferedOutcome = 'menuHangup' | 'afterHours' | 'unqueued';
 
 export type OfferedOutcome = (typeof OFFERED_OUTCOMES)[number];
-export type KpiOutcome = OfferedOutcome | (typeof UNOFFERED_OUTCOMES)[number];
+export type KpiOutcome = OfferedOutcome | UnofferedOutcome;
 
 const ZERO_COUNTERS = {
   offeredCount: 0,
