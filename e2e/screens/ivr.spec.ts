@@ -32,6 +32,10 @@ test('published menu', async ({config, openPhone}) => {
   await pressButton(page, /^Key 3, Billing menu/);
   await captureScreen(page, 'ivr/nested');
 
+  await pressButton(page, /^No key pressed/);
+  await captureScreen(page, 'ivr/timeout');
+  await submitSheet(page, 'Close');
+
   await pressButton(page, 'Try it');
   await pressButton(page, '7');
   await captureScreen(page, 'ivr/simulation');
@@ -45,6 +49,9 @@ test('refused draft', async ({workspace, openPhone}) => {
   await openSettingsRow(phone, 'Phone menus');
   await expect(page.getByText('Greet callers with a menu')).toBeVisible();
   await captureScreen(page, 'ivr/empty');
+  await pressButton(page, 'New menu');
+  await captureScreen(page, 'ivr/new');
+  await submitSheet(page, 'Close');
 
   const queue = await workspace.addQueue({name: LONG_NAME});
   const draft = buildIvrTree(

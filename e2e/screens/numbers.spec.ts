@@ -69,6 +69,10 @@ test('owned numbers', async ({workspace, openPhone}) => {
   await expect(page.getByText('3 of 3')).toBeVisible();
   await captureScreen(page, 'numbers/list');
 
+  await pressButton(page, /Being activated/);
+  await captureScreen(page, 'numbers/pending');
+  await pressButton(page, 'Back');
+
   await pressButton(page, /Order failed/);
   await captureScreen(page, 'numbers/failed');
   await pressButton(page, 'Remove from list');
@@ -78,6 +82,8 @@ test('owned numbers', async ({workspace, openPhone}) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, /No one answers it yet/);
+  await page.getByRole('button', {name: 'Release number'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'numbers/detail-end');
   await pressButton(page, 'Release number');
   await captureScreen(page, 'numbers/release');
 });
