@@ -2,6 +2,7 @@ import {ensureSeedData} from '@dev/stack/ensureSeedData';
 
 import {captureLoadStates, captureScreen, expect, test} from '../support';
 import {getButton, openContacts} from '../support/contacts';
+import {openRoute} from '../support/openRoute';
 
 test('seeded contacts', async ({config, openPhone}) => {
   await ensureSeedData(config);
@@ -72,6 +73,15 @@ test('load states', async ({workspace, openPhone}) => {
       name: 'contacts/detail',
       documents: ['contacts'],
       openScreen: async phone => getButton(await openContacts(phone), /^Lena Weber/).click(),
+    },
+    {
+      name: 'contacts/editor',
+      documents: ['contacts'],
+      openScreen: phone =>
+        openRoute(phone, workspace.workspaceId, {
+          name: 'ContactEditor',
+          params: {contactId: 'lena'},
+        }),
     },
   ]);
 });

@@ -11,6 +11,7 @@ import {
   startDialing,
 } from '../support/dialerSteps';
 import {test as dialerTest} from '../support/dialerTest';
+import {openRoute} from '../support/openRoute';
 import {findTimezone} from '../support/timezones';
 
 const test = mergeTests(dialerTest, crmTest);
@@ -179,6 +180,22 @@ test('load states', async ({workspace, admin, createSession, openPhone}) => {
       name: 'dialer/list',
       documents: ['leadLists'],
       openScreen: phone => openFromDialer(phone, /1 contact/),
+    },
+  ]);
+});
+
+test('load states of the editors', async ({workspace: {workspaceId}, admin, openPhone}) => {
+  await captureLoadStates(await openPhone(admin), [
+    {
+      name: 'dialer/list-editor',
+      documents: ['leadLists'],
+      openScreen: phone =>
+        openRoute(phone, workspaceId, {name: 'LeadListEditor', params: {leadListId: 'spring'}}),
+    },
+    {
+      name: 'dialer/session-editor',
+      queries: ['leadLists'],
+      openScreen: phone => openRoute(phone, workspaceId, {name: 'DialerSessionEditor', params: {}}),
     },
   ]);
 });

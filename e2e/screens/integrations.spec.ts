@@ -6,6 +6,7 @@ import {captureLoadStates, captureScreen, expect} from '../support';
 import {openSettingsRow} from '../support/adminSteps';
 import {addSupportQueue, answerCall, chooseStatus} from '../support/agentSteps';
 import {test} from '../support/crmFixture';
+import {openRoute} from '../support/openRoute';
 
 test('catalog', async ({crm, workspace}) => {
   const page = await crm.openCatalog();
@@ -117,12 +118,18 @@ test('card without a record', async ({crm, admin, workspace, openPhone, carrier,
   await captureScreen(page, 'integrations/card-ticket-long-name');
 });
 
-test('load states', async ({admin, openPhone}) => {
+test('load states', async ({workspace: {workspaceId}, admin, openPhone}) => {
   await captureLoadStates(await openPhone(admin), [
     {
       name: 'integrations/catalog',
       queries: ['integrations'],
       openScreen: phone => openSettingsRow(phone, 'Integrations'),
+    },
+    {
+      name: 'integrations/detail',
+      queries: ['integrations'],
+      openScreen: phone =>
+        openRoute(phone, workspaceId, {name: 'IntegrationDetail', params: {system: 'hubspot'}}),
     },
   ]);
 });

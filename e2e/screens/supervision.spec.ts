@@ -5,6 +5,7 @@ import {MINUTE_MS} from '@domain';
 
 import {captureLoadStates, captureScreen, expect, test} from '../support';
 import {addAdmin, openSettingsRow, pressButton, submitSheet} from '../support/adminSteps';
+import {openRoute} from '../support/openRoute';
 import {addSupervisor, openCallsSegment, startTranscribedCall} from '../support/supervisorSteps';
 
 const LONG_NAME = 'Maximiliane Featherstonehaugh-Wolfeschle';
@@ -98,6 +99,15 @@ test('load states', async ({workspace, openPhone}) => {
       name: 'keywords/list',
       queries: ['keywordRules'],
       openScreen: phone => openSettingsRow(phone, 'Keywords'),
+    },
+    {
+      name: 'monitor/sheet',
+      documents: ['calls'],
+      openScreen: phone =>
+        openRoute(phone, workspace.workspaceId, {
+          name: 'Tabs',
+          params: {screen: 'Calls', params: {segment: 'live', callId: 'live'}},
+        }),
     },
   ]);
   await captureLoadStates(await openPhone(await addSupervisor(workspace)), [
