@@ -19,6 +19,8 @@ import {FinishedSessionsSection, OpenSessionsSection} from '../components/Sessio
 import {useFinishedSessions, useLeadLists, useOpenSessions} from '../hooks/dialerQueries';
 import {LEAD_LIST_ICON} from '../services/dialerStyles';
 
+const INITIAL_ROW_COUNT = 8;
+
 function areAllEmpty(lists: Record<string, unknown[]>): boolean {
   return Object.values(lists).every(items => items.length === 0);
 }
@@ -96,7 +98,13 @@ function AdminContent() {
             action={leadLists.length > 0 ? createSession : undefined}
           />
           <Section title={t('dialer.lists.title')}>
-            <ListGroup>
+            <ListGroup initialRowCount={INITIAL_ROW_COUNT}>
+              <ListRow
+                icon="plus"
+                tone="success"
+                title={createList.label}
+                onPress={createList.onPress}
+              />
               {leadLists.map(({id, name, contactIds}) => (
                 <ListRow
                   key={id}
@@ -106,12 +114,6 @@ function AdminContent() {
                   onPress={() => navigation.navigate('LeadListDetail', {leadListId: id})}
                 />
               ))}
-              <ListRow
-                icon="plus"
-                tone="success"
-                title={createList.label}
-                onPress={createList.onPress}
-              />
             </ListGroup>
           </Section>
           <FinishedSessionsSection sessions={finished} />
