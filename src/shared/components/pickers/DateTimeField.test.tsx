@@ -5,6 +5,8 @@ import {renderWithUi} from '@dev/testing/renderWithUi';
 
 import {DateTimeField} from './DateTimeField';
 
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-12T09:00Z')}));
+
 function pickDate(date: string) {
   const onChange = jest.fn();
   renderWithUi(
@@ -32,7 +34,6 @@ it('keeps the value when the time step is cancelled', () => {
 });
 
 it('opens an empty field at the current time in its time zone', () => {
-  jest.useFakeTimers({now: new Date('2027-01-12T09:00Z')});
   renderWithUi(
     <DateTimeField
       mode="datetime"
@@ -47,4 +48,12 @@ it('opens an empty field at the current time in its time zone', () => {
 
   const picker = screen.UNSAFE_getByType(fakeNativeComponents.DateTimePicker);
   expect(picker.props.value).toEqual(new Date('2027-01-12T14:45Z'));
+});
+
+it('shows the year of a date in another year', () => {
+  renderWithUi(
+    <DateTimeField mode="datetime" label="Send at" value="2029-01-13T10:00" onChange={jest.fn()} />,
+  );
+
+  expect(screen.getByText('13 Jan 2029, 10:00')).toBeOnTheScreen();
 });

@@ -56,11 +56,13 @@ export function DateTimeField({
   const {DateTimePicker} = useNativeComponents();
   const getNow = useGetNow();
   const [step, setStep] = useState<PickerStep | null>(null);
+  const getCurrentWallClock = () => getWallClock(getNow(), timezone ?? getDeviceTimezone(), mode);
 
   function formatValue(wallClock: string): string {
     if (mode === 'datetime') {
+      const isThisYear = wallClock.startsWith(getCurrentWallClock().slice(0, 'yyyy'.length));
       return t('formats.dayAndTime', {
-        day: formatWallClock(wallClock, 'date'),
+        day: formatWallClock(wallClock, isThisYear ? 'date' : 'dateWithYear'),
         time: formatWallClock(wallClock, 'time'),
       });
     }
@@ -68,7 +70,7 @@ export function DateTimeField({
   }
 
   function openPicker() {
-    const initialValue = value || getWallClock(getNow(), timezone ?? getDeviceTimezone(), mode);
+    const initialValue = value || getCurrentWallClock();
     setStep({mode: mode === 'time' ? 'time' : 'date', value: createPickerDate(initialValue)});
   }
 
