@@ -1,3 +1,5 @@
+import type {Route} from '@playwright/test';
+
 import {ensureSeedData} from '@dev/stack/ensureSeedData';
 
 import {captureLoadStates, captureScreen, expect, test} from '../support';
@@ -84,4 +86,20 @@ test('load states', async ({workspace, openPhone}) => {
         }),
     },
   ]);
+});
+
+test('saving', async ({workspace, openPhone}) => {
+  const phone = await openPhone(await workspace.addMember());
+  const page = await openContacts(phone);
+  await openRoute(phone, workspace.workspaceId, {name: 'ContactEditor', params: {}});
+  await page.getByLabel('First name').fill('Ana');
+  await page.getByLabel('Phone number').fill('020 7946 0321');
+  const heldRequests: Route[] = [];
+  await page.route('**/executeCommand', route => heldRequests.push(route));
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'contacts/editor-saving');
+
+  await Promise.all(heldRequests.map(route => route.abort()));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'contacts/editor-save-failed');
 });

@@ -4,7 +4,8 @@ import {writeDocuments} from '@dev/seed/writeDocuments';
 
 import {captureLoadStates, captureScreen, expect, test, type Phone} from '../support';
 import {pressButton} from '../support/adminSteps';
-import {addSupportQueue} from '../support/agentSteps';
+import {addSupportQueue, answerCall, chooseStatus} from '../support/agentSteps';
+import {openRoute} from '../support/openRoute';
 import {addSupervisor, openCallsSegment} from '../support/supervisorSteps';
 
 test.slow();
@@ -33,6 +34,34 @@ test('Home, the queue board and callbacks', async ({workspace, openPhone}) => {
       documents: ['callbacks'],
       openScreen: phone => openFromCallsTab(phone, /^Lena Weber/),
     },
+  ]);
+});
+
+test('finished callbacks', async ({workspace, openPhone}) => {
+  await captureLoadStates(await openPhone(await workspace.addMember()), [
+    {
+      name: 'callbacks/history',
+      queries: ['callbacks'],
+      openScreen: phone => openRoute(phone, workspace.workspaceId, {name: 'CallbackHistory'}),
+    },
+  ]);
+});
+
+test('a call and its transfer sheet', async ({workspace, openPhone, carrier}) => {
+  const {agent, businessPhone} = await addSupportQueue(workspace);
+  const phone = await openPhone(agent);
+  await chooseStatus(phone, 'Available');
+  await carrier.placeCall({from: await workspace.reserveCustomerNumber(), to: businessPhone});
+  await answerCall(phone);
+
+  await captureLoadStates(phone, [
+    {
+      name: 'transfer/users',
+      queries: ['users'],
+      isInCall: true,
+      openScreen: ({page}) => pressButton(page, 'Transfer'),
+    },
+    {name: 'call/in-call', documents: ['calls'], isInCall: true},
   ]);
 });
 

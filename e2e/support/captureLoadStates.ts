@@ -8,7 +8,9 @@ import type {Phone} from './Phone';
 export interface LoadStateCase extends StalledReads {
   /** The captures are named <name>-loading and <name>-load-error. */
   name: string;
-  /** Navigates from Home to the screen. */
+  /** The app then starts on the call screen instead of Home. */
+  isInCall?: boolean;
+  /** Navigates from the first screen to the captured one. */
   openScreen?: (phone: Phone) => Promise<unknown>;
 }
 
@@ -24,10 +26,12 @@ export async function captureLoadStates(phone: Phone, cases: LoadStateCase[]): P
   const {page} = phone;
   const skeleton = page.getByRole('progressbar', {name: 'Loading'}).first();
   const retryButton = page.getByRole('button', {name: 'Retry', exact: true}).first();
+  const insightsTab = page.getByRole('tab', {name: 'Insights'});
+  const minimizeButton = page.getByRole('button', {name: 'Minimize'});
 
-  for (const {name, openScreen, ...stalledReads} of cases) {
+  for (const {name, isInCall, openScreen, ...stalledReads} of cases) {
     await restartWithQuery(phone, {[STALLED_READS_PARAMETER]: JSON.stringify(stalledReads)});
-    await expect(page.getByRole('tab', {name: 'Insights'})).toBeVisible();
+    await expect(isInCall ? minimizeButton : insightsTab).toBeVisible();
     await openScreen?.(phone);
     await expect(skeleton, `${name} skeleton`).toBeVisible();
     await captureScreen(page, `${name}-loading`);
