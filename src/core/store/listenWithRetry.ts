@@ -59,6 +59,10 @@ export function listenWithRetry(
       updateState({data, error: null, isFromCache, isReconnecting: false});
       return;
     }
+    // A retry first replays the cached copy from before the refusal, such as a declined call's offer.
+    if (state.error?.code === 'permissionDenied') {
+      return;
+    }
     reportReconnecting();
     // Before the server has answered, the cache holds only what other listeners happened to load,
     // so a query result or a missing document proves nothing.
