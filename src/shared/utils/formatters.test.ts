@@ -52,9 +52,9 @@ describe('durations', () => {
   });
 
   it.each([
-    [0, '0 s'],
-    [90, '1 min 30 s'],
-    [3605, '1 h'],
+    [0, '0\u00A0s'],
+    [90, '1\u00A0min 30\u00A0s'],
+    [3605, '1\u00A0h'],
     [86_400, '1 day'],
     [172_800, '2 days'],
   ])('formats %s seconds in units as %s', (seconds, expected) => {
@@ -83,8 +83,8 @@ describe('dates', () => {
 
   it.each([
     [-20_000, 'just now'],
-    [-390_000, '6 min ago'],
-    [7_500_000, 'in 2 h'],
+    [-390_000, '6\u00A0min ago'],
+    [7_500_000, 'in 2\u00A0h'],
   ])('formats an offset of %s ms as %s', (offsetMs, expected) => {
     expect(formatRelativeTime(NOW + offsetMs, NOW)).toBe(expected);
   });

@@ -7,7 +7,7 @@ import {formatCallbackSummary} from './formatCallback';
 const CLAIMANT = {claimedBy: 'ben', claimedByName: 'Ben Carter'};
 
 it.each<[string, Partial<Callback>]>([
-  ['Support · asked 6 min ago', {requestedAt: TEST_TIME - 6 * MINUTE_MS}],
+  ['Support · asked 6\u00A0min ago', {requestedAt: TEST_TIME - 6 * MINUTE_MS}],
   ['Support · due now · 2nd try', {dueAt: TEST_TIME, attemptCount: 1}],
   ['Support · due now · last try', {dueAt: TEST_TIME, attemptCount: 2}],
   ['Support · Ben is calling', {state: 'claimed', ...CLAIMANT}],
