@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useDocument} from '@core/data';
 import type {Call} from '@domain';
 import {getCustomerName} from '@features/call';
-import {Avatar, CardSkeleton, ElapsedTime, EmptyView, QueryView, Sheet} from '@shared/components';
+import {Avatar, ElapsedTime, EmptyView, QueryView, Sheet} from '@shared/components';
 import {useIsSmallScreen} from '@shared/hooks';
 import {getFirstName} from '@shared/utils';
 
+import {LiveCallSkeleton} from './LiveCallSkeleton';
 import {LiveTranscriptCard} from './LiveTranscriptCard';
 import {ModeCards} from './ModeCards';
 import {MonitorControls} from './MonitorControls';
@@ -76,7 +77,7 @@ export function LiveCallSheet({callId, onClose}: LiveCallSheetProps) {
       onClose={onClose}
       title={t('monitor.sheetTitle')}
       {...loadedProps}>
-      <QueryView query={query} skeleton={<CardSkeleton height={300} />} isCompact>
+      <QueryView query={query} skeleton={<LiveCallSkeleton />} isCompact>
         {call => (
           <>
             <OpenAlertBanner callId={call.id} />

@@ -6,11 +6,12 @@ import {useCommand} from '@core/data';
 import {transferTargetSchema, type Call, type TransferTarget} from '@domain';
 import {
   Button,
+  Column,
   EmptyView,
   ErrorBanner,
-  ListSkeleton,
   OptionList,
   QueryView,
+  RowsSkeleton,
   SegmentedControl,
   Sheet,
   useToast,
@@ -92,7 +93,11 @@ export function TransferSheet({call, isOpen, onClose}: TransferSheetProps) {
       </View>
       <QueryView
         query={query}
-        skeleton={<ListSkeleton rowCount={3} leading="avatar" />}
+        skeleton={
+          <Column padding="lg">
+            <RowsSkeleton rowCount={3} leading="avatar" />
+          </Column>
+        }
         empty={emptyView}
         isCompact>
         {options => (

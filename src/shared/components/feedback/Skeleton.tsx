@@ -37,21 +37,28 @@ interface ListSkeletonProps {
   leading?: 'tile' | 'avatar' | 'none';
 }
 
-export function ListSkeleton({rowCount = 6, leading = 'tile'}: ListSkeletonProps) {
+/** The rows of a ListSkeleton without its card. */
+export function RowsSkeleton({rowCount = 6, leading = 'tile'}: ListSkeletonProps) {
   const radius = leading === 'tile' ? radii.input : TILE_SIZE / 2;
   const hasLeading = leading !== 'none';
   const textX = hasLeading ? TILE_SIZE + spacing.md : 0;
   return (
+    <Skeleton height={(rowCount - 1) * ROW_HEIGHT + TILE_SIZE}>
+      {range(0, rowCount * ROW_HEIGHT, ROW_HEIGHT).flatMap(y => [
+        hasLeading && (
+          <Rect key={`tile${y}`} y={y} width={TILE_SIZE} height={TILE_SIZE} rx={radius} />
+        ),
+        <Rect key={`title${y}`} x={textX} y={y + 4} width="38%" height={13} rx={6} />,
+        <Rect key={`subtitle${y}`} x={textX} y={y + 26} width="58%" height={10} rx={5} />,
+      ])}
+    </Skeleton>
+  );
+}
+
+export function ListSkeleton(props: ListSkeletonProps) {
+  return (
     <Card>
-      <Skeleton height={(rowCount - 1) * ROW_HEIGHT + TILE_SIZE}>
-        {range(0, rowCount * ROW_HEIGHT, ROW_HEIGHT).flatMap(y => [
-          hasLeading && (
-            <Rect key={`tile${y}`} y={y} width={TILE_SIZE} height={TILE_SIZE} rx={radius} />
-          ),
-          <Rect key={`title${y}`} x={textX} y={y + 4} width="38%" height={13} rx={6} />,
-          <Rect key={`subtitle${y}`} x={textX} y={y + 26} width="58%" height={10} rx={5} />,
-        ])}
-      </Skeleton>
+      <RowsSkeleton {...props} />
     </Card>
   );
 }
