@@ -5,3 +5,4 @@ export * from './useEasedValue';
 export * from './useIsScreenFocused';
 export * from './useIsSmallScreen';
 export * from './useReduceMotion';
+export * from './useVisibleItems';

@@ -1,13 +1,13 @@
-import {Children, Fragment, isValidElement, useState, type PropsWithChildren} from 'react';
+import {Children, Fragment, isValidElement, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+
+import {useVisibleItems} from '@shared/hooks';
 
 import {ListRow} from './ListRow';
 import {Card} from '../layout/Card';
 import {Divider} from '../primitives/Divider';
 import {Text} from '../primitives/Text';
-
-const PAGE_ROW_COUNT = 25;
 
 interface ListGroupProps extends PropsWithChildren {
   variant?: 'raised' | 'outlined';
@@ -23,12 +23,11 @@ function ShowMoreRow({onPress}: {onPress: () => void}) {
 
 /** A card with a divider between its direct children. For unbounded data use GroupedList. */
 export function ListGroup({variant, initialRowCount = Infinity, children}: ListGroupProps) {
-  const [rowCount, setRowCount] = useState(initialRowCount);
   const allRows = Children.toArray(children).filter(isValidElement);
-  const rows = allRows.slice(0, rowCount);
-  if (allRows.length > rowCount) {
-    rows.push(<ShowMoreRow key="more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />);
-  }
+  const {visibleItems, hasMore, showMoreItems} = useVisibleItems(allRows, initialRowCount);
+  const rows = hasMore
+    ? [...visibleItems, <ShowMoreRow key="more" onPress={showMoreItems} />]
+    : visibleItems;
   return (
     <Card variant={variant} padding="none" gap="none" style={styles.group}>
       {rows.map((row, index) => (
