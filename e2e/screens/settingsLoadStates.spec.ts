@@ -2,6 +2,7 @@ import {buildIvrMenu} from '@dev/builders/calls';
 
 import {captureLoadStates, test, type Phone} from '../support';
 import {addAdmin, openSettingsRow, pressButton} from '../support/adminSteps';
+import {openRoute} from '../support/openRoute';
 
 test.slow();
 
@@ -74,5 +75,25 @@ test('team, plan and account', async ({workspace, openPhone}) => {
       commands: ['listMemberships'],
       openScreen: createOpenStep('Switch workspace'),
     },
+  ]);
+});
+
+test('the hours editor, member detail and invitation', async ({workspace, openPhone}) => {
+  const admin = await addAdmin(workspace);
+  const buildRouteStep = (name: string, params?: object) => (phone: Phone) =>
+    openRoute(phone, workspace.workspaceId, {name, params});
+
+  await captureLoadStates(await openPhone(admin), [
+    {
+      name: 'businessHours/editor',
+      queries: ['ivrMenus'],
+      openScreen: buildRouteStep('BusinessHoursEditor', {numberId: 'main'}),
+    },
+    {
+      name: 'team/member',
+      queries: ['users'],
+      openScreen: buildRouteStep('MemberDetail', {userId: admin.id}),
+    },
+    {name: 'team/invite', queries: ['users'], openScreen: buildRouteStep('InviteMember')},
   ]);
 });
